@@ -1,0 +1,7 @@
+import type { DatasetSource } from './dataset';
+
+export const checklistsDatasetSource: DatasetSource = {
+  createSample: () => ({}),
+  createGenerated: () => ({}),
+  createExtreme: () => ({}),
+};

@@ -1,0 +1,7 @@
+import type { DatasetSource } from './dataset';
+
+export const inventoryDatasetSource: DatasetSource = {
+  createSample: () => ({}),
+  createGenerated: () => ({}),
+  createExtreme: () => ({}),
+};

@@ -1,0 +1,62 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { createChangeLog } from '../database/changeLog';
+import { createDatabase, type Transaction } from '../database/database';
+import { migrateDatabase } from '../database/migrate';
+import { MIGRATIONS } from '../database/migrations/migrations';
+import { findRows } from '../database/rowQueries';
+import type { Row, Table } from '../database/table';
+import { insertMissingSettings } from '../features/settings/settingsRepository';
+import { selectSettings } from '../features/settings/settingsSelectors';
+import { toLocalDate } from '../lib/localDate';
+import type { Dependencies } from '../platform/Dependencies';
+import { rootReducer, type RootState } from '../store/rootReducer';
+import { currentDateChanged, nightModeToggled } from '../store/sessionSlice';
+import type { TablesState } from '../store/tablesReducer';
+import type { AppDispatch, ThunkContext } from '../store/thunk';
+import { TABLES } from './tables';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export async function loadTables(transaction: Transaction, tables: readonly Table[]): Promise<TablesState> {
+  const tablesState: Record<string, Map<string, Row>> = {};
+  for (const table of tables) {
+    const rows = await findRows(transaction, table);
+    tablesState[table.key] = new Map(rows.map((row) => [row.id, row]));
+  }
+  return tablesState;
+}
+
+function createStore(context: ThunkContext, tablesState: TablesState): AppStore {
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: { tables: tablesState },
+    // Both development checks traverse every row on each action, and the tables are Maps.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  store.dispatch(currentDateChanged(toLocalDate(context.dependencies.clock.getNow())));
+  if (selectSettings(store.getState()).nightModeDefault) store.dispatch(nightModeToggled());
+  return store;
+}
+
+/** Opens, migrates and loads the database. On failure it closes the connection and deletes nothing. */
+export async function startApp(dependencies: Dependencies): Promise<AppStore> {
+  const connection = await dependencies.databaseFile.open();
+  try {
+    const database = await createDatabase(connection);
+    await migrateDatabase(database, MIGRATIONS);
+    const tablesState = await database.runTransaction(async (transaction) => {
+      await insertMissingSettings(transaction, dependencies.locale.distanceUnit);
+      await createChangeLog(transaction, TABLES);
+      return loadTables(transaction, TABLES);
+    });
+    return createStore({ dependencies, database, tables: TABLES }, tablesState);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

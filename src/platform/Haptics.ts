@@ -1,0 +1,3 @@
+export interface Haptics {
+  trigger(feedback: 'selection' | 'success'): void;
+}

@@ -1,0 +1,32 @@
+import { Database } from 'node-sqlite3-wasm';
+
+/** Real SQLite in memory. The content survives `close`, so a test can restart the app on it. */
+export function createMemoryDatabaseFile() {
+  let database = new Database();
+
+  const databaseFile = {
+    archivedDatabases: new Map(),
+    /** Called before each statement; a test throws from it to inject a fault. */
+    beforeExecute: (_sql) => {},
+    /** Reads rows directly, bypassing the app. */
+    query: (sql, parameters = []) => database.all(sql, parameters),
+
+    async open() {
+      // Reset the per-connection state to op-sqlite's defaults. Changing temp_store drops the temp schema.
+      database.exec('PRAGMA foreign_keys = OFF; PRAGMA temp_store = DEFAULT');
+      return {
+        async execute(sql, parameters = []) {
+          databaseFile.beforeExecute(sql);
+          return database.all(sql, parameters);
+        },
+        async close() {},
+      };
+    },
+
+    async archive(suffix) {
+      databaseFile.archivedDatabases.set(suffix, database);
+      database = new Database();
+    },
+  };
+  return databaseFile;
+}
