@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'rv-device': { root: path.join(__dirname, 'modules/device') },
+  },
+};
