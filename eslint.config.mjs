@@ -35,6 +35,8 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      // Declaration merging into FeatureSlices needs interfaces without members.
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -11,3 +11,14 @@ export function groupBy<Value, Key>(
   }
   return groups;
 }
+
+/** Returns the fields of `values` that differ from `initialValues`, by strict equality. */
+export function pickChangedFields<Values extends object>(
+  initialValues: Values,
+  values: Values,
+): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(
+    ([key, value]) => value !== initialValues[key as keyof Values],
+  );
+  return Object.fromEntries(changedEntries) as Partial<Values>;
+}

@@ -3,7 +3,6 @@ import { sessionSlice } from './sessionSlice';
 import { tablesReducer } from './tablesReducer';
 
 /** Each feature slice adds itself here by declaration merging, and to `rootReducer` with `injectInto`. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface FeatureSlices {}
 
 export const rootReducer = combineSlices(sessionSlice, {

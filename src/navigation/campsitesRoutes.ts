@@ -1,0 +1,4 @@
+export type CampsitesRoutes = {
+  CampLog: undefined;
+  CampsiteDetail: { campsiteId: string };
+};

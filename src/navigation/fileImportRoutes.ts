@@ -1,0 +1,3 @@
+export type FileImportRoutes = {
+  FileImport: { kind: 'sites' | 'items' };
+};

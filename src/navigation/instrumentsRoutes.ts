@@ -1,0 +1,5 @@
+export type InstrumentsRoutes = {
+  Level: undefined;
+  Compass: undefined;
+  Flashlight: undefined;
+};

@@ -1,0 +1,6 @@
+export type InventoryRoutes = {
+  Inventory: undefined;
+  ItemEdit: { itemId: string } | undefined;
+  PackingLists: undefined;
+  Restock: undefined;
+};

@@ -1,0 +1,5 @@
+export type MaintenanceRoutes = {
+  Maintenance: undefined;
+  TaskDetail: { taskId: string };
+  Reminders: undefined;
+};

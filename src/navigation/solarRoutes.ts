@@ -1,0 +1,3 @@
+export type SolarRoutes = {
+  Solar: undefined;
+};

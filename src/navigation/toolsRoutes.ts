@@ -1,0 +1,4 @@
+export type ToolsRoutes = {
+  Tools: undefined;
+  Checklist: undefined;
+};

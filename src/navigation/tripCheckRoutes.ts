@@ -1,0 +1,3 @@
+export type TripCheckRoutes = {
+  TripCheck: undefined;
+};

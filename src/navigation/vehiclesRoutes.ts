@@ -1,0 +1,4 @@
+export type VehiclesRoutes = {
+  Vehicles: undefined;
+  VehicleEdit: { vehicleId: string } | undefined;
+};

@@ -1,0 +1,40 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { SCROLL_PROPS } from './ScrollArea';
+import { SCREEN_MARGIN } from './theme';
+
+// The default keeps the first visible row in view, which hides rows that a sort or filter puts above it.
+const POSITION_OPTIONS = { disabled: true };
+
+interface ListProps<Entry> extends FlashListProps<Entry> {
+  /** The list scrolls to the top when this value changes; pass the filters. */
+  scrollResetKey?: unknown;
+}
+
+/** A virtualized list with the screen margins and room for the floating button. Rows are recycled. */
+export function List<Entry>({ scrollResetKey, ...props }: ListProps<Entry>): ReactNode {
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      {...SCROLL_PROPS}
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+/** For a list header that spans the screen, such as a `ChipRow`. */
+export const FULL_WIDTH_STYLE = { marginHorizontal: -SCREEN_MARGIN };
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

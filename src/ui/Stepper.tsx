@@ -1,0 +1,76 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDependencies } from '../store/useDependencies';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface StepperProps {
+  /** Completes the accessible names "Decrease <name>" and "Increase <name>". */
+  name: string;
+  valueText: string;
+  unit?: string;
+  onStep: (delta: 1 | -1) => void;
+  /** Opens numeric entry, on a tap of the value or a long press of any part. */
+  onEdit?: () => void;
+}
+
+export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps): ReactNode {
+  const { haptics } = useDependencies();
+
+  function stepValue(delta: 1 | -1): void {
+    haptics.trigger('selection');
+    onStep(delta);
+  }
+
+  const value = (
+    <>
+      <Text variant={valueText.length > 5 ? 'label' : 'quantity'} isCentered>
+        {valueText}
+      </Text>
+      {unit ? (
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.unit}>
+          {unit}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${name}`}
+        onPress={() => stepValue(-1)}
+        onLongPress={onEdit}
+      />
+      {onEdit ? (
+        <Touchable
+          aria-label={`Set ${name}, now ${valueText} ${unit ?? ''}`.trim()}
+          onPress={onEdit}
+          onLongPress={onEdit}
+          style={styles.value}
+        >
+          {value}
+        </Touchable>
+      ) : (
+        <View style={styles.value}>{value}</View>
+      )}
+      <IconButton icon={Plus} label={`Increase ${name}`} onPress={() => stepValue(1)} onLongPress={onEdit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: {
+    minWidth: 54,
+    maxWidth: 150,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+  },
+  unit: { maxWidth: 84 },
+});

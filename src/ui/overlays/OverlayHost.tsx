@@ -1,0 +1,45 @@
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Shows `content` as the layer `id`, or removes the layer when `content` is null. */
+export const OverlayContext = createContext<(id: string, content: ReactNode) => void>(() => undefined);
+
+/** The renderer ignores the props that it does not know; `inert` also stops keyboard focus. */
+const COVERED_PROPS = { 'aria-hidden': true, inert: true };
+
+/**
+ * Renders sheets and dialogs above `children`, in the app's own window. A `Modal` opens another window,
+ * which covers toasts and, on iOS, cannot be presented beside a second one.
+ */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+
+  const setLayer = useCallback((id: string, content: ReactNode) => {
+    setLayers((previousLayers) => {
+      const nextLayers = new Map(previousLayers);
+      if (content === null) nextLayers.delete(id);
+      else nextLayers.set(id, content);
+      return nextLayers;
+    });
+  }, []);
+
+  return (
+    <OverlayContext value={setLayer}>
+      <View collapsable={false} style={styles.content} {...(layers.size > 0 && COVERED_PROPS)}>
+        {children}
+      </View>
+      {Array.from(layers, ([id, content], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          {...(index < layers.size - 1 && COVERED_PROPS)}
+        >
+          {content}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Formatter } from '../lib/formatter';
+
+export const FormatterContext = createContext<Formatter | null>(null);
+
+export function useFormatter(): Formatter {
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error('useFormatter was called outside FormatterContext');
+  return formatter;
+}
