@@ -1,8 +1,47 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { selectCurrentDate } from '../../store/sessionSlice';
 import { createTableSelectors } from '../../store/tableSelectors';
+import { selectItemFilters, selectRetainedItemIds } from './inventorySlice';
 import { itemTable } from './inventoryTables';
+import { isExpired, isLowStock } from './item';
+import { createItemListEntries, filterByStatus, filterByText } from './itemFilters';
+import { createItemIndex, haveEqualIndexedFields, listBins, listUnits } from './itemIndex';
 
 export const {
   selectAll: selectItems,
   selectById: selectItemById,
   selectMap: selectItemMap,
 } = createTableSelectors(itemTable);
+
+/** Keeps its identity across quantity changes, so a stepper tap does not sort or search again. */
+export const selectItemIndex = createSelector([selectItems], createItemIndex, {
+  memoize: lruMemoize,
+  memoizeOptions: { equalityCheck: haveEqualIndexedFields },
+});
+
+export const selectBins = createSelector([selectItemIndex], listBins);
+export const selectUnits = createSelector([selectItemIndex], listUnits);
+
+const selectTextMatches = createSelector([selectItemIndex, selectItemFilters], filterByText);
+
+const selectMatches = createSelector(
+  [selectTextMatches, selectItemMap, selectItemFilters, selectRetainedItemIds, selectCurrentDate],
+  filterByStatus,
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+    devModeChecks: { identityFunctionCheck: 'never' },
+  },
+);
+
+export const selectItemListEntries = createSelector([selectMatches], createItemListEntries);
+
+export const selectInventoryCounts = createSelector(
+  [selectItems, selectCurrentDate],
+  (items, currentDate) => ({
+    itemCount: items.length,
+    lowCount: items.filter(isLowStock).length,
+    expiredCount: items.filter((item) => isExpired(item, currentDate)).length,
+  }),
+);

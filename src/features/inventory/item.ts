@@ -7,7 +7,7 @@ import {
   notesSchema,
   timestampSchema,
 } from '../../lib/fieldSchemas';
-import type { LocalDate } from '../../lib/localDate';
+import { addDays, type LocalDate } from '../../lib/localDate';
 
 export const ITEM_CATEGORIES = ['Food', 'Tools', 'Spares', 'Medical', 'Other'] as const;
 export const MAX_QUANTITY = 1_000_000;
@@ -30,6 +30,11 @@ export const itemSchema = z.object({
 });
 
 export type Item = z.infer<typeof itemSchema>;
+export type ItemCategory = Item['category'];
+/** The fields that the user edits. */
+export type ItemValues = Omit<Item, 'id' | 'createdAt' | 'updatedAt'>;
+
+const EXPIRING_SOON_DAYS = 14;
 
 export function isLowStock(item: Pick<Item, 'quantity' | 'lowThreshold'>): boolean {
   return item.quantity <= item.lowThreshold;
@@ -37,4 +42,9 @@ export function isLowStock(item: Pick<Item, 'quantity' | 'lowThreshold'>): boole
 
 export function isExpired(item: Pick<Item, 'expiry'>, currentDate: LocalDate): boolean {
   return item.expiry !== null && item.expiry < currentDate;
+}
+
+/** The last expiry date that counts as "Expiring soon". */
+export function calculateExpiringSoonLimit(currentDate: LocalDate): LocalDate {
+  return addDays(currentDate, EXPIRING_SOON_DAYS);
 }

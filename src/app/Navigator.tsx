@@ -1,0 +1,82 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { memo, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { ContourPatternContext } from '../ui/Contours';
+import { useIsMotionReduced } from '../ui/motion';
+import { useTheme } from '../ui/theme';
+import { FEATURE_MODULES } from './modules/featureModules';
+import { ScreenLayout } from './ScreenLayout';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const BottomTabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const STACK_SCREENS = FEATURE_MODULES.flatMap(({ screens }) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component as ComponentType} />
+  )),
+);
+const TAB_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { enabled: false };
+
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenLayout>{children}</ScreenLayout>;
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />;
+}
+
+const TabStack = memo(function TabStack({ tabIndex }: { tabIndex: number }): ReactNode {
+  const { isNight } = useTheme();
+  const screenOptions: NativeStackNavigationOptions = {
+    headerShown: false,
+    animation: useIsMotionReduced() ? 'none' : 'simple_push',
+    animationDuration: 250,
+    statusBarStyle: 'light',
+    statusBarHidden: isNight,
+    navigationBarHidden: isNight,
+    autoHideHomeIndicator: isNight,
+  };
+  return (
+    <ContourPatternContext value={tabIndex}>
+      <Stack.Navigator
+        initialRouteName={TABS[tabIndex]!.initialRouteName}
+        screenOptions={screenOptions}
+        screenLayout={renderScreenLayout}
+      >
+        {STACK_SCREENS}
+      </Stack.Navigator>
+    </ContourPatternContext>
+  );
+});
+
+const TAB_SCREENS = TABS.map((tab, tabIndex) => (
+  <BottomTabs.Screen key={tab.label} name={`${tab.initialRouteName}Tab`}>
+    {() => <TabStack tabIndex={tabIndex} />}
+  </BottomTabs.Screen>
+));
+
+export function Navigator(): ReactNode {
+  const { colors, isNight } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isNight,
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+    }),
+    [colors, isNight],
+  );
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+      <BottomTabs.Navigator tabBar={renderTabBar} screenOptions={TAB_OPTIONS}>
+        {TAB_SCREENS}
+      </BottomTabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Screen } from '../ui/Screen';
+import { ThemeContext, useTheme } from '../ui/theme';
+import { RenderErrorState } from './RenderErrorState';
+
+function ScreenErrorFallback(props: FallbackProps): ReactNode {
+  return (
+    <Screen title="Problem">
+      <RenderErrorState {...props} />
+    </Screen>
+  );
+}
+
+/** Wraps each screen. A render error leaves the other screens usable, and hidden screens change theme last. */
+export function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  const deferredTheme = useDeferredValue(theme);
+  return (
+    <ThemeContext value={useIsFocused() ? theme : deferredTheme}>
+      <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>
+    </ThemeContext>
+  );
+}

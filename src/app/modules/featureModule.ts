@@ -1,0 +1,9 @@
+import type { ComponentType } from 'react';
+import type { RouteProps, Routes } from '../../navigation/routes';
+
+/** What one area adds to the app. This is also where a feature receives components of a higher layer. */
+export interface FeatureModule<ModuleRoutes> {
+  screens: { [Name in keyof ModuleRoutes & keyof Routes]?: ComponentType<RouteProps<Name>> };
+  /** Mounted once for the life of the store, for work that belongs to no screen. */
+  BackgroundTask?: ComponentType;
+}

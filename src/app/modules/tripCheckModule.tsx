@@ -1,0 +1,4 @@
+import type { TripCheckRoutes } from '../../navigation/tripCheckRoutes';
+import type { FeatureModule } from './featureModule';
+
+export const tripCheckModule: FeatureModule<TripCheckRoutes> = { screens: {} };

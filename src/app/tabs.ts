@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Compass from 'lucide-react-native/icons/compass';
+import Package from 'lucide-react-native/icons/package';
+import Sun from 'lucide-react-native/icons/sun';
+import TentTree from 'lucide-react-native/icons/tent-tree';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { Routes } from '../navigation/routes';
+
+export interface Tab {
+  label: string;
+  icon: LucideIcon;
+  initialRouteName: keyof Routes;
+}
+
+export const TABS: readonly Tab[] = [
+  { label: 'Inventory', icon: Package, initialRouteName: 'Inventory' },
+  { label: 'Maintenance', icon: Wrench, initialRouteName: 'Maintenance' },
+  { label: 'Camp Log', icon: TentTree, initialRouteName: 'CampLog' },
+  { label: 'Solar', icon: Sun, initialRouteName: 'Solar' },
+  { label: 'Tools', icon: Compass, initialRouteName: 'Tools' },
+];

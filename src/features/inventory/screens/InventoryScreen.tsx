@@ -1,0 +1,75 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { joinDetails } from '../../../lib/text';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { SearchField } from '../../../ui/fields/SearchField';
+import { FloatingButton } from '../../../ui/FloatingButton';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { useFormatter } from '../../../ui/useFormatter';
+import { ItemList } from '../components/ItemList';
+import { TrailerIllustration } from '../components/TrailerIllustration';
+import { selectInventoryCounts, selectItemMap } from '../inventorySelectors';
+import { filtersChanged, selectItemFilters } from '../inventorySlice';
+
+function InventorySummary(): ReactNode {
+  const { formatCount, formatNumber } = useFormatter();
+  return useAppSelector((state) => {
+    const { itemCount, lowCount, expiredCount } = selectInventoryCounts(state);
+    return joinDetails([
+      formatCount(itemCount, 'item'),
+      lowCount > 0 && `${formatNumber(lowCount)} low`,
+      expiredCount > 0 && `${formatNumber(expiredCount)} expired`,
+    ]);
+  });
+}
+
+function ItemSearchField(): ReactNode {
+  const dispatch = useAppDispatch();
+  const query = useAppSelector((state) => selectItemFilters(state).query);
+  return (
+    <SearchField
+      label="Search items or bins"
+      value={query}
+      onChangeText={(text) => dispatch(filtersChanged({ query: text }))}
+    />
+  );
+}
+
+export function InventoryScreen({ restockChip }: { restockChip: ReactNode }): ReactNode {
+  const navigation = useAppNavigation();
+  const hasItems = useAppSelector((state) => selectItemMap(state).size > 0);
+  const openNewItem = (): void => navigation.navigate('ItemEdit');
+
+  if (!hasItems) {
+    return (
+      <Screen title="Inventory" subtitle="Gear, pantry and spares">
+        <ScrollArea>
+          <EmptyState
+            illustration={<TrailerIllustration />}
+            title="No items yet"
+            message="Add what you carry and the bin it lives in. You will see when it runs low."
+          >
+            <Button label="Add item" icon={Plus} onPress={openNewItem} />
+            <Button
+              label="Start from a packing list"
+              variant="secondary"
+              onPress={() => navigation.navigate('PackingLists')}
+            />
+            <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
+          </EmptyState>
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Inventory" subtitle={<InventorySummary />} headerContent={<ItemSearchField />}>
+      <ItemList restockChip={restockChip} />
+      <FloatingButton label="Add item" icon={Plus} onPress={openNewItem} />
+    </Screen>
+  );
+}
