@@ -1,0 +1,1 @@
+export const CHECKLISTS_SCENARIOS = [];

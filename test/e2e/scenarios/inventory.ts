@@ -1,0 +1,68 @@
+import { fillFields, getControl, pressButton, pressControl } from '../support/preview';
+
+async function openNewItem(page, textByLabel) {
+  await pressButton(page, 'Add item');
+  await fillFields(page, textByLabel);
+}
+
+async function selectBin(page) {
+  await pressButton(page, 'Any bin');
+  await pressControl(page, 'radio', /^B3/);
+}
+
+export const INVENTORY_SCENARIOS = [
+  { name: 'inventory-empty', query: { dataset: 'empty' }, text: 'No items yet' },
+  { name: 'inventory-filled', text: 'Black beans' },
+  { name: 'inventory-extreme', query: { dataset: 'extreme' }, text: 'Freeze-dried' },
+  {
+    name: 'inventory-no-matches',
+    run: (page) => fillFields(page, { 'Search items or bins': 'kayak' }),
+    text: 'No matches',
+  },
+  { name: 'inventory-bin-sheet', run: (page) => pressButton(page, 'Any bin'), text: '2 items' },
+  {
+    name: 'inventory-rename-bin',
+    async run(page) {
+      await selectBin(page);
+      await pressButton(page, 'Rename bin');
+    },
+    text: 'Applies to its 3 items',
+  },
+  {
+    name: 'inventory-quantity-sheet',
+    run: (page) => getControl(page, 'button', /^Black beans/).click({ delay: 700 }),
+    text: 'Quantity',
+  },
+  {
+    name: 'inventory-item-errors',
+    async run(page) {
+      await openNewItem(page, { Name: 'Rice', Unit: 'c', 'Low-stock threshold': '1..5' });
+      await pressButton(page, 'Save');
+    },
+    text: 'Enter a number, like 1 or 1.5',
+  },
+  {
+    name: 'inventory-item-discard',
+    async run(page) {
+      await openNewItem(page, { Name: 'Lentils' });
+      await pressButton(page, 'Back');
+    },
+    text: 'Discard changes?',
+  },
+  {
+    name: 'inventory-item-date-picker',
+    async run(page) {
+      await pressButton(page, /^Oat milk/);
+      await pressButton(page, /^Expiry date/);
+    },
+    text: 'May 2027',
+  },
+  {
+    name: 'inventory-item-delete',
+    async run(page) {
+      await pressButton(page, /^Coffee/);
+      await pressButton(page, 'Delete item');
+    },
+    text: 'Delete Coffee?',
+  },
+];

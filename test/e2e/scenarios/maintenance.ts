@@ -1,0 +1,1 @@
+export const MAINTENANCE_SCENARIOS = [];

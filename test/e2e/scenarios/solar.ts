@@ -1,0 +1,1 @@
+export const SOLAR_SCENARIOS = [];
