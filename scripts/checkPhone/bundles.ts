@@ -5,8 +5,8 @@ import { readText } from './files';
 
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 const FORBIDDEN_SOURCE = /^(dev|test)\/|node_modules\/react-native-web\//;
-/** The bundled map and town data. */
-const DATA_SOURCE = /\.generated\.json$/;
+/** The map and town data. The generated files in src/ui are artwork, and count as code. */
+const DATA_SOURCE = /^(?!src\/ui\/).*\.generated\.json$/;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 function compileBytecode(bundlePath: string): number {
@@ -28,8 +28,10 @@ export function checkBundle(platform: 'android' | 'ios', outputDirectory: string
     ...['bundle', '--platform', platform, '--entry-file', 'index.ts', '--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
   ]);
-  const sourceMap: { sources: string[] } = JSON.parse(readText(sourceMapPath));
-  const sourcePaths = sourceMap.sources.map((source) => relative('.', source));
+  const sourceMap: { sections: { map: { sources: string[] } }[] } = JSON.parse(readText(sourceMapPath));
+  const sourcePaths = sourceMap.sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => relative('.', source));
 
   const dataBundlePath = join(outputDirectory, 'data.js');
   const dataLiterals = sourcePaths.filter((path) => DATA_SOURCE.test(path)).map(readText);
@@ -37,7 +39,7 @@ export function checkBundle(platform: 'android' | 'ios', outputDirectory: string
   const byteCount = compileBytecode(bundlePath);
   const codeByteCount = byteCount - compileBytecode(dataBundlePath);
   console.log(
-    `INFO ${platform} bytecode: ${formatMegabytes(byteCount)}, ${formatMegabytes(codeByteCount)} without generated data`,
+    `INFO ${platform} bytecode: ${formatMegabytes(byteCount)}, ${formatMegabytes(codeByteCount)} without map and town data`,
   );
 
   return sourcePaths
