@@ -63,7 +63,11 @@ export function RowCard({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: 16, gap: 8, borderWidth: 1, borderRadius: RADIUS.card },
-  row: { borderLeftWidth: 1, borderRightWidth: 1, borderBottomWidth: 1 },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  row: { borderLeftWidth: 1, borderRightWidth: 1, borderTopWidth: 1 },
+  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastRow: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
 });
