@@ -22,6 +22,10 @@ export const selectItemIndex = createSelector([selectItems], createItemIndex, {
 
 export const selectBins = createSelector([selectItemIndex], listBins);
 export const selectUnits = createSelector([selectItemIndex], listUnits);
+export const selectNormalizedItemNames = createSelector(
+  [selectItemIndex],
+  (index) => new Set(index.map((entry) => entry.normalizedName)),
+);
 
 const selectTextMatches = createSelector([selectItemIndex, selectItemFilters], filterByText);
 

@@ -1,0 +1,111 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { normalizeText } from '../../../lib/text';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { Button, ButtonRow } from '../../../ui/Button';
+import { RowCard } from '../../../ui/Card';
+import { CheckboxRow } from '../../../ui/CheckboxRow';
+import { Chip, ChipRow } from '../../../ui/Chip';
+import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { FULL_WIDTH_STYLE } from '../../../ui/List';
+import { ListRow } from '../../../ui/ListRow';
+import { useToast } from '../../../ui/overlays/ToastProvider';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { ToggleRow } from '../../../ui/ToggleRow';
+import { useFormatter } from '../../../ui/useFormatter';
+import { addItems } from '../inventoryCommands';
+import { selectNormalizedItemNames } from '../inventorySelectors';
+import type { ItemValues } from '../item';
+import { PACKING_LISTS } from '../packingLists';
+
+export function PackingListsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { formatCount } = useFormatter();
+  const storedNames = useAppSelector(selectNormalizedItemNames);
+  const [packingList, setPackingList] = useState(PACKING_LISTS[0]!);
+  const [selectedItems, setSelectedItems] = useState<ItemValues[]>([]);
+  const [isShoppingList, setIsShoppingList] = useState(false);
+  const isSavingRef = useRef(false);
+  const leaveScreen = useUnsavedChangesGuard(selectedItems.length > 0);
+
+  const isStored = (item: ItemValues): boolean => storedNames.has(normalizeText(item.name));
+  const unselectedItems = packingList.items.filter(
+    (item) => !isStored(item) && !selectedItems.includes(item),
+  );
+
+  async function addSelectedItems(): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    const { isCommitted } = await dispatch(
+      addItems(selectedItems.map((item) => (isShoppingList ? { ...item, quantity: 0 } : item))),
+    );
+    isSavingRef.current = isCommitted;
+    if (!isCommitted) return;
+    showToast({ message: `Added ${formatCount(selectedItems.length, 'item')}` });
+    leaveScreen();
+  }
+
+  function renderItem(item: ItemValues): ReactNode {
+    if (isStored(item))
+      return <ListRow key={item.name} title={item.name} detail="Already in your inventory" />;
+    return (
+      <CheckboxRow
+        key={item.name}
+        title={item.name}
+        detail={item.unit === '' && item.quantity === 1 ? undefined : `${item.quantity} ${item.unit}`.trim()}
+        isChecked={selectedItems.includes(item)}
+        onChange={(isChecked) =>
+          setSelectedItems((items) =>
+            isChecked ? [...items, item] : items.filter((other) => other !== item),
+          )
+        }
+      />
+    );
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        label="Select all"
+        variant="secondary"
+        isDisabled={unselectedItems.length === 0}
+        onPress={() => setSelectedItems([...selectedItems, ...unselectedItems])}
+      />
+      <Button
+        label={selectedItems.length === 0 ? 'Add items' : `Add ${formatCount(selectedItems.length, 'item')}`}
+        isDisabled={selectedItems.length === 0}
+        onPress={addSelectedItems}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Packing lists" subtitle="Typical amounts, yours to edit" footer={footer}>
+      <ScrollArea>
+        <View style={FULL_WIDTH_STYLE}>
+          <ChipRow>
+            {PACKING_LISTS.map((list) => (
+              <Chip
+                key={list.name}
+                role="radio"
+                label={list.name}
+                isSelected={list === packingList}
+                onPress={() => setPackingList(list)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <RowCard>{packingList.items.map(renderItem)}</RowCard>
+        <RowCard>
+          <ToggleRow
+            title="I still need to buy these"
+            detail="They start at 0 and go on the restock list."
+            isChecked={isShoppingList}
+            onChange={setIsShoppingList}
+          />
+        </RowCard>
+      </ScrollArea>
+    </Screen>
+  );
+}
