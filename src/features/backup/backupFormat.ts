@@ -1,0 +1,51 @@
+import type { Row, Table } from '../../database/table';
+import { compareStrings } from '../../lib/text';
+import { addLastDoneAt } from './lastDoneAt';
+
+export const BACKUP_SCHEMA_VERSION = 1;
+export const MAX_BACKUP_MEGABYTES = 50;
+
+/** Rows by table key. */
+export type BackupRecords = Readonly<Record<string, readonly Row[]>>;
+
+export interface Backup {
+  /** ISO 8601 timestamp. */
+  exportedAt: string;
+  records: BackupRecords;
+}
+
+/** The tables that a restore replaces. */
+export function getRestoredTables(tables: readonly Table[]): Table[] {
+  return tables.filter((table) => !table.isDeviceLocal);
+}
+
+/** The level calibration is the user's data, so it is exported although a restore keeps the phone's own. */
+export function getExportedTables(tables: readonly Table[]): Table[] {
+  return tables.filter((table) => !table.isDeviceLocal || table.key === 'levelCalibration');
+}
+
+function formatEntity(table: Table, rows: readonly Row[]): unknown {
+  if (!table.isSingleton) return [...rows].sort((left, right) => compareStrings(left.id, right.id));
+  if (!rows[0]) return null;
+  const { id, ...fields } = rows[0];
+  return fields;
+}
+
+/** Returns the JSON value of each table in `records`: an array sorted by id, or one object for a singleton. */
+export function formatEntities(records: BackupRecords, tables: readonly Table[]): Record<string, unknown> {
+  const exportedRecords = addLastDoneAt(records);
+  return Object.fromEntries(
+    tables.flatMap((table) => {
+      const rows = exportedRecords[table.key];
+      return rows ? [[table.key, formatEntity(table, rows)]] : [];
+    }),
+  );
+}
+
+export function serializeBackup({ exportedAt, records }: Backup, tables: readonly Table[]): string {
+  return JSON.stringify({
+    schemaVersion: BACKUP_SCHEMA_VERSION,
+    exportedAt,
+    ...formatEntities(records, tables),
+  });
+}
