@@ -1,0 +1,32 @@
+import { toLocalDate, type LocalDate } from '../../lib/localDate';
+import type { MeterEntry } from '../vehicles/meter';
+import { getOdometer, type ServiceRecord } from './serviceRecord';
+import { getInitialOdometer, type MaintenanceTask } from './task';
+
+/** A reading that was entered with `task` itself, or with one of its service records. */
+export interface ServiceMeterEntry extends MeterEntry {
+  kind: 'lowerBound';
+  date: LocalDate;
+  task: MaintenanceTask;
+  record: ServiceRecord | null;
+}
+
+export function listServiceMeterEntries(
+  task: MaintenanceTask,
+  records: readonly ServiceRecord[],
+): ServiceMeterEntry[] {
+  const entries: ServiceMeterEntry[] = [];
+  const initialOdometer = getInitialOdometer(task);
+  if (initialOdometer) {
+    const { id, createdAt } = task;
+    const date = task.initialDoneAt ?? toLocalDate(createdAt);
+    entries.push({ ...initialOdometer, kind: 'lowerBound', id, createdAt, date, task, record: null });
+  }
+  for (const record of records) {
+    const odometer = getOdometer(record);
+    if (!odometer) continue;
+    const { id, createdAt, doneAt: date } = record;
+    entries.push({ ...odometer, kind: 'lowerBound', id, createdAt: createdAt ?? '', date, task, record });
+  }
+  return entries;
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { idSchema, makeOptional, nameSchema } from '../../lib/fieldSchemas';
+import { METER_TYPES } from './meter';
+
+export const VEHICLE_TYPES = [
+  'motorhome',
+  'van',
+  'travelTrailer',
+  'fifthWheel',
+  'towVehicle',
+  'generator',
+] as const;
+
+export const vehicleSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  type: z.enum(VEHICLE_TYPES),
+  meterType: z.enum(METER_TYPES).default('distance'),
+  trackWidthCm: makeOptional(z.number().positive().max(400)),
+  /** For a trailer, the distance from the axle to the coupler. */
+  wheelbaseCm: makeOptional(z.number().positive().max(2000)),
+  isArchived: z.boolean().default(false),
+});
+
+export type Vehicle = z.infer<typeof vehicleSchema>;
+export type VehicleType = Vehicle['type'];
+
+export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
+  motorhome: 'Motorhome',
+  van: 'Van',
+  travelTrailer: 'Travel trailer',
+  fifthWheel: 'Fifth wheel',
+  towVehicle: 'Tow vehicle',
+  generator: 'Generator',
+};
+
+export function isTrailer(type: VehicleType): boolean {
+  return type === 'travelTrailer' || type === 'fifthWheel';
+}
