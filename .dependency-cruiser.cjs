@@ -20,7 +20,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-clipboard',
   '@react-native-community',
   '@react-native-documents',
-  'react-native-(get-random-values|haptic-feedback|localize|notify-kit|sound)',
+  'react-native-(get-random-values|haptic-feedback|localize|notify-kit)',
 ];
 
 function forbid(name, from, to) {

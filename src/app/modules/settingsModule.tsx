@@ -1,4 +1,11 @@
+import { AboutScreen } from '../../features/settings/screens/AboutScreen';
+import { SettingsScreen } from '../../features/settings/screens/SettingsScreen';
 import type { SettingsRoutes } from '../../navigation/settingsRoutes';
 import type { FeatureModule } from './featureModule';
 
-export const settingsModule: FeatureModule<SettingsRoutes> = { screens: {} };
+export const settingsModule: FeatureModule<SettingsRoutes> = {
+  screens: {
+    Settings: () => <SettingsScreen backupSection={null} />,
+    About: AboutScreen,
+  },
+};
