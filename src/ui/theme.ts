@@ -22,6 +22,11 @@ const DAY_COLORS = {
   successTint: '#DFEEDA',
   mapLand: '#EAE5CF',
   mapWater: '#BFD8DC',
+  mapShore: '#93B9C2',
+  mapBorder: '#A39C82',
+  mapUndrawn: '#E2DDC9',
+  /** Success on the header color. */
+  successBright: '#5FD68B',
   /** Content on a small solid `primary`, `danger` or `success` shape. */
   onSolid: '#FFFDF8',
   /** Large controls, which are filled by day and outlined at night. */
@@ -68,6 +73,10 @@ const NIGHT_COLORS: Colors = {
   successTint: DARK_RED,
   mapLand: BLACK,
   mapWater: DARK_RED,
+  mapShore: '#700000',
+  mapBorder: '#8A0000',
+  mapUndrawn: BLACK,
+  successBright: RED,
   onSolid: BLACK,
   primaryFill: DARK_RED,
   dangerFill: DARK_RED,
