@@ -1,3 +1,4 @@
+import { isValidLatitude, isValidLongitude } from 'geolib';
 import { z } from 'zod';
 import { idSchema, makeOptional, nameSchema, notesSchema, timestampSchema } from '../../lib/fieldSchemas';
 
@@ -14,13 +15,18 @@ export const AMENITY_LABELS: Record<Amenity, string> = {
 export const MAX_RATING = 5;
 export const MAX_NIGHT_COUNT = 3650;
 
+export const COORDINATE_RANGE_MESSAGES = {
+  lat: 'Latitude must be between −90 and 90',
+  lon: 'Longitude must be between −180 and 180',
+};
+
 export const ratingSchema = makeOptional(z.int().min(1).max(MAX_RATING));
 
 export const campsiteSchema = z.object({
   id: idSchema,
   name: nameSchema,
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: z.number().refine(isValidLatitude, COORDINATE_RANGE_MESSAGES.lat),
+  lon: z.number().refine(isValidLongitude, COORDINATE_RANGE_MESSAGES.lon),
   accuracyM: makeOptional(z.number().min(0)),
   rating: ratingSchema,
   water: z.boolean(),

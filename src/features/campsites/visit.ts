@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { groupBy } from '../../lib/collections';
 import { idSchema, localDateSchema, makeOptional, notesSchema } from '../../lib/fieldSchemas';
+import type { LocalDate } from '../../lib/localDate';
 import { compareStrings } from '../../lib/text';
 import { MAX_NIGHT_COUNT, ratingSchema } from './campsite';
 
@@ -24,8 +26,23 @@ export const visitSchema = z.object({
 });
 
 export type Visit = z.infer<typeof visitSchema>;
+/** The fields that the user edits. */
+export type VisitValues = Omit<Visit, 'id' | 'campsiteId' | 'confirmedDate'>;
 
 /** Newest first. On the same date, an open visit is the newer one. */
 export function compareVisits(left: Visit, right: Visit): number {
   return compareStrings(right.date, left.date) || Number(right.isOpen) - Number(left.isOpen);
+}
+
+export function createVisitValues(date: LocalDate): VisitValues {
+  return { date, nights: null, isOpen: false, siteNumber: null, cost: null, rating: null, notes: null };
+}
+
+/** Each list is newest first and has at least one visit. */
+export type VisitsByCampsiteId = ReadonlyMap<string, readonly Visit[]>;
+
+export function groupVisitsByCampsite(visits: readonly Visit[]): VisitsByCampsiteId {
+  const visitsByCampsiteId = groupBy(visits, (visit) => visit.campsiteId);
+  for (const campsiteVisits of visitsByCampsiteId.values()) campsiteVisits.sort(compareVisits);
+  return visitsByCampsiteId;
 }

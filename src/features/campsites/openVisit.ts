@@ -1,0 +1,87 @@
+import { countDaysBetween, toLocalDate, type LocalDate } from '../../lib/localDate';
+import { clampNumber, sumNumbers } from '../../lib/numbers';
+import type { LocationFix } from '../../platform/LocationSource';
+import { MAX_NIGHT_COUNT, type Campsite } from './campsite';
+import { calculateDistanceM } from './campsiteLocation';
+import type { Visit } from './visit';
+
+const MAX_UNCONFIRMED_DAYS = 14;
+/** Beyond the range of most errands from a campsite. */
+const MAX_PRESENCE_DISTANCE_M = 50_000;
+
+export interface OpenVisitStatus {
+  visit: Visit;
+  campsite: Campsite;
+  /**
+   * Only an `active` visit counts nights. It is `superseded` by a later overnight visit, and `unconfirmed`
+   * after MAX_UNCONFIRMED_DAYS or a distant fix, because the user may have left without ending it.
+   */
+  state: 'active' | 'unconfirmed' | 'superseded';
+  /** The arrival date of the next overnight visit, or the current date. */
+  maxDepartureDate: LocalDate;
+}
+
+interface OpenVisitContext {
+  campsite: Campsite;
+  /** The visits of all campsites. */
+  visits: readonly Visit[];
+  lastFix: LocationFix | undefined;
+  currentDate: LocalDate;
+}
+
+/** Never negative, since the current date can precede `arrivalDate` after a time zone change. */
+export function countNights(arrivalDate: LocalDate, departureDate: LocalDate): number {
+  return clampNumber(countDaysBetween(arrivalDate, departureDate), 0, MAX_NIGHT_COUNT);
+}
+
+function findNextArrivalDate(visit: Visit, visits: readonly Visit[]): LocalDate | undefined {
+  return visits
+    .filter(({ date, isOpen, nights }) => date > visit.date && (isOpen || (nights ?? 0) > 0))
+    .map(({ date }) => date)
+    .sort()[0];
+}
+
+export function getOpenVisitStatus(
+  visit: Visit,
+  { campsite, visits, lastFix, currentDate }: OpenVisitContext,
+): OpenVisitStatus {
+  const nextArrivalDate = findNextArrivalDate(visit, visits);
+  if (nextArrivalDate !== undefined) {
+    return { visit, campsite, state: 'superseded', maxDepartureDate: nextArrivalDate };
+  }
+
+  const confirmedDate = visit.confirmedDate ?? visit.date;
+  const hasExpired = countDaysBetween(confirmedDate, currentDate) > MAX_UNCONFIRMED_DAYS;
+  const hasDistantFix =
+    lastFix !== undefined &&
+    toLocalDate(lastFix.timestamp) > confirmedDate &&
+    calculateDistanceM(lastFix, campsite) > MAX_PRESENCE_DISTANCE_M;
+  return {
+    visit,
+    campsite,
+    state: hasExpired || hasDistantFix ? 'unconfirmed' : 'active',
+    maxDepartureDate: currentDate < visit.date ? visit.date : currentDate,
+  };
+}
+
+/** The 1-based number of the coming night of an active visit. */
+export function getNightNumber({ visit, maxDepartureDate }: OpenVisitStatus): number {
+  return countNights(visit.date, maxDepartureDate) + 1;
+}
+
+/** `Night 11`, or `Night 11 of 14` at a campsite with a stay limit. */
+export function formatNightNumber(status: OpenVisitStatus): string {
+  const { stayLimitNights } = status.campsite;
+  return `Night ${getNightNumber(status)}${stayLimitNights === null ? '' : ` of ${stayLimitNights}`}`;
+}
+
+/** Sums the recorded nights of `visits` and the completed nights of those that are active. */
+export function countTotalNights(visits: readonly Visit[], statuses: readonly OpenVisitStatus[]): number {
+  return sumNumbers(
+    visits.map((visit) => {
+      if (!visit.isOpen) return visit.nights ?? 0;
+      const status = statuses.find((candidate) => candidate.visit.id === visit.id);
+      return status?.state === 'active' ? getNightNumber(status) - 1 : 0;
+    }),
+  );
+}
