@@ -8,6 +8,7 @@ import type { Dependencies } from '../platform/Dependencies';
 import { DependenciesContext } from '../store/useDependencies';
 import { Spinner } from '../ui/Spinner';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { recoverApp } from './recoverApp';
 import { RunningApp } from './RunningApp';
 import { Shell } from './Shell';
 import { startApp, type AppStore } from './startApp';
@@ -19,15 +20,15 @@ type StartupState =
 function Startup({ dependencies }: { dependencies: Dependencies }): ReactNode {
   const [startup, setStartup] = useState<StartupState>({ status: 'loading' });
 
-  const runStartup = useCallback(() => {
+  const trackStartup = useCallback((storePromise: Promise<AppStore>) => {
     setStartup({ status: 'loading' });
-    startApp(dependencies).then(
+    storePromise.then(
       (store) => setStartup({ status: 'ready', store }),
       (error: unknown) => setStartup({ status: 'failed', error }),
     );
-  }, [dependencies]);
+  }, []);
 
-  useEffect(runStartup, [runStartup]);
+  useEffect(() => trackStartup(startApp(dependencies)), [trackStartup, dependencies]);
 
   if (startup.status === 'ready') {
     return (
@@ -44,7 +45,11 @@ function Startup({ dependencies }: { dependencies: Dependencies }): ReactNode {
         {startup.status === 'loading' ? (
           <Spinner label="Loading" />
         ) : (
-          <DatabaseErrorScreen error={startup.error} onRetry={runStartup} />
+          <DatabaseErrorScreen
+            error={startup.error}
+            onRetry={() => trackStartup(startApp(dependencies))}
+            onRecover={(records) => trackStartup(recoverApp(dependencies, records))}
+          />
         )}
       </StartupFrame>
     </Shell>

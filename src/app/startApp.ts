@@ -5,6 +5,12 @@ import { migrateDatabase } from '../database/migrate';
 import { MIGRATIONS } from '../database/migrations/migrations';
 import { findRows } from '../database/rowQueries';
 import type { Row, Table } from '../database/table';
+import type { BackupRecords } from '../features/backup/backupFormat';
+import {
+  createRevisionTrigger,
+  insertMissingBackupStatus,
+  replaceRecords,
+} from '../features/backup/backupRepository';
 import { insertMissingSettings } from '../features/settings/settingsRepository';
 import { selectSettings } from '../features/settings/settingsSelectors';
 import { toLocalDate } from '../lib/localDate';
@@ -43,15 +49,24 @@ function createStore(context: ThunkContext, tablesState: TablesState): AppStore 
   return store;
 }
 
-/** Opens, migrates and loads the database. On failure it closes the connection and deletes nothing. */
-export async function startApp(dependencies: Dependencies): Promise<AppStore> {
+/**
+ * Opens, migrates and loads the database. On failure it closes the connection and deletes nothing.
+ * `recoveredRecords` fills the new database of a recovery.
+ */
+export async function startApp(
+  dependencies: Dependencies,
+  recoveredRecords?: BackupRecords,
+): Promise<AppStore> {
   const connection = await dependencies.databaseFile.open();
   try {
     const database = await createDatabase(connection);
     await migrateDatabase(database, MIGRATIONS);
     const tablesState = await database.runTransaction(async (transaction) => {
       await insertMissingSettings(transaction, dependencies.locale.distanceUnit);
+      await insertMissingBackupStatus(transaction, toLocalDate(dependencies.clock.getNow()));
+      if (recoveredRecords) await replaceRecords(transaction, TABLES, recoveredRecords);
       await createChangeLog(transaction, TABLES);
+      await createRevisionTrigger(transaction, TABLES);
       return loadTables(transaction, TABLES);
     });
     return createStore({ dependencies, database, tables: TABLES }, tablesState);

@@ -1,36 +1,105 @@
+import { toLocalDate } from '../../lib/localDate';
 import type { AppThunk } from '../../store/thunk';
-import { getExportedTables, type Backup } from './backupFormat';
+import { recordDailySnapshot, recordExport, replaceAllData } from './backupCommands';
+import { getExportedTables, serializeBackup, type Backup } from './backupFormat';
+import { selectBackupStatus, selectIsDailySnapshotDue } from './backupSelectors';
+import {
+  BACKUP_TOO_LARGE_MESSAGE,
+  MAX_BACKUP_BYTE_COUNT,
+  parseBackup,
+  type ParseBackupResult,
+} from './parseBackup';
 import type { Snapshot, SnapshotKind } from './snapshot';
-import { pruneSnapshots, writeSnapshot } from './snapshotFiles';
+import { pruneSnapshots, readSnapshot, writeSnapshot } from './snapshotFiles';
 
-function captureBackup(): AppThunk<Promise<Backup>> {
+function captureBackup(): AppThunk<Promise<Backup & { revision: number }>> {
   return async (_dispatch, getState, { database, dependencies, tables }) => {
     // The store lags behind queued commands until the queue reaches this transaction.
     await database.runTransaction(() => Promise.resolve());
-    const tablesState = getState().tables;
+    const state = getState();
     return {
+      revision: selectBackupStatus(state).revision,
       exportedAt: dependencies.clock.getNow().toISOString(),
       records: Object.fromEntries(
-        getExportedTables(tables).map(({ key }) => [key, Array.from(tablesState[key]?.values() ?? [])]),
+        getExportedTables(tables).map(({ key }) => [key, Array.from(state.tables[key]?.values() ?? [])]),
       ),
     };
   };
 }
 
-function saveSnapshot(kind: SnapshotKind, protectedSnapshot?: Snapshot): AppThunk<Promise<boolean>> {
+/** Resolves with the saved revision, or with null when the snapshot was not saved. */
+function saveSnapshot(kind: SnapshotKind, protectedSnapshot?: Snapshot): AppThunk<Promise<number | null>> {
   return async (dispatch, _getState, { dependencies: { snapshotDirectory }, tables }) => {
     try {
-      await writeSnapshot(snapshotDirectory, kind, await dispatch(captureBackup()), tables);
+      const backup = await dispatch(captureBackup());
+      await writeSnapshot(snapshotDirectory, kind, backup, tables);
+      // The snapshot is saved, and the next one deletes whatever a failure leaves here.
+      await pruneSnapshots(snapshotDirectory, protectedSnapshot).catch(() => undefined);
+      return backup.revision;
     } catch {
-      return false;
+      return null;
     }
-    // The snapshot is saved, and the next one deletes whatever a failure leaves here.
-    await pruneSnapshots(snapshotDirectory, protectedSnapshot).catch(() => undefined);
-    return true;
   };
 }
 
 /** Resolves with false when the snapshot was not saved, in which case the import must not start. */
-export function savePreImportSnapshot(): AppThunk<Promise<boolean>> {
-  return saveSnapshot('import');
+export function savePreImportSnapshot(protectedSnapshot?: Snapshot): AppThunk<Promise<boolean>> {
+  return async (dispatch) => (await dispatch(saveSnapshot('import', protectedSnapshot))) !== null;
+}
+
+/** Resolves with false when a snapshot was due and was not saved. */
+export function saveDailySnapshotIfDue(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    if (!selectIsDailySnapshotDue(getState())) return true;
+    const revision = await dispatch(saveSnapshot('daily'));
+    if (revision !== null) await dispatch(recordDailySnapshot(revision));
+    return revision !== null;
+  };
+}
+
+export function exportBackup(): AppThunk<Promise<'saved' | 'canceled' | 'failed'>> {
+  return async (dispatch, _getState, { dependencies, tables }) => {
+    try {
+      const backup = await dispatch(captureBackup());
+      const outcome = await dependencies.fileTransfer.saveFile({
+        fileName: `rv-organizer-backup-${toLocalDate(backup.exportedAt)}.json`,
+        mimeType: 'application/json',
+        text: serializeBackup(backup, tables),
+      });
+      if (outcome === 'saved') await dispatch(recordExport(backup.revision));
+      return outcome;
+    } catch {
+      return 'failed';
+    }
+  };
+}
+
+/** Resolves with null when the user closes the picker. */
+export function pickBackup(): AppThunk<Promise<ParseBackupResult | null>> {
+  return (_dispatch, _getState, { dependencies, tables }) =>
+    dependencies.fileTransfer.pickFile(MAX_BACKUP_BYTE_COUNT).then(
+      (file) => {
+        if (file.status === 'canceled') return null;
+        if (file.status === 'tooLarge') return { errorMessage: BACKUP_TOO_LARGE_MESSAGE };
+        return parseBackup(file.bytes, tables);
+      },
+      () => ({ errorMessage: 'This file could not be read. Copy it to this phone and try again.' }),
+    );
+}
+
+export function loadSnapshot(snapshot: Snapshot): AppThunk<Promise<ParseBackupResult>> {
+  return (_dispatch, _getState, { dependencies, tables }) =>
+    readSnapshot(dependencies.snapshotDirectory, snapshot, tables);
+}
+
+/** `sourceSnapshot` is the snapshot that `backup` was read from, if any. */
+export function restoreBackup(
+  backup: Backup,
+  sourceSnapshot?: Snapshot,
+): AppThunk<Promise<'restored' | 'snapshotFailed' | 'writeFailed'>> {
+  return async (dispatch) => {
+    if (!(await dispatch(savePreImportSnapshot(sourceSnapshot)))) return 'snapshotFailed';
+    const { isCommitted } = await dispatch(replaceAllData(backup.records));
+    return isCommitted ? 'restored' : 'writeFailed';
+  };
 }

@@ -1,9 +1,11 @@
 import type { Table } from '../../database/table';
 import type { FileDirectory } from '../../platform/FileDirectory';
 import { serializeBackup, type Backup } from './backupFormat';
+import { parseBackupText, type ParseBackupResult } from './parseBackup';
 import {
   findExpiredSnapshots,
   formatSnapshotFileName,
+  isEmptySnapshot,
   parseSnapshotFileNames,
   type Snapshot,
   type SnapshotKind,
@@ -14,6 +16,17 @@ const TEMPORARY_SUFFIX = '.tmp';
 /** Newest first. */
 export async function listSnapshots(directory: FileDirectory): Promise<Snapshot[]> {
   return parseSnapshotFileNames(await directory.listFileNames());
+}
+
+export function readSnapshot(
+  directory: FileDirectory,
+  snapshot: Snapshot,
+  tables: readonly Table[],
+): Promise<ParseBackupResult> {
+  return directory.readFile(formatSnapshotFileName(snapshot)).then(
+    (text) => parseBackupText(text, tables),
+    () => ({ errorMessage: 'This snapshot could not be read. Try another one.' }),
+  );
 }
 
 /** Writes to a temporary name first, so that an interrupted write leaves no partial snapshot. */
@@ -46,4 +59,14 @@ export async function pruneSnapshots(directory: FileDirectory, protectedSnapshot
     if (snapshot.sequenceNumber !== protectedSnapshot?.sequenceNumber)
       await directory.deleteFile(formatSnapshotFileName(snapshot));
   }
+}
+
+/** Changes the newest snapshot with data to kind `recovery`, which those of a new database do not displace. */
+export async function retainRecoverySnapshot(directory: FileDirectory): Promise<void> {
+  const snapshot = (await listSnapshots(directory)).find((candidate) => !isEmptySnapshot(candidate));
+  if (!snapshot || snapshot.kind === 'recovery') return;
+  await directory.renameFile(
+    formatSnapshotFileName(snapshot),
+    formatSnapshotFileName({ ...snapshot, kind: 'recovery' }),
+  );
 }

@@ -1,0 +1,37 @@
+import { updateRow } from '../../database/rowQueries';
+import { SINGLETON_ID } from '../../lib/fieldSchemas';
+import { createCommand } from '../../store/createCommand';
+import type { BackupRecords } from './backupFormat';
+import { replaceRecords } from './backupRepository';
+import { calculateReminderDate } from './backupStatus';
+import { backupStatusTable } from './backupTables';
+
+/** Dispatch it through `restoreBackup`, which saves a snapshot first. */
+export const replaceAllData = createCommand(
+  'backup/dataReplaced',
+  ({ transaction, tables }, records: BackupRecords) => replaceRecords(transaction, tables, records),
+);
+
+export const recordExport = createCommand(
+  'backup/exportRecorded',
+  ({ transaction, timestamp, currentDate }, exportedRevision: number) =>
+    updateRow(transaction, backupStatusTable, SINGLETON_ID, {
+      exportedRevision,
+      exportedAt: timestamp,
+      reminderDate: calculateReminderDate(currentDate),
+    }),
+);
+
+export const recordDailySnapshot = createCommand(
+  'backup/dailySnapshotRecorded',
+  ({ transaction, currentDate }, snapshotRevision: number) =>
+    updateRow(transaction, backupStatusTable, SINGLETON_ID, { snapshotRevision, snapshotDate: currentDate }),
+);
+
+export const dismissExportReminder = createCommand(
+  'backup/exportReminderDismissed',
+  ({ transaction, currentDate }) =>
+    updateRow(transaction, backupStatusTable, SINGLETON_ID, {
+      reminderDate: calculateReminderDate(currentDate),
+    }),
+);

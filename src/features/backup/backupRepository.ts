@@ -1,0 +1,51 @@
+import type { Transaction } from '../../database/database';
+import { findRows, upsertRows } from '../../database/rowQueries';
+import type { Table } from '../../database/table';
+import type { LocalDate } from '../../lib/localDate';
+import { clearAllChecks, insertMissingDepartureChecklist } from '../checklists/checklistRepository';
+import { getRestoredTables, type BackupRecords } from './backupFormat';
+import { createInitialBackupStatus } from './backupStatus';
+import { backupStatusTable } from './backupTables';
+
+export async function insertMissingBackupStatus(
+  transaction: Transaction,
+  currentDate: LocalDate,
+): Promise<void> {
+  const storedRows = await findRows(transaction, backupStatusTable);
+  if (storedRows.length === 0)
+    await upsertRows(transaction, backupStatusTable, [createInitialBackupStatus(currentDate)]);
+}
+
+/**
+ * Increments `revision` inside each command that writes the user's data. The increment is itself logged in
+ * `change_log`, which limits it to once per command.
+ */
+export async function createRevisionTrigger(
+  transaction: Transaction,
+  tables: readonly Table[],
+): Promise<void> {
+  const deviceLocalKeys = tables.filter((table) => table.isDeviceLocal).map((table) => `'${table.key}'`);
+  await transaction.execute(
+    `CREATE TEMP TRIGGER increment_revision AFTER INSERT ON change_log
+     WHEN NEW.table_key NOT IN (${deviceLocalKeys.join(', ')})
+       AND NOT EXISTS (SELECT 1 FROM change_log WHERE table_key = '${backupStatusTable.key}')
+     BEGIN UPDATE backup_status SET revision = revision + 1; END`,
+  );
+}
+
+/** Replaces the user's data with `records`, unchecked. The stored settings stay when `records` has none. */
+export async function replaceRecords(
+  transaction: Transaction,
+  tables: readonly Table[],
+  records: BackupRecords,
+): Promise<void> {
+  const restoredTables = getRestoredTables(tables);
+  const clearedTables = restoredTables.filter((table) => table.key !== 'settings');
+
+  // Checklist items can reference a Departure list that is inserted after them.
+  await transaction.execute('PRAGMA defer_foreign_keys = ON');
+  for (const table of clearedTables.reverse()) await transaction.execute(`DELETE FROM ${table.sqlName}`);
+  for (const table of restoredTables) await upsertRows(transaction, table, records[table.key] ?? []);
+  await insertMissingDepartureChecklist(transaction);
+  await clearAllChecks(transaction);
+}
