@@ -9,8 +9,8 @@ import type { BackupRecords } from '../features/backup/backupFormat';
 import {
   createRevisionTrigger,
   insertMissingBackupStatus,
-  replaceRecords,
 } from '../features/backup/backupRepository';
+import { replaceRecords } from '../features/backup/restoreRepository';
 import { insertMissingSettings } from '../features/settings/settingsRepository';
 import { selectSettings } from '../features/settings/settingsSelectors';
 import { toLocalDate } from '../lib/localDate';
@@ -64,9 +64,9 @@ export async function startApp(
     const tablesState = await database.runTransaction(async (transaction) => {
       await insertMissingSettings(transaction, dependencies.locale.distanceUnit);
       await insertMissingBackupStatus(transaction, toLocalDate(dependencies.clock.getNow()));
-      if (recoveredRecords) await replaceRecords(transaction, TABLES, recoveredRecords);
       await createChangeLog(transaction, TABLES);
       await createRevisionTrigger(transaction, TABLES);
+      if (recoveredRecords) await replaceRecords(transaction, TABLES, recoveredRecords);
       return loadTables(transaction, TABLES);
     });
     return createStore({ dependencies, database, tables: TABLES }, tablesState);

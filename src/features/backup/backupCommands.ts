@@ -1,16 +1,8 @@
 import { updateRow } from '../../database/rowQueries';
 import { SINGLETON_ID } from '../../lib/fieldSchemas';
 import { createCommand } from '../../store/createCommand';
-import type { BackupRecords } from './backupFormat';
-import { replaceRecords } from './backupRepository';
 import { calculateReminderDate } from './backupStatus';
 import { backupStatusTable } from './backupTables';
-
-/** Dispatch it through `restoreBackup`, which saves a snapshot first. */
-export const replaceAllData = createCommand(
-  'backup/dataReplaced',
-  ({ transaction, tables }, records: BackupRecords) => replaceRecords(transaction, tables, records),
-);
 
 export const recordExport = createCommand(
   'backup/exportRecorded',

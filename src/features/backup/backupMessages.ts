@@ -47,6 +47,7 @@ function describeRequirement(issue: z.core.$ZodIssue): string {
 /** `“quantity” is -1, but must be at least 0`. */
 export function describeFieldIssue(fieldName: string, value: unknown, issue: z.core.$ZodIssue): string {
   if (value === undefined) return `“${fieldName}” is missing`;
+  if (issue.code === 'custom') return `“${fieldName}” is ${quoteValue(value)}. ${issue.message}`;
   return `“${fieldName}” is ${quoteValue(value)}, but ${describeRequirement(issue)}`;
 }
 

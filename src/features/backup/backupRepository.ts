@@ -2,8 +2,6 @@ import type { Transaction } from '../../database/database';
 import { findRows, upsertRows } from '../../database/rowQueries';
 import type { Table } from '../../database/table';
 import type { LocalDate } from '../../lib/localDate';
-import { clearAllChecks, insertMissingDepartureChecklist } from '../checklists/checklistRepository';
-import { getRestoredTables, type BackupRecords } from './backupFormat';
 import { createInitialBackupStatus } from './backupStatus';
 import { backupStatusTable } from './backupTables';
 
@@ -33,19 +31,3 @@ export async function createRevisionTrigger(
   );
 }
 
-/** Replaces the user's data with `records`, unchecked. The stored settings stay when `records` has none. */
-export async function replaceRecords(
-  transaction: Transaction,
-  tables: readonly Table[],
-  records: BackupRecords,
-): Promise<void> {
-  const restoredTables = getRestoredTables(tables);
-  const clearedTables = restoredTables.filter((table) => table.key !== 'settings');
-
-  // Checklist items can reference a Departure list that is inserted after them.
-  await transaction.execute('PRAGMA defer_foreign_keys = ON');
-  for (const table of clearedTables.reverse()) await transaction.execute(`DELETE FROM ${table.sqlName}`);
-  for (const table of restoredTables) await upsertRows(transaction, table, records[table.key] ?? []);
-  await insertMissingDepartureChecklist(transaction);
-  await clearAllChecks(transaction);
-}

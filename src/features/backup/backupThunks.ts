@@ -1,6 +1,6 @@
 import { toLocalDate } from '../../lib/localDate';
 import type { AppThunk } from '../../store/thunk';
-import { recordDailySnapshot, recordExport, replaceAllData } from './backupCommands';
+import { recordDailySnapshot, recordExport } from './backupCommands';
 import { getExportedTables, serializeBackup, type Backup } from './backupFormat';
 import { selectBackupStatus, selectIsDailySnapshotDue } from './backupSelectors';
 import {
@@ -9,6 +9,7 @@ import {
   parseBackup,
   type ParseBackupResult,
 } from './parseBackup';
+import { replaceAllData } from './restoreCommands';
 import type { Snapshot, SnapshotKind } from './snapshot';
 import { pruneSnapshots, readSnapshot, writeSnapshot } from './snapshotFiles';
 

@@ -65,13 +65,14 @@ function parseRecords(document: JsonObject, tables: readonly Table[]): BackupRec
   const missingKey = REQUIRED_KEYS.find((key) => document[key] === undefined);
   if (missingKey) throw new InvalidBackupError(`This backup is incomplete: “${missingKey}” is missing.`);
 
+  const distanceUnit = isJsonObject(document.settings) ? document.settings.distanceUnit : undefined;
   const records: Record<string, Row[]> = {};
   for (const table of getRestoredTables(tables)) {
     const references = findReferences(table, tables).map((reference) => ({
       ...reference,
       parentIds: new Set(records[reference.parentKey]?.map((row) => row.id)),
     }));
-    records[table.key] = parseEntity(table, document[table.key], references);
+    records[table.key] = parseEntity(table, document[table.key], { references, distanceUnit });
   }
   return records;
 }

@@ -4,8 +4,12 @@ import type { Reference } from './backupReferences';
 
 export type JsonObject = Record<string, unknown>;
 
-/** The references of one table, each with the ids that the file holds for its parent. */
-export type ResolvedReference = Reference & { parentIds: ReadonlySet<string> };
+interface EntityContext {
+  /** The references of the table, each with the ids that the file holds for its parent. */
+  references: readonly (Reference & { parentIds: ReadonlySet<string> })[];
+  /** The file's `settings.distanceUnit`. */
+  distanceUnit: unknown;
+}
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -18,22 +22,28 @@ function listRecords(table: Table, entity: unknown): unknown[] {
   throw new InvalidBackupError(`“${table.key}” is ${quoteValue(entity)}, but must be a list of records.`);
 }
 
-function parseRecord(table: Table, record: JsonObject, createError: (problem: string) => Error): Row {
-  const usesLastDoneAt = table.key === 'maintenanceTasks' && record.initialDoneAt === undefined;
-  const result = table.schema.safeParse(
-    usesLastDoneAt ? { ...record, initialDoneAt: record.lastDoneAt } : record,
-  );
+/** Derives the optional fields whose schema default would change the meaning of `record`. */
+function deriveMissingFields(table: Table, record: JsonObject, { distanceUnit }: EntityContext): JsonObject {
+  if (table.key === 'maintenanceTasks' && record.initialDoneAt === undefined)
+    return { ...record, initialDoneAt: record.lastDoneAt };
+  if (table.key === 'serviceRecords' && record.odometerUnit === undefined)
+    return { ...record, odometerUnit: distanceUnit };
+  return record;
+}
+
+function parseRecord(table: Table, record: JsonObject, context: EntityContext, createError: (problem: string) => Error): Row {
+  const result = table.schema.safeParse(deriveMissingFields(table, record, context));
   if (result.success) return result.data;
 
   const issue = result.error.issues[0]!;
-  if (issue.path.length === 0) throw createError('its fields contradict each other');
   const schemaFieldName = String(issue.path[0]);
-  const fieldName = usesLastDoneAt && schemaFieldName === 'initialDoneAt' ? 'lastDoneAt' : schemaFieldName;
+  const isDerived = schemaFieldName === 'initialDoneAt' && record.initialDoneAt === undefined;
+  const fieldName = isDerived ? 'lastDoneAt' : schemaFieldName;
   throw createError(describeFieldIssue(fieldName, record[fieldName], issue));
 }
 
 /** Validates the JSON value of one table. Throws `InvalidBackupError` for the first invalid record. */
-export function parseEntity(table: Table, entity: unknown, references: readonly ResolvedReference[]): Row[] {
+export function parseEntity(table: Table, entity: unknown, context: EntityContext): Row[] {
   const indexById = new Map<string, number>();
 
   return listRecords(table, entity).map((record, index) => {
@@ -45,14 +55,14 @@ export function parseEntity(table: Table, entity: unknown, references: readonly 
     const createError = (problem: string): Error =>
       new InvalidBackupError(`${describeRecord(table.key, index, record)}: ${problem}.`);
 
-    const row = parseRecord(table, record, createError);
+    const row = parseRecord(table, record, context, createError);
 
     const earlierIndex = indexById.get(row.id);
     if (earlierIndex !== undefined)
       throw createError(`“id” is ${quoteValue(row.id)}, the same as in record ${earlierIndex + 1}`);
     indexById.set(row.id, index);
 
-    for (const { fieldName, parentKey, parentIds } of references) {
+    for (const { fieldName, parentKey, parentIds } of context.references) {
       const parentId = record[fieldName];
       if (typeof parentId === 'string' && !parentIds.has(parentId))
         throw createError(`“${fieldName}” is ${quoteValue(parentId)}, which is not in “${parentKey}”`);

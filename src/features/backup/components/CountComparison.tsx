@@ -16,6 +16,8 @@ const ENTITY_LABELS = Object.entries({
   vehicles: 'Vehicles',
   maintenanceTasks: 'Tasks',
   serviceRecords: 'Service records',
+  meterReadings: 'Meter readings',
+  taskSpares: 'Linked spares',
   campsites: 'Sites',
   visits: 'Stays',
   solarProfiles: 'Solar profiles',

@@ -1,0 +1,33 @@
+import { drainChangeLog, type TableChanges } from '../../database/changeLog';
+import type { Transaction } from '../../database/database';
+import { upsertRows } from '../../database/rowQueries';
+import type { Table } from '../../database/table';
+import { runWithoutChangeLog } from '../../database/runWithoutChangeLog';
+import { clearAllChecks, insertMissingDepartureChecklist } from '../checklists/checklistRepository';
+import { getRestoredTables, type BackupRecords } from './backupFormat';
+
+/** The stored settings stay when `records` has none. */
+export function getReplacedTables(tables: readonly Table[], records: BackupRecords): Table[] {
+  return getRestoredTables(tables).filter(({ key }) => key !== 'settings' || records.settings?.length);
+}
+
+/** Replaces the user's data with `records`, and returns the rows that it wrote in addition to them. */
+export async function replaceRecords(
+  transaction: Transaction,
+  tables: readonly Table[],
+  records: BackupRecords,
+): Promise<TableChanges[]> {
+  const replacedTables = getReplacedTables(tables, records);
+
+  // Checklist items can reference a Departure list that is inserted after them.
+  await transaction.execute('PRAGMA defer_foreign_keys = ON');
+  await runWithoutChangeLog(transaction, async () => {
+    for (const table of [...replacedTables].reverse()) await transaction.execute(`DELETE FROM ${table.sqlName}`);
+    for (const table of replacedTables) await upsertRows(transaction, table, records[table.key] ?? []);
+  });
+  // The revision trigger does not see unlogged writes.
+  await transaction.execute('UPDATE backup_status SET revision = revision + 1');
+  await insertMissingDepartureChecklist(transaction);
+  await clearAllChecks(transaction);
+  return drainChangeLog(transaction, tables);
+}
