@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -12,14 +12,13 @@ import { filtersChanged, selectItemFilters } from '../inventorySlice';
 import type { Item } from '../item';
 import { EMPTY_FILTERS, type ItemFilters, type ItemListEntry } from '../itemFilters';
 import { CATEGORY_ICONS } from './categoryIcons';
-import { ItemFilterChips } from './ItemFilterChips';
 import { ItemRow } from './ItemRow';
 import { QuantitySheet } from './QuantitySheet';
 
 interface EntryListProps {
   entries: ItemListEntry[];
   filters: ItemFilters;
-  restockChip: ReactNode;
+  header: ReactElement;
   onEditQuantity: (item: Item) => void;
 }
 
@@ -29,14 +28,13 @@ const getEntryType = (entry: ItemListEntry): string => entry.type;
 const EntryList = memo(function EntryList({
   entries,
   filters,
-  restockChip,
+  header,
   onEditQuantity,
 }: EntryListProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { formatNumber } = useFormatter();
   const openItem = useCallback((itemId: string) => navigation.navigate('ItemEdit', { itemId }), [navigation]);
-  const header = useMemo(() => <ItemFilterChips restockChip={restockChip} />, [restockChip]);
 
   const renderEntry = useCallback<ListRenderItem<ItemListEntry>>(
     ({ item: entry }) =>
@@ -73,19 +71,14 @@ const EntryList = memo(function EntryList({
   );
 });
 
-export function ItemList({ restockChip }: { restockChip: ReactNode }): ReactNode {
+export function ItemList({ header }: { header: ReactElement }): ReactNode {
   // Deferred, so that a keystroke or a chip paints before the rows are replaced.
   const entries = useDeferredValue(useAppSelector(selectItemListEntries));
   const filters = useDeferredValue(useAppSelector(selectItemFilters));
   const [editedItem, setEditedItem] = useState<Item>();
   return (
     <>
-      <EntryList
-        entries={entries}
-        filters={filters}
-        restockChip={restockChip}
-        onEditQuantity={setEditedItem}
-      />
+      <EntryList entries={entries} filters={filters} header={header} onEditQuantity={setEditedItem} />
       {editedItem && <QuantitySheet item={editedItem} onClose={() => setEditedItem(undefined)} />}
     </>
   );

@@ -1,5 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -10,6 +11,7 @@ import { FloatingButton } from '../../../ui/FloatingButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useFormatter } from '../../../ui/useFormatter';
+import { ItemFilterChips } from '../components/ItemFilterChips';
 import { ItemList } from '../components/ItemList';
 import { TrailerIllustration } from '../components/TrailerIllustration';
 import { selectInventoryCounts, selectItemMap } from '../inventorySelectors';
@@ -39,15 +41,32 @@ function ItemSearchField(): ReactNode {
   );
 }
 
-export function InventoryScreen({ restockChip }: { restockChip: ReactNode }): ReactNode {
+interface InventoryScreenProps {
+  restockChip: ReactNode;
+  /** Shown above the content; it can render nothing. */
+  banner: ReactNode;
+}
+
+export function InventoryScreen({ restockChip, banner }: InventoryScreenProps): ReactNode {
   const navigation = useAppNavigation();
   const hasItems = useAppSelector((state) => selectItemMap(state).size > 0);
   const openNewItem = (): void => navigation.navigate('ItemEdit');
+
+  const listHeader = useMemo(
+    () => (
+      <View style={styles.listHeader}>
+        {banner}
+        <ItemFilterChips restockChip={restockChip} />
+      </View>
+    ),
+    [banner, restockChip],
+  );
 
   if (!hasItems) {
     return (
       <Screen title="Inventory" subtitle="Gear, pantry and spares">
         <ScrollArea>
+          {banner}
           <EmptyState
             illustration={<TrailerIllustration />}
             title="No items yet"
@@ -68,8 +87,10 @@ export function InventoryScreen({ restockChip }: { restockChip: ReactNode }): Re
 
   return (
     <Screen title="Inventory" subtitle={<InventorySummary />} headerContent={<ItemSearchField />}>
-      <ItemList restockChip={restockChip} />
+      <ItemList header={listHeader} />
       <FloatingButton label="Add item" icon={Plus} onPress={openNewItem} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { gap: 8 } });

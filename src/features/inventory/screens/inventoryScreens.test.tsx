@@ -1,0 +1,200 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { METRIC_LOCALE } from '../../../../dev/fakes/locales';
+import { buildItem } from '../../../../test/builders/buildItem';
+import { fillFields, pressButton, pressControl } from '../../../../test/support/interactions';
+import { renderApp } from '../../../../test/support/renderApp';
+
+function queryItems(dependencies, columns) {
+  return dependencies.databaseFile.query(`SELECT ${columns} FROM items ORDER BY name`);
+}
+
+describe('item list', () => {
+  test('a long press opens numeric entry, which sets the quantity', async () => {
+    await renderApp({ items: [buildItem()] });
+
+    await fireEvent(screen.getByRole('button', { name: 'Increase Rice' }), 'longPress');
+    await fillFields({ Quantity: '12,5' });
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Set Rice, now 12.5' })).toBeOnTheScreen();
+  });
+
+  test('announces the quantity after a step', async () => {
+    const { dependencies } = await renderApp({
+      items: [buildItem({ quantity: 2, unit: 'lb', lowThreshold: 1 })],
+    });
+
+    await pressButton('Decrease Rice');
+
+    expect(dependencies.system.announceMessage).toHaveBeenCalledWith('Rice: 1 lb, low');
+  });
+
+  test('shows the Expired badge after the expiry date', async () => {
+    await renderApp({ items: [buildItem({ expiry: '2027-05-13' })] });
+
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
+  });
+
+  test('Clear filters leaves the No matches state', async () => {
+    await renderApp({ items: [buildItem()] });
+    await fillFields({ 'Search items or bins': 'kayak' });
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByText('Rice')).toBeOnTheScreen();
+  });
+
+  test('renames a bin for all of its items', async () => {
+    const items = [
+      buildItem({ name: 'Rice', binId: 'B3' }),
+      buildItem({ name: 'Tea', binId: 'b3' }),
+      buildItem({ name: 'Wine', binId: 'B30' }),
+    ];
+    const { dependencies } = await renderApp({ items });
+    await pressButton('Any bin');
+    await pressControl('radio', /^B3\s*2 items/);
+
+    await pressButton('Rename bin');
+    await fillFields({ Bin: 'Pantry' });
+    await pressButton('Rename');
+
+    expect(queryItems(dependencies, 'bin_id')).toEqual([
+      { bin_id: 'Pantry' },
+      { bin_id: 'Pantry' },
+      { bin_id: 'B30' },
+    ]);
+  });
+});
+
+describe('item form', () => {
+  test.each([
+    [{ Name: ' ' }, 'This is required'],
+    [{ Name: 'Tea', Quantity: '' }, 'Enter a number, like 1 or 1.5'],
+    [{ Name: 'Tea', Quantity: '2 lb' }, 'Enter a number, like 1 or 1.5'],
+    [{ Name: 'Tea', Quantity: '-1' }, 'Enter 0 or more'],
+  ])('rejects %j with "%s"', async (textByLabel, expectedMessage) => {
+    await renderApp();
+    await pressButton('Add item');
+
+    await fillFields(textByLabel);
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('reads an ambiguous mark by the locale', async () => {
+    const { dependencies } = await renderApp({}, (fakes) => (fakes.locale = METRIC_LOCALE));
+    await pressButton('Add item');
+
+    await fillFields({ Name: 'Flour', Quantity: '1,250' });
+    await pressButton('Save');
+
+    expect(queryItems(dependencies, 'quantity')).toEqual([{ quantity: 1.25 }]);
+  });
+
+  test('stores the date that is selected in the calendar', async () => {
+    const { dependencies } = await renderApp({ items: [buildItem()] });
+    await pressButton(/^Rice/);
+
+    await pressButton('Expiry date, None');
+    await pressButton('Next year');
+    await pressControl('radio', 'May 3, 2028');
+    await pressButton('Save');
+
+    expect(queryItems(dependencies, 'expiry')).toEqual([{ expiry: '2028-05-03' }]);
+  });
+
+  test('Save and add another keeps the category and bin', async () => {
+    const { dependencies } = await renderApp();
+    await pressButton('Add item');
+    await pressControl('radio', 'Spares');
+    await fillFields({ Name: 'Fuses', Bin: 'C1', Unit: 'pcs' });
+
+    await pressButton('Save and add another');
+    await fillFields({ Name: 'Tape' });
+    await pressButton('Save');
+
+    expect(queryItems(dependencies, 'name, category, bin_id, unit')).toEqual([
+      { name: 'Fuses', category: 'Spares', bin_id: 'C1', unit: 'pcs' },
+      { name: 'Tape', category: 'Spares', bin_id: 'C1', unit: '' },
+    ]);
+  });
+
+  test('a second press of Save and add another does not add a second item', async () => {
+    const { dependencies } = await renderApp();
+    await pressButton('Add item');
+    await fillFields({ Name: 'Fuses' });
+
+    await pressButton('Save and add another');
+    await pressButton('Save and add another');
+
+    expect(queryItems(dependencies, 'name')).toEqual([{ name: 'Fuses' }]);
+  });
+
+  test('shows a notice for a duplicate name', async () => {
+    await renderApp({ items: [buildItem({ name: 'Rice', binId: 'B3' })] });
+    await pressButton('Add item');
+
+    await fillFields({ Name: 'rice' });
+
+    expect(screen.getByText(/You already have “Rice”, in bin B3/)).toBeOnTheScreen();
+  });
+
+  test('a bin suggestion fills the field', async () => {
+    await renderApp({ items: [buildItem({ binId: 'Front bay' })] });
+    await pressButton('Add item');
+
+    await fireEvent(screen.getByLabelText('Bin'), 'focus');
+    await pressButton('Use Front bay');
+
+    expect(screen.getByLabelText('Bin')).toHaveDisplayValue('Front bay');
+  });
+
+  test('keeps the input when the save fails', async () => {
+    const { dependencies } = await renderApp();
+    await pressButton('Add item');
+    await fillFields({ Name: 'Tea' });
+    dependencies.databaseFile.beforeExecute = (sql) => {
+      if (sql === 'COMMIT') throw new Error('SQLITE_FULL');
+    };
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tea');
+  });
+
+  test.each([
+    ['Delete', 0],
+    ['Cancel', 1],
+  ])('answering %s to the delete confirmation leaves %d items', async (answer, expectedCount) => {
+    const { dependencies } = await renderApp({ items: [buildItem()] });
+    await pressButton(/^Rice/);
+
+    await pressButton('Delete item');
+    await pressButton(answer);
+
+    expect(queryItems(dependencies, 'name')).toHaveLength(expectedCount);
+  });
+});
+
+describe('packing lists', () => {
+  test('adds only the selected items', async () => {
+    const { dependencies } = await renderApp();
+    await pressButton('Start from a packing list');
+
+    await pressControl('checkbox', /^Coffee/);
+    await pressButton('Add 1 item');
+
+    expect(queryItems(dependencies, 'name, quantity')).toEqual([{ name: 'Coffee', quantity: 2 }]);
+  });
+
+  test('Select all skips an item that is stored already', async () => {
+    await renderApp({ items: [buildItem({ name: 'rice' })] });
+    await pressButton('Packing lists');
+
+    await pressButton('Select all');
+
+    expect(screen.getByRole('button', { name: 'Add 9 items' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,20 @@
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks';
+import { Chip } from '../../../ui/Chip';
+import { useFormatter } from '../../../ui/useFormatter';
+import { selectRestockNeeds } from '../restockSelectors';
+
+export function RestockChip(): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatter();
+  const needCount = useAppSelector((state) => selectRestockNeeds(state).length);
+  return (
+    <Chip
+      icon={ShoppingBasket}
+      label={needCount === 0 ? 'Restock' : `Restock ${formatNumber(needCount)}`}
+      onPress={() => navigation.navigate('Restock')}
+    />
+  );
+}
