@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../store/hooks';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -17,12 +18,13 @@ interface TabButtonProps {
 
 const TabButton = memo(function TabButton({ tab, index, isSelected, onSelect }: TabButtonProps): ReactNode {
   const { colors } = useTheme();
+  const overdueCount = useAppSelector((state) => tab.selectOverdueCount?.(state) ?? 0);
   const color = isSelected ? 'primary' : 'textMuted';
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={tab.label}
+      aria-label={overdueCount === 0 ? tab.label : `${tab.label}, ${overdueCount} overdue`}
       onPress={() => onSelect(index)}
       style={styles.tab}
     >
@@ -33,6 +35,13 @@ const TabButton = memo(function TabButton({ tab, index, isSelected, onSelect }: 
         ]}
       >
         <Icon icon={tab.icon} color={color} />
+        {overdueCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors.danger }]}>
+            <Text variant="tab" color="onSolid">
+              {overdueCount > 99 ? '99+' : overdueCount}
+            </Text>
+          </View>
+        )}
       </View>
       <Text variant="tab" color={color} numberOfLines={1}>
         {tab.label}
@@ -79,6 +88,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: 4 },
   tab: { flexGrow: 1, flexBasis: 'auto', alignItems: 'center', gap: 2, paddingVertical: 7 },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    left: 31,
+    minWidth: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    borderRadius: 9,
+  },
   indicator: {
     width: 56,
     height: 32,

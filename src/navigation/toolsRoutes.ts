@@ -1,4 +1,8 @@
 export type ToolsRoutes = {
   Tools: undefined;
-  Checklist: undefined;
+  /** Without parameters it shows the Departure list. */
+  Checklist: { checklistId: string } | undefined;
+  ChecklistEdit: { checklistId: string };
+  ChecklistHistory: { checklistId: string };
+  ChecklistNew: undefined;
 };

@@ -44,7 +44,10 @@ export function Header({ title, subtitle, headerContent }: HeaderProps): ReactNo
   const isTabRoot = useNavigationState((state) => state.routes[0]?.key === routeKey);
 
   return (
-    <View style={[styles.header, { backgroundColor: colors.header, paddingTop: insets.top + 10 }]}>
+    <View
+      testID="header"
+      style={[styles.header, { backgroundColor: colors.header, paddingTop: insets.top + 10 }]}
+    >
       <ContourBackground />
       <View style={styles.titleRow}>
         {!isTabRoot && (

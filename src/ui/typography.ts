@@ -25,6 +25,7 @@ const TEXT_VARIANTS = {
   quantity: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 26, maxScale: 1.6 },
   rowTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   monthTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22, maxScale: 1.2 },
+  tileTitle: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },
   label: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/preview';
+import { pressButton, pressButtons } from '../support/preview';
 
 export const APP_SCENARIOS = [
   {
@@ -13,4 +13,19 @@ export const APP_SCENARIOS = [
     run: (page) => pressButton(page, 'Increase Coffee'),
     text: 'Could not save',
   },
+
+  { name: 'settings', run: (page) => pressButton(page, 'Settings'), text: 'Distance unit' },
+  {
+    name: 'settings-unit',
+    run: (page) => pressButtons(page, 'Settings', /^Distance unit/),
+    text: 'Kilometers',
+  },
+  {
+    name: 'settings-due-soon',
+    run: (page) => pressButtons(page, 'Settings', /^Due Soon window/),
+    text: /^Days before/,
+  },
+  { name: 'settings-about', run: (page) => pressButtons(page, 'Settings', /^About/), text: 'GeoNames' },
+  { name: 'tools-filled', tab: 'Tools', text: 'My rig' },
+  { name: 'tools-empty', query: { dataset: 'empty' }, tab: 'Tools', text: 'My rig' },
 ];

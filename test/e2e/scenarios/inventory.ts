@@ -65,4 +65,53 @@ export const INVENTORY_SCENARIOS = [
     },
     text: 'Delete Coffee?',
   },
+
+  {
+    name: 'inventory-packing-lists',
+    async run(page) {
+      await pressButton(page, 'Packing lists');
+      await pressControl(page, 'checkbox', /^Drinking water/);
+    },
+    text: 'Add 1 item',
+  },
+  {
+    name: 'restock-filled',
+    async run(page) {
+      await pressButton(page, /^Restock/);
+      await pressControl(page, 'checkbox', /^Coffee/);
+    },
+    text: 'Bought 1 bag',
+  },
+  {
+    name: 'restock-extreme',
+    query: { dataset: 'extreme' },
+    run: (page) => pressButton(page, /^Restock/),
+    text: 'to buy',
+  },
+  {
+    name: 'restock-expiry',
+    async run(page) {
+      await pressButton(page, /^Restock/);
+      await pressControl(page, 'checkbox', /^Oat milk/);
+    },
+    text: 'New expiry date',
+  },
+  {
+    name: 'restock-quantity',
+    async run(page) {
+      await pressButton(page, /^Restock/);
+      await pressButton(page, /^Buy .* of Coffee/);
+    },
+    text: 'Quantity to buy',
+  },
+  {
+    name: 'restock-empty',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await openNewItem(page, { Name: 'Rice' });
+      await pressButton(page, 'Save');
+      await pressButton(page, 'Restock');
+    },
+    text: 'Fully stocked',
+  },
 ];

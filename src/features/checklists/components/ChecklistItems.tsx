@@ -1,0 +1,88 @@
+import History from 'lucide-react-native/icons/history';
+import { memo, useCallback, type ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useNow } from '../../../navigation/useNow';
+import type { CommandOutcome } from '../../../store/createCommand';
+import { useAppDispatch } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { RowCard } from '../../../ui/Card';
+import { CheckboxRow } from '../../../ui/CheckboxRow';
+import { Notice } from '../../../ui/Notice';
+import { useFormatter } from '../../../ui/useFormatter';
+import {
+  DEPARTURE_CHECKLIST_ID,
+  getStaleCheckAgeMs,
+  type ChecklistItem,
+  type Completion,
+} from '../checklist';
+import { finishChecklist, setItemChecked } from '../checklistRunCommands';
+import { OverdueTasksNotice } from './OverdueTasksNotice';
+
+interface ChecklistItemsProps {
+  checklistId: string;
+  items: readonly ChecklistItem[];
+  onReset: () => void;
+  onComplete: (completion: Completion) => void;
+}
+
+interface ItemCheckboxProps {
+  item: ChecklistItem;
+  onChange: (itemId: string, checked: boolean) => void;
+}
+
+const ItemCheckbox = memo(function ItemCheckbox({ item, onChange }: ItemCheckboxProps): ReactNode {
+  return (
+    <CheckboxRow
+      title={item.label}
+      isChecked={item.checked}
+      onChange={(checked) => onChange(item.id, checked)}
+    />
+  );
+});
+
+export function ChecklistItems({ checklistId, items, onReset, onComplete }: ChecklistItemsProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { formatAge } = useFormatter();
+  const staleCheckAgeMs = getStaleCheckAgeMs(items, useNow());
+
+  const handleOutcome = useCallback(
+    (outcome: CommandOutcome<Completion | null>) => {
+      if (outcome.isCommitted && outcome.result) onComplete(outcome.result);
+    },
+    [onComplete],
+  );
+  const changeItem = useCallback(
+    (itemId: string, checked: boolean) => dispatch(setItemChecked({ itemId, checked })).then(handleOutcome),
+    [dispatch, handleOutcome],
+  );
+
+  return (
+    <>
+      {checklistId === DEPARTURE_CHECKLIST_ID && <OverdueTasksNotice />}
+      {staleCheckAgeMs !== null && (
+        <Notice
+          tone="warning"
+          title={`Ticked ${formatAge(staleCheckAgeMs)} ago`}
+          message="Things may have changed since then."
+        >
+          <Button label="Start over" variant="secondary" onPress={onReset} />
+        </Notice>
+      )}
+      <RowCard>
+        {items.map((item) => (
+          <ItemCheckbox key={item.id} item={item} onChange={changeItem} />
+        ))}
+      </RowCard>
+      {items.every((item) => item.checked) && (
+        <Button label="Finish" onPress={() => dispatch(finishChecklist(checklistId)).then(handleOutcome)} />
+      )}
+      <Button
+        label="History"
+        variant="text"
+        icon={History}
+        onPress={() => navigation.navigate('ChecklistHistory', { checklistId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks';
+import { RowCard } from '../../../ui/Card';
+import { ListRow } from '../../../ui/ListRow';
+import { useFormatter } from '../../../ui/useFormatter';
+import { selectTaskSummaries } from '../../maintenance/maintenanceSelectors';
+
+const MAX_NAME_COUNT = 3;
+
+/** One row, so that the checklist itself stays in view however many tasks are overdue. */
+export function OverdueTasksNotice(): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatNumber } = useFormatter();
+  const tasks = useAppSelector(selectTaskSummaries).flatMap(({ task, status }) =>
+    status === 'overdue' ? [task] : [],
+  );
+  const [firstTask] = tasks;
+  if (!firstTask) return null;
+
+  const names = tasks.slice(0, MAX_NAME_COUNT).map((task) => task.name);
+  const rowProps =
+    tasks.length === 1
+      ? {
+          title: firstTask.name,
+          detail: 'Service is overdue',
+          onPress: () => navigation.navigate('TaskDetail', { taskId: firstTask.id }),
+        }
+      : {
+          title: `${formatNumber(tasks.length)} tasks overdue`,
+          detail: names.join(', ') + (tasks.length > names.length ? ' and more' : ''),
+          onPress: () => navigation.navigate('Maintenance'),
+        };
+  return (
+    <RowCard>
+      <ListRow icon={TriangleAlert} tone="danger" {...rowProps} />
+    </RowCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { useToast } from '../../../ui/overlays/ToastProvider';
+import { Text } from '../../../ui/Text';
+import { useFormatter } from '../../../ui/useFormatter';
+import { DEPARTURE_CHECKLIST_ID } from '../checklist';
+import { addChecklist, addChecklistItems } from '../checklistEditCommands';
+import { selectChecklists } from '../checklistSelectors';
+import { type ChecklistTemplate } from '../checklistTemplates';
+
+interface TemplateSheetProps {
+  template: ChecklistTemplate;
+  onSaved: (checklistId: string) => void;
+  onClose: () => void;
+}
+
+export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { formatCount } = useFormatter();
+  const [isSaving, setIsSaving] = useState(false);
+  const { checklistName, labels } = template;
+  const existingChecklistId = useAppSelector((state) =>
+    checklistName === undefined
+      ? DEPARTURE_CHECKLIST_ID
+      : selectChecklists(state).find(({ name }) => name === checklistName)?.id,
+  );
+
+  async function applyTemplate(): Promise<void> {
+    setIsSaving(true);
+    if (existingChecklistId === undefined) {
+      const outcome = await dispatch(addChecklist({ name: checklistName ?? template.title, labels }));
+      if (outcome.isCommitted) onSaved(outcome.result);
+    } else {
+      const outcome = await dispatch(addChecklistItems({ checklistId: existingChecklistId, labels }));
+      if (outcome.isCommitted) {
+        showToast({
+          message:
+            outcome.result === 0
+              ? 'The list has all of these steps already'
+              : `Added ${formatCount(outcome.result, 'step')}`,
+        });
+        onSaved(existingChecklistId);
+      }
+    }
+    setIsSaving(false);
+  }
+
+  const buttonLabel =
+    existingChecklistId === undefined ? 'Add list' : `Add to ${checklistName ?? 'Departure'}`;
+  return (
+    <Sheet
+      title={template.title}
+      subtitle="Typical steps. Your rig’s manual comes first."
+      onClose={onClose}
+      footer={<Button label={buttonLabel} isDisabled={isSaving} onPress={applyTemplate} />}
+    >
+      <Card>
+        {labels.map((label, index) => (
+          <Text key={label}>
+            {index + 1}. {label}
+          </Text>
+        ))}
+      </Card>
+    </Sheet>
+  );
+}
