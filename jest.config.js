@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/test/support/jestEnvironment.js',
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -32,6 +32,7 @@ export function Shell({ isNightMode, currentDate, children }: ShellProps): React
         <ReduceMotionContext value={isMotionReduced}>
           {/* Edge-to-edge disables adjustResize, so Android needs the padding too. */}
           <KeyboardAvoidingView
+            testID="keyboard-avoiding-view"
             behavior="padding"
             style={[styles.fill, { backgroundColor: theme.colors.background }]}
           >

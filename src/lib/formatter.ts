@@ -29,6 +29,12 @@ export interface Formatter {
   getCurrencySymbol(): string;
 }
 
+/** `String` uses exponent notation below 1e-6, which `parseDecimal` rejects. */
+function toPlainDigits(value: number): string {
+  const digits = String(value);
+  return digits.includes('e-') ? value.toFixed(20).replace(/0+$/, '') : digits;
+}
+
 /** Defers `create` to the first use; an Intl constructor takes milliseconds on Hermes. */
 function createLazyValue<Value>(create: () => Value): () => Value {
   let value: Value | undefined;
@@ -103,7 +109,7 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
     formatNumber,
     formatFixed: (value, decimalCount) =>
       localizeDigits(roundToDecimals(value, decimalCount).toFixed(decimalCount)),
-    formatInput: (value) => (value === null ? '' : String(value).replace('.', decimalSeparator)),
+    formatInput: (value) => (value === null ? '' : toPlainDigits(value).replace('.', decimalSeparator)),
     formatCount,
     formatCurrency: (amount) => getCurrencyFormat().format(amount),
     formatDistance,
