@@ -1,0 +1,89 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { NoMatches } from '../../../ui/EmptyState';
+import { List } from '../../../ui/List';
+import type { Campsite } from '../campsite';
+import { selectOpenVisitStatuses } from '../campsitesSelectors';
+import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
+import { useFilteredCampsites } from '../useFilteredCampsites';
+import { useSortedCampsites } from '../useSortedCampsites';
+import { CampsiteListControls } from './CampsiteListControls';
+import { CampsiteRow } from './CampsiteRow';
+import { FilteredCampsiteMap } from './FilteredCampsiteMap';
+import { FixAgeText } from './FixAgeText';
+import { OpenVisitCard } from './OpenVisitCard';
+
+const MAP_HEIGHT_FRACTION = 0.2;
+
+const Overview = memo(function Overview(): ReactNode {
+  const navigation = useAppNavigation();
+  const statuses = useAppSelector(selectOpenVisitStatuses);
+  const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_FRACTION);
+  return (
+    <View style={styles.overview}>
+      {statuses.map((status) => (
+        <OpenVisitCard key={status.visit.id} status={status} />
+      ))}
+      <View style={{ height: mapHeight }}>
+        <FilteredCampsiteMap onExpand={() => navigation.navigate('CampsiteMap')} />
+      </View>
+    </View>
+  );
+});
+
+function ListHeader(): ReactNode {
+  // During a search the results need the room above the keyboard.
+  const hasQuery = useDeferredValue(useAppSelector((state) => selectCampsiteFilters(state).query !== ''));
+  return (
+    <View style={styles.header}>
+      {!hasQuery && <Overview />}
+      <CampsiteListControls />
+      <FixAgeText />
+    </View>
+  );
+}
+
+const getCampsiteKey = (campsite: Campsite): string => campsite.id;
+
+interface RowListProps {
+  campsites: readonly Campsite[];
+  query: string;
+}
+
+const RowList = memo(function RowList({ campsites, query }: RowListProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const openCampsite = useCallback(
+    (campsiteId: string) => navigation.navigate('CampsiteDetail', { campsiteId }),
+    [navigation],
+  );
+  const renderRow = useCallback<ListRenderItem<Campsite>>(
+    ({ item: campsite }) => <CampsiteRow campsite={campsite} onOpen={openCampsite} />,
+    [openCampsite],
+  );
+  return (
+    <List
+      data={campsites}
+      renderItem={renderRow}
+      keyExtractor={getCampsiteKey}
+      scrollResetKey={query}
+      ListHeaderComponent={ListHeader}
+      ListEmptyComponent={<NoMatches onClearFilters={() => dispatch(filtersCleared())} />}
+    />
+  );
+});
+
+export function CampsiteList(): ReactNode {
+  const campsites = useFilteredCampsites(useSortedCampsites(useAppSelector(selectSortOrder)));
+  const query = useDeferredValue(useAppSelector((state) => selectCampsiteFilters(state).query));
+  return <RowList campsites={campsites} query={query} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 6, paddingBottom: 6 },
+  overview: { gap: 10, paddingTop: 2 },
+});
