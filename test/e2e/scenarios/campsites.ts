@@ -1,1 +1,145 @@
-export const CAMPSITES_SCENARIOS = [];
+import { fillFields, pressButton, pressControl } from '../support/preview';
+
+const openCalfCreek = (page) => pressButton(page, /^Calf Creek/);
+const pressSaveHere = (page) => pressButton(page, 'Save here');
+
+/** The search brings the row into the rendered part of the list on any screen size. */
+async function openCampsite(page, name) {
+  await fillFields(page, { 'Search sites': name });
+  await pressButton(page, new RegExp(`^${name}`));
+}
+
+async function openEditForm(page) {
+  await openCalfCreek(page);
+  await pressButton(page, 'Edit site');
+}
+
+async function openManualForm(page) {
+  await pressButton(page, 'Enter coordinates');
+  await page.getByText('New site').waitFor();
+}
+
+const SCENARIOS = [
+  { name: 'empty', query: { dataset: 'empty' }, text: 'No sites yet' },
+  { name: 'filled', text: /mi [NSEW]+ of .+, UT/ },
+  { name: 'extreme', query: { dataset: 'extreme' }, text: 'Past the stay limit' },
+  {
+    name: 'extreme-rows',
+    query: { dataset: 'extreme' },
+    run: (page) => fillFields(page, { 'Search sites': 'a' }),
+    text: 'No stays yet',
+  },
+  {
+    name: 'nearest-dump-station',
+    async run(page) {
+      await pressControl(page, 'radio', 'Nearest');
+      await pressControl(page, 'checkbox', 'Dump station');
+    },
+    text: 'Fruita',
+  },
+  {
+    name: 'nearest-denied',
+    query: { location: 'denied' },
+    run: (page) => pressControl(page, 'radio', 'Nearest'),
+    text: 'Location permission is off',
+  },
+  { name: 'no-matches', run: (page) => fillFields(page, { 'Search sites': 'kayak' }), text: 'No matches' },
+  { name: 'menu', run: (page) => pressButton(page, 'Add, import or export sites'), text: 'Import or export' },
+  { name: 'stay-ended', run: (page) => pressButton(page, 'End stay'), text: 'Stay ended after 10 nights' },
+  {
+    name: 'stay-superseded',
+    async run(page) {
+      await openCampsite(page, 'Fruita');
+      await pressButton(page, 'Start stay');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Clear search');
+    },
+    text: 'When did you leave Calf Creek?',
+  },
+  {
+    name: 'end-stay-sheet',
+    async run(page) {
+      await openCampsite(page, 'Fruita');
+      await pressButton(page, 'Start stay');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Clear search');
+      await pressButton(page, 'Set the date');
+    },
+    text: 'Left on',
+  },
+  { name: 'save-denied', query: { location: 'denied' }, run: pressSaveHere, text: 'permission is off' },
+  { name: 'save-switched-off', query: { location: 'unavailable' }, run: pressSaveHere, text: 'switched off' },
+  {
+    name: 'save-approximate',
+    query: { location: 'approximate' },
+    run: pressSaveHere,
+    text: 'Precise location',
+  },
+  { name: 'save-timeout', query: { location: 'timeout' }, run: pressSaveHere, text: 'No GPS fix' },
+  {
+    name: 'save-nearby',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await pressSaveHere(page);
+      await pressButton(page, 'Save');
+      await page.getByText('1 site').waitFor();
+      await pressSaveHere(page);
+    },
+    text: 'Stayed here again',
+  },
+  { name: 'form-new', run: pressSaveHere, text: 'Camping here now' },
+  { name: 'form-inaccurate', query: { location: 'inaccurate' }, run: pressSaveHere, text: 'Weak GPS fix' },
+  {
+    name: 'form-errors',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await openManualForm(page);
+      await fillFields(page, { Latitude: '95' });
+      await pressButton(page, 'Save');
+    },
+    text: 'Latitude must be between',
+  },
+  {
+    name: 'form-paste',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await openManualForm(page);
+      await pressButton(page, 'Paste a location');
+      await fillFields(page, { 'Coordinates or map link': 'https://maps.app.goo.gl/a1B2c3' });
+      await pressButton(page, 'Use these coordinates');
+    },
+    text: 'needs a connection',
+  },
+  { name: 'form-edit', run: openEditForm, text: 'Visit dates' },
+  {
+    name: 'form-delete',
+    async run(page) {
+      await openEditForm(page);
+      await pressButton(page, 'Delete site');
+    },
+    text: 'and its 2 stays',
+  },
+  { name: 'page-open-stay', run: openCalfCreek, text: 'Open in Maps' },
+  { name: 'page-stays', run: (page) => openCampsite(page, 'Willow Springs'), text: 'Open in Maps' },
+  { name: 'page-no-stays', run: (page) => openCampsite(page, 'City of Rocks'), text: 'Not rated yet' },
+  {
+    name: 'page-extreme',
+    query: { dataset: 'extreme' },
+    run: (page) => openCampsite(page, 'Grand Staircase'),
+    text: 'Weak GPS fix',
+  },
+  {
+    name: 'stay-sheet',
+    async run(page) {
+      await openCampsite(page, 'Willow Springs');
+      await pressButton(page, /^Apr 21, 2027/);
+    },
+    text: 'Site number',
+  },
+];
+
+export const CAMPSITES_SCENARIOS = SCENARIOS.map((scenario) => ({
+  ...scenario,
+  name: `campsites-${scenario.name}`,
+  tab: 'Camp Log',
+}));

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { NoMatches } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
+import { RADIUS, useTheme } from '../../../ui/theme';
 import type { Campsite } from '../campsite';
 import { selectOpenVisitStatuses } from '../campsitesSelectors';
 import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
@@ -21,6 +22,7 @@ const MAP_HEIGHT_FRACTION = 0.2;
 
 const Overview = memo(function Overview(): ReactNode {
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const statuses = useAppSelector(selectOpenVisitStatuses);
   const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_FRACTION);
   return (
@@ -28,7 +30,7 @@ const Overview = memo(function Overview(): ReactNode {
       {statuses.map((status) => (
         <OpenVisitCard key={status.visit.id} status={status} />
       ))}
-      <View style={{ height: mapHeight }}>
+      <View style={[styles.map, { height: mapHeight, borderColor: colors.border }]}>
         <FilteredCampsiteMap onExpand={() => navigation.navigate('CampsiteMap')} />
       </View>
     </View>
@@ -85,5 +87,6 @@ export function CampsiteList(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingBottom: 6 },
+  map: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.card },
   overview: { gap: 10, paddingTop: 2 },
 });
