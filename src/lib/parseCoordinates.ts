@@ -98,7 +98,7 @@ function isAnglePair(first: Angle, second: Angle): boolean {
   return first.axis !== second.axis;
 }
 
-function parsePairText(text: string): CoordinatePairResult {
+function parsePairText(text: string, firstAxis: CoordinateAxis): CoordinatePairResult {
   const pairText = normalizeSymbols(text.replace(AXIS_LABELS, '$1 ')).replace(/^[([]|[)\]]$/g, '');
   // `38,57` is one number with a decimal comma.
   const canBePair = pairText.length <= MAX_PAIR_LENGTH && parseUngroupedDecimal(pairText) === null;
@@ -108,7 +108,7 @@ function parsePairText(text: string): CoordinatePairResult {
     const second = parseAngle(tail);
     if (!first || !second || !isAnglePair(first, second)) continue;
     const [lat, lon] =
-      first.axis === 'lon' ? [second.degrees, first.degrees] : [first.degrees, second.degrees];
+      (first.axis ?? firstAxis) === 'lon' ? [second.degrees, first.degrees] : [first.degrees, second.degrees];
     const isInRange = Math.abs(lat) <= MAX_DEGREES.lat && Math.abs(lon) <= MAX_DEGREES.lon;
     return isInRange ? { status: 'parsed', lat, lon } : { status: 'failed', reason: 'outOfRange' };
   }
@@ -117,16 +117,16 @@ function parsePairText(text: string): CoordinatePairResult {
 
 /**
  * Reads a latitude and a longitude in any notation of `parseCoordinate`, a `geo:` URI, or a Google, Apple or
- * OpenStreetMap link. Latitude is first unless hemisphere letters give the order.
+ * OpenStreetMap link. `firstAxis` applies unless hemisphere letters, labels or the link give the order.
  */
-export function parseCoordinatePair(text: string): CoordinatePairResult {
+export function parseCoordinatePair(text: string, firstAxis: CoordinateAxis = 'lat'): CoordinatePairResult {
   const boundedText = text.slice(0, MAX_TEXT_LENGTH);
   const link = findLink(boundedText);
-  if (link === null) return parsePairText(boundedText);
+  if (link === null) return parsePairText(boundedText, AXIS_LABELS.test(boundedText) ? 'lat' : firstAxis);
   if (isShortenedLink(link)) return { status: 'failed', reason: 'shortenedLink' };
 
   const result = extractCoordinateTexts(link)
-    .map(parsePairText)
+    .map((coordinateText) => parsePairText(coordinateText, 'lat'))
     .find((candidate) => candidate.status === 'parsed' || candidate.reason === 'outOfRange');
   return result ?? { status: 'failed', reason: 'linkWithoutCoordinates' };
 }

@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+import { groupBy } from '../../../lib/collections';
+import { ImportError, MAX_COLUMN_COUNT, MAX_RECORD_COUNT } from '../importError';
+import type { ImportFormat, SourceRow, SourceTable } from '../importFormat';
+import { detectLayout, getDataRows, MAX_HEADER_INDEX } from './columnLayout';
+
+/** The comma is last and so loses a tie, because it is also a decimal mark and common in text. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 32_768;
+const SAMPLE_ROW_COUNT = 50;
+
+interface ParsedRows {
+  rows: SourceRow[];
+  /** The number of the first row with an unbalanced quote. */
+  malformedRowNumber: number | null;
+}
+
+/** Garmin POI files have a space before an opening quote, which papaparse would read as an unquoted cell. */
+function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  return text.replace(new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+}
+
+/** Stops after `maxRowCount` rows that are not empty. */
+function parseRows(text: string, delimiter: string, maxRowCount: number): ParsedRows {
+  const result: ParsedRows = { rows: [], malformedRowNumber: null };
+  let rowNumber = 0;
+  Papa.parse<string[]>(removeSpaceBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors }, parser) {
+      rowNumber += 1;
+      if (errors.length > 0) result.malformedRowNumber ??= rowNumber;
+      if (cells.some((cell) => cell.trim() !== '')) result.rows.push({ number: rowNumber, cells });
+      if (result.rows.length >= maxRowCount) parser.abort();
+    },
+  });
+  return result;
+}
+
+/** Ranks by the number of recognized columns, then by the number of rows that have the same width. */
+function scoreDelimiter(format: ImportFormat, sampleText: string, delimiter: string): number {
+  const { rows } = parseRows(sampleText, delimiter, SAMPLE_ROW_COUNT);
+  const fieldCount = detectLayout(format, rows).fields.filter(Boolean).length;
+  const rowsByWidth = groupBy(rows, (row) => row.cells.length);
+  rowsByWidth.delete(1);
+  const regularRowCount = Math.max(0, ...Array.from(rowsByWidth.values(), (group) => group.length));
+  return fieldCount * (SAMPLE_ROW_COUNT + 1) + regularRowCount;
+}
+
+/** The guess of papaparse fails on title rows and decimal commas. */
+function selectDelimiter(format: ImportFormat, text: string): string {
+  const sampleText = text.slice(0, SAMPLE_LENGTH);
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(format, sampleText, delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))]!;
+}
+
+/** A truncated file ends without a line break, in the only row that lacks cells. */
+function markTruncatedRow(text: string, rows: SourceRow[], dataRows: readonly SourceRow[]): void {
+  const lastRow = dataRows[dataRows.length - 1];
+  if (!lastRow || dataRows.length < 2 || text.endsWith('\n')) return;
+  if (dataRows.every((row) => row === lastRow || row.cells.length > lastRow.cells.length)) {
+    rows[rows.length - 1] = { ...lastRow, skipReason: 'The file ends in the middle of this row' };
+  }
+}
+
+export function readCsv(format: ImportFormat, fileText: string): SourceTable {
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const maxRowCount = MAX_HEADER_INDEX + MAX_RECORD_COUNT + 2;
+  const { rows, malformedRowNumber } = parseRows(text, selectDelimiter(format, text), maxRowCount);
+  if (malformedRowNumber !== null) throw new ImportError('unbalancedQuote', `row ${malformedRowNumber}`);
+
+  const layout = detectLayout(format, rows);
+  const dataRows = getDataRows(rows, layout);
+  if (layout.fields.length > MAX_COLUMN_COUNT) throw new ImportError('tooManyColumns');
+  if (dataRows.length > MAX_RECORD_COUNT) throw new ImportError('tooManyRecords');
+  if (dataRows.length === 0) throw new ImportError('empty');
+  markTruncatedRow(text, rows, dataRows);
+  return { fileType: 'csv', rows, layout };
+}
