@@ -14,6 +14,10 @@ export function normalizeVector(vector: Vector): Vector {
   return { x: vector.x / magnitude, y: vector.y / magnitude, z: vector.z / magnitude };
 }
 
+export function calculateDotProduct(left: Vector, right: Vector): number {
+  return left.x * right.x + left.y * right.y + left.z * right.z;
+}
+
 export function calculateCrossProduct(left: Vector, right: Vector): Vector {
   return {
     x: left.y * right.z - left.z * right.y,

@@ -1,0 +1,89 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { clampNumber } from '../../../lib/numbers';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useDependencies } from '../../../store/useDependencies';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { useToast } from '../../../ui/overlays/ToastProvider';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { Section } from '../../../ui/SectionHeader';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
+import { ScreenLight } from '../components/ScreenLight';
+import { ScreenLightControls } from '../components/ScreenLightControls';
+import { TorchToggle } from '../components/TorchToggle';
+import { useIsTorchOn } from '../useIsTorchOn';
+
+/** The height in dp of everything on the screen except the toggle. */
+const RESERVED_HEIGHT = 560;
+
+function useHiddenSystemBars(isHidden: boolean): void {
+  const navigation = useAppNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      statusBarHidden: isHidden,
+      navigationBarHidden: isHidden,
+      autoHideHomeIndicator: isHidden,
+    });
+  }, [navigation, isHidden]);
+}
+
+export function FlashlightScreen(): ReactNode {
+  const { torch } = useDependencies();
+  const { isNight } = useTheme();
+  const showToast = useToast();
+  const isTorchOn = useIsTorchOn();
+  const [screenLightMode, setScreenLightMode] = useState<'off' | 'requested' | 'fallback'>('off');
+  const toggleSize = clampNumber(useSafeAreaFrame().height - RESERVED_HEIGHT, 168, 264);
+  useHiddenSystemBars(isNight || screenLightMode !== 'off');
+
+  async function toggleTorch(): Promise<void> {
+    try {
+      await torch.setTorch(!isTorchOn);
+    } catch {
+      if (isTorchOn) showToast({ message: "The torch did not turn off. Use your phone's quick controls." });
+      else setScreenLightMode('fallback');
+    }
+  }
+
+  const offHint = isNight ? 'The torch is white. The screen light stays red.' : 'Tap to turn it on';
+  return (
+    <Screen
+      title="Flashlight"
+      footer={
+        <Button label="Screen light" icon={Smartphone} onPress={() => setScreenLightMode('requested')} />
+      }
+    >
+      <ScrollArea>
+        <View style={styles.torch}>
+          <View>
+            <Text variant="answer" isCentered>
+              {isTorchOn ? 'Torch on' : 'Torch off'}
+            </Text>
+            <Text variant="detail" color="textMuted" isCentered>
+              {isTorchOn ? 'It stays on while you use the other tabs' : offHint}
+            </Text>
+          </View>
+          <TorchToggle size={toggleSize} isOn={isTorchOn} onPress={toggleTorch} />
+        </View>
+        <Section title="Screen light settings">
+          <Card style={styles.controls}>
+            <ScreenLightControls />
+          </Card>
+        </Section>
+      </ScrollArea>
+      {screenLightMode !== 'off' && (
+        <ScreenLight isFallback={screenLightMode === 'fallback'} onClose={() => setScreenLightMode('off')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  torch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
+  controls: { paddingTop: 12, paddingBottom: 6 },
+});
