@@ -15,6 +15,8 @@ const BACK_CAMERA: Vector = { x: 0, y: 0, z: -1 };
 /** Across this range of pitch in degrees, the pointing axis turns from the top edge to the back camera. */
 const BLEND_START_PITCH = 60;
 const BLEND_END_PITCH = 70;
+/** Past upright the pitch falls again, and the top edge points behind the user. */
+const MIN_OVERHEAD_PITCH = 20;
 /** A weaker horizontal field in µT has no usable direction; iOS reports 0 until it is calibrated. */
 const MIN_HORIZONTAL_FIELD = 1;
 /** A pointing axis with a shorter horizontal projection is too close to vertical. */
@@ -22,7 +24,7 @@ const MIN_HORIZONTAL_PROJECTION = 0.2;
 
 function getPointingAxis(up: Vector): Vector {
   const pitch = toDegrees(Math.atan2(up.y, Math.hypot(up.x, up.z)));
-  const isPastUpright = up.z < 0 && pitch > 0;
+  const isPastUpright = up.z < 0 && pitch > MIN_OVERHEAD_PITCH;
   if (isPastUpright) return BACK_CAMERA;
   const fraction = clampNumber((pitch - BLEND_START_PITCH) / (BLEND_END_PITCH - BLEND_START_PITCH), 0, 1);
   return interpolateVectors(TOP_EDGE, BACK_CAMERA, fraction);

@@ -1,12 +1,11 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { clampNumber } from '../../../lib/numbers';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { useDialSize } from '../../../ui/Dial';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
@@ -19,7 +18,7 @@ import { TorchToggle } from '../components/TorchToggle';
 import { useIsTorchOn } from '../useIsTorchOn';
 
 /** The height in dp of everything on the screen except the toggle. */
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 520;
 
 function useHiddenSystemBars(isHidden: boolean): void {
   const navigation = useAppNavigation();
@@ -38,7 +37,7 @@ export function FlashlightScreen(): ReactNode {
   const showToast = useToast();
   const isTorchOn = useIsTorchOn();
   const [screenLightMode, setScreenLightMode] = useState<'off' | 'requested' | 'fallback'>('off');
-  const toggleSize = clampNumber(useSafeAreaFrame().height - RESERVED_HEIGHT, 168, 264);
+  const toggleSize = useDialSize(RESERVED_HEIGHT);
   useHiddenSystemBars(isNight || screenLightMode !== 'off');
 
   async function toggleTorch(): Promise<void> {

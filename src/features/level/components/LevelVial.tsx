@@ -6,8 +6,8 @@ import { useTheme } from '../../../ui/theme';
 /** In dial units. */
 export const VIAL_RADIUS = 80;
 export const BUBBLE_RADIUS = 15;
-export const TARGET_RADIUS = 24;
-const RING_RADII = [43, 62];
+const TARGET_RADIUS = 26;
+const RING_RADII = [44, 62];
 
 interface LevelVialProps {
   size: number;
@@ -18,7 +18,7 @@ interface LevelVialProps {
 /** The level's dial without its bubble. */
 export const LevelVial = memo(function LevelVial({ size, isLevel, children }: LevelVialProps): ReactNode {
   const { colors } = useTheme();
-  const targetColor = isLevel ? colors.successTint : colors.onHeader;
+  const targetColor = isLevel ? colors.successBright : colors.onHeader;
   return (
     <Dial size={size} faceRadius={VIAL_RADIUS}>
       {isLevel && (

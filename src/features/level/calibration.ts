@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { singletonIdSchema, timestampSchema } from '../../lib/fieldSchemas';
+import { sumNumbers } from '../../lib/numbers';
+import { createLowPassFilter } from '../../lib/sensorFilters';
+import type { MotionSample } from '../../platform/MotionSource';
+import { calculateTilt, isLyingFlat, MAX_ANGLE, type Tilt } from './tilt';
+
+const angleSchema = z.number().min(-MAX_ANGLE).max(MAX_ANGLE);
+
+export const levelCalibrationSchema = z.object({
+  id: singletonIdSchema,
+  pitchOffset: angleSchema,
+  rollOffset: angleSchema,
+});
+
+export const hitchPositionSchema = z.object({
+  id: singletonIdSchema,
+  /** Uncalibrated, so that calibrating during a stay does not move the target. */
+  rawPitch: angleSchema,
+  savedAt: timestampSchema,
+});
+
+export type CaptureErrorCode = 'UNSTEADY' | 'NOT_FLAT' | 'NO_READING';
+export type CaptureResult = { tilt: Tilt; errorCode?: never } | { errorCode: CaptureErrorCode; tilt?: never };
+
+export const CAPTURE_DURATION_MS = 2000;
+/** The start of a capture is ignored, because the tap that began it moves the phone. */
+const SETTLE_DURATION_MS = 800;
+const FILTER_TIME_CONSTANT_MS = 150;
+/** The largest range of a filtered angle, in degrees, that counts as steady. */
+const MAX_STEADY_RANGE = 0.3;
+
+function calculateMeanTilt(tilts: readonly Tilt[]): Tilt {
+  return {
+    pitch: sumNumbers(tilts.map((tilt) => tilt.pitch)) / tilts.length,
+    roll: sumNumbers(tilts.map((tilt) => tilt.roll)) / tilts.length,
+  };
+}
+
+function isSteady(angles: readonly number[]): boolean {
+  return Math.max(...angles) - Math.min(...angles) <= MAX_STEADY_RANGE;
+}
+
+/** Returns the uncalibrated mean tilt of `samples`, which span `CAPTURE_DURATION_MS`. */
+export function evaluateCapture(samples: readonly MotionSample[]): CaptureResult {
+  const settledTimestamp = (samples[0]?.timestamp ?? 0) + SETTLE_DURATION_MS;
+  const settledIndex = samples.findIndex((sample) => sample.timestamp >= settledTimestamp);
+  if (settledIndex < 0) return { errorCode: 'NO_READING' };
+
+  const accelerations = samples.map(createLowPassFilter(FILTER_TIME_CONSTANT_MS)).slice(settledIndex);
+  if (!accelerations.every(isLyingFlat)) return { errorCode: 'NOT_FLAT' };
+  const tilts = accelerations.map(calculateTilt);
+  if (!isSteady(tilts.map((tilt) => tilt.pitch)) || !isSteady(tilts.map((tilt) => tilt.roll)))
+    return { errorCode: 'UNSTEADY' };
+  return { tilt: calculateMeanTilt(tilts) };
+}
+
+/** Turning the phone 180° reverses the surface's slope and keeps the phone's bias, so the mean is the bias. */
+export function calculateTwoPositionOffset(firstTilt: Tilt, turnedTilt: Tilt): Tilt {
+  return calculateMeanTilt([firstTilt, turnedTilt]);
+}

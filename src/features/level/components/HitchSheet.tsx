@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { useToast } from '../../../ui/overlays/ToastProvider';
+import { useFormatter } from '../../../ui/useFormatter';
+import { saveHitchPosition } from '../levelCommands';
+import { selectHitchPosition } from '../levelSelectors';
+import { hitchRecallChanged } from '../levelSlice';
+import type { Tilt } from '../tilt';
+import { useTiltCapture } from '../useTiltCapture';
+import { CaptureButton } from './CaptureButton';
+import { PhonePlacement } from './PhonePlacement';
+
+export function HitchSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { formatDateTime } = useFormatter();
+  const hitchPosition = useAppSelector(selectHitchPosition);
+  const capture = useTiltCapture();
+
+  async function saveHeight({ pitch }: Tilt): Promise<void> {
+    const { isCommitted } = await dispatch(saveHitchPosition(pitch));
+    if (!isCommitted) return;
+    onClose();
+    showToast({ message: 'Hitch height saved' });
+  }
+
+  function startRecall(): void {
+    dispatch(hitchRecallChanged(true));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Hitch height"
+      subtitle={hitchPosition && `Saved ${formatDateTime(hitchPosition.savedAt)}`}
+      onClose={onClose}
+      footer={
+        <>
+          <CaptureButton
+            capture={capture}
+            label={hitchPosition ? 'Save a new height' : 'Save this height'}
+            variant={hitchPosition ? 'secondary' : 'primary'}
+            onCaptured={saveHeight}
+          />
+          {hitchPosition && <Button label="Guide me back" onPress={startRecall} />}
+        </>
+      }
+    >
+      <PhonePlacement instruction="Save the height when the coupler has just cleared the hitch. When you leave, lay the phone on the same spot and it guides the jack back." />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { toRadians } from '../../lib/angles';
+import type { Formatter } from '../../lib/formatter';
+import type { Tilt } from './tilt';
+
+const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
+
+export type LengthUnit = 'in' | 'cm';
+export const CM_PER_LENGTH_UNIT: Record<LengthUnit, number> = { in: 2.54, cm: 1 };
+
+export const WHEELS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const;
+export type Wheel = (typeof WHEELS)[number];
+
+export interface RigDimensions {
+  trackWidthCm: number;
+  /** For a trailer, the distance from the axle to the coupler. */
+  wheelbaseCm: number;
+}
+
+/** The height in cm of one end of a span above the other; it has the sign of `angle`. */
+export function calculateRise(spanCm: number, angle: number): number {
+  return spanCm * Math.tan(toRadians(angle));
+}
+
+/** Returns the lift in cm that brings each wheel to the height of the highest one. */
+export function calculateWheelLifts(tilt: Tilt, dimensions: RigDimensions): Record<Wheel, number> {
+  const frontRise = calculateRise(dimensions.wheelbaseCm, tilt.pitch);
+  const rightRise = calculateRise(dimensions.trackWidthCm, tilt.roll);
+  const front = Math.max(0, -frontRise);
+  const rear = Math.max(0, frontRise);
+  const left = Math.max(0, rightRise);
+  const right = Math.max(0, -rightRise);
+  return { frontLeft: front + left, frontRight: front + right, rearLeft: rear + left, rearRight: rear + right };
+}
+
+/** To the nearest ¼ in or 0.5 cm: `3¼ in`, `8.5 cm`. `liftCm` must not be negative. */
+export function formatLift(liftCm: number, unit: LengthUnit, { formatNumber }: Formatter): string {
+  if (unit === 'cm') return `${formatNumber(Math.round(liftCm * 2) / 2)} cm`;
+  const quarterCount = Math.round((liftCm / CM_PER_LENGTH_UNIT.in) * 4);
+  const wholeInches = Math.floor(quarterCount / 4);
+  const fraction = QUARTER_GLYPHS[quarterCount % 4];
+  return wholeInches === 0 && fraction ? `${fraction} in` : `${formatNumber(wholeInches)}${fraction} in`;
+}
+
+/** Gives the nearest whole number of layers. */
+export function describeLayers(liftCm: number, blockHeightCm: number, { formatCount }: Formatter): string {
+  const layerCount = Math.round(liftCm / blockHeightCm);
+  return layerCount === 0 ? 'No block' : `${formatCount(layerCount, 'block')} high`;
+}
