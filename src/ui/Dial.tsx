@@ -36,7 +36,7 @@ interface DialProps {
   size: number;
   faceRadius: number;
   /** SVG elements on the dial, with the origin at its center. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A decorative round instrument with a graduated bezel. */

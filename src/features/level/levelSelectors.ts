@@ -24,10 +24,10 @@ export function selectLengthUnit(state: RootState): LengthUnit {
   return selectDistanceUnit(state) === 'mi' ? 'in' : 'cm';
 }
 
-export const selectOffset = createSelector(
-  [selectCalibration],
-  (calibration): Tilt => ({ pitch: calibration?.pitchOffset ?? 0, roll: calibration?.rollOffset ?? 0 }),
-);
+export const selectOffset = createSelector([selectCalibration], (calibration): Tilt => ({
+  pitch: calibration?.pitchOffset ?? 0,
+  roll: calibration?.rollOffset ?? 0,
+}));
 
 /** The vehicles that people sleep in, and tow vehicles whose owner entered dimensions. */
 export const selectLevelVehicles = createSelector([selectActiveVehicles], (vehicles) =>

@@ -9,7 +9,11 @@ export const levelSettingsSchema = z.object({
   id: singletonIdSchema,
   /** Null selects the first vehicle that has dimensions. */
   vehicleId: makeOptional(idSchema),
-  blockHeightCm: z.number().min(BLOCK_HEIGHT_LIMITS.cm.minimum).max(BLOCK_HEIGHT_LIMITS.cm.maximum).default(CM_PER_LENGTH_UNIT.in),
+  blockHeightCm: z
+    .number()
+    .min(BLOCK_HEIGHT_LIMITS.cm.minimum)
+    .max(BLOCK_HEIGHT_LIMITS.cm.maximum)
+    .default(CM_PER_LENGTH_UNIT.in),
   isSoundEnabled: z.boolean().default(false),
 });
 

@@ -38,6 +38,9 @@ export function summarizeReading(
 
   const sentences = (['roll', 'pitch'] as const)
     .filter((axis) => reading[axis] !== 0)
-    .map((axis) => `${describeHighSide(axis, reading[axis])} ${formatAngle(Math.abs(reading[axis]), options.formatter)}`);
+    .map(
+      (axis) =>
+        `${describeHighSide(axis, reading[axis])} ${formatAngle(Math.abs(reading[axis]), options.formatter)}`,
+    );
   return { text: sentences.join('. '), hasAmounts: true };
 }

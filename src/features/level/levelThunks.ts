@@ -26,7 +26,9 @@ export function subscribeToTilt(): AppThunk<Unsubscribe> {
       const acceleration = filterAcceleration(sample);
       if (!throttle.acceptSample(sample.timestamp)) return;
       const state = getState();
-      dispatch(tiltMeasured(createLevelReading(acceleration, selectOffset(state), selectLevelReading(state))));
+      dispatch(
+        tiltMeasured(createLevelReading(acceleration, selectOffset(state), selectLevelReading(state))),
+      );
     });
 
     return () => {
@@ -69,7 +71,8 @@ export function captureTilt(onResult: (result: CaptureResult) => void): AppThunk
     const unsubscribe = motion.subscribeToAccelerometer((sample) => {
       throttle.acceptSample(sample.timestamp);
       samples.push(sample);
-      if (sample.timestamp - samples[0]!.timestamp >= CAPTURE_DURATION_MS) finishCapture(evaluateCapture(samples));
+      if (sample.timestamp - samples[0]!.timestamp >= CAPTURE_DURATION_MS)
+        finishCapture(evaluateCapture(samples));
     });
 
     function cancelCapture(): void {

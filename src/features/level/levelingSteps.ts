@@ -52,7 +52,11 @@ export function hasDimensions(vehicle: Vehicle): vehicle is MeasuredVehicle {
 }
 
 /** `pitchError` is positive when the front is too high. Without `wheelbaseCm` the amount is an angle. */
-function describeJackMove(pitchError: number, vehicle: Vehicle, { lengthUnit, formatter }: StepOptions): string {
+function describeJackMove(
+  pitchError: number,
+  vehicle: Vehicle,
+  { lengthUnit, formatter }: StepOptions,
+): string {
   const angle = Math.abs(pitchError);
   const amount =
     vehicle.wheelbaseCm === null
@@ -62,7 +66,8 @@ function describeJackMove(pitchError: number, vehicle: Vehicle, { lengthUnit, fo
 }
 
 function createSideStep(roll: number, vehicle: MeasuredVehicle, options: StepOptions): LevelingStep {
-  if (Math.abs(roll) <= LEVEL_TOLERANCE) return { title: 'Sides are level', detail: 'Chock the wheels', part: null };
+  if (Math.abs(roll) <= LEVEL_TOLERANCE)
+    return { title: 'Sides are level', detail: 'Chock the wheels', part: null };
   const lowSide = roll > 0 ? 'left' : 'right';
   const liftCm = calculateRise(vehicle.trackWidthCm, Math.abs(roll));
   return {
@@ -73,12 +78,17 @@ function createSideStep(roll: number, vehicle: MeasuredVehicle, options: StepOpt
 }
 
 function createTongueStep(pitch: number, vehicle: MeasuredVehicle, options: StepOptions): LevelingStep {
-  if (Math.abs(pitch) <= LEVEL_TOLERANCE) return { title: 'Ends are level', detail: 'Leave the jack', part: null };
+  if (Math.abs(pitch) <= LEVEL_TOLERANCE)
+    return { title: 'Ends are level', detail: 'Leave the jack', part: null };
   return { title: describeJackMove(pitch, vehicle, options), detail: 'After you unhitch', part: 'tongue' };
 }
 
 /** Side to side comes first, because the trailer must still be hitched to roll onto blocks. */
-export function createTrailerSteps(tilt: Tilt, vehicle: MeasuredVehicle, options: StepOptions): LevelingStep[] {
+export function createTrailerSteps(
+  tilt: Tilt,
+  vehicle: MeasuredVehicle,
+  options: StepOptions,
+): LevelingStep[] {
   return [createSideStep(tilt.roll, vehicle, options), createTongueStep(tilt.pitch, vehicle, options)];
 }
 
@@ -103,7 +113,11 @@ export function calculateHitchError(pitch: number, hitchPitch: number): number {
 export function createHitchStep(hitchError: number, vehicle: Vehicle, options: StepOptions): LevelingStep {
   if (Math.abs(hitchError) <= HITCH_TOLERANCE)
     return { title: 'At hitch height', detail: 'Ready to back the tow vehicle in', part: null };
-  return { title: describeJackMove(hitchError, vehicle, options), detail: 'Back to hitch height', part: 'tongue' };
+  return {
+    title: describeJackMove(hitchError, vehicle, options),
+    detail: 'Back to hitch height',
+    part: 'tongue',
+  };
 }
 
 /** The steps that need action, as sentences for a screen reader. */

@@ -29,7 +29,12 @@ export function calculateWheelLifts(tilt: Tilt, dimensions: RigDimensions): Reco
   const rear = Math.max(0, frontRise);
   const left = Math.max(0, rightRise);
   const right = Math.max(0, -rightRise);
-  return { frontLeft: front + left, frontRight: front + right, rearLeft: rear + left, rearRight: rear + right };
+  return {
+    frontLeft: front + left,
+    frontRight: front + right,
+    rearLeft: rear + left,
+    rearRight: rear + right,
+  };
 }
 
 /** To the nearest ¼ in or 0.5 cm: `3¼ in`, `8.5 cm`. `liftCm` must not be negative. */

@@ -48,7 +48,8 @@ export function isLevel(reading: LevelReading): boolean {
 }
 
 function toDisplayAngle(angle: number, previousAngle: number | undefined): number {
-  if (previousAngle !== undefined && Math.abs(angle - previousAngle) < DISPLAY_HYSTERESIS) return previousAngle;
+  if (previousAngle !== undefined && Math.abs(angle - previousAngle) < DISPLAY_HYSTERESIS)
+    return previousAngle;
   return roundToDecimals(clampNumber(angle, -MAX_ANGLE, MAX_ANGLE), 1);
 }
 

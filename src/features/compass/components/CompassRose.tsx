@@ -6,7 +6,7 @@ import { Dial } from '../../../ui/Dial';
 import { useTheme } from '../../../ui/theme';
 import { FONTS } from '../../../ui/typography';
 
-const FACE_RADIUS = 60;
+export const FACE_RADIUS = 60;
 const LABEL_BEARINGS = Array.from({ length: 12 }, (_, index) => index * 30);
 
 function BearingLabel({ bearing }: { bearing: number }): ReactNode {

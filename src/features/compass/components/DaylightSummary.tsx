@@ -1,12 +1,16 @@
+import { joinDetails } from '../../../lib/text';
 import { useNow } from '../../../navigation/useNow';
 import { usePosition } from '../../../navigation/usePosition';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useStaleFixAge } from '../../campsites/useStaleFixAge';
 import { describeDaylight } from '../daylight';
 
 /** Renders only a string, for a header subtitle. */
 export function DaylightSummary(): string {
   const formatter = useFormatter();
-  const position = usePosition();
+  const fix = usePosition();
+  const staleAge = useStaleFixAge(fix);
   const now = useNow();
-  return position ? describeDaylight(now, position, formatter) : 'Sunset times are in the Compass';
+  if (!fix) return 'Open Compass for sunset times';
+  return joinDetails([describeDaylight(now, fix, formatter), staleAge && `position ${staleAge} old`]);
 }

@@ -16,7 +16,9 @@ function AngleReadout({ axis, label, axisDescription }: AngleReadoutProps): Reac
   const formatter = useFormatter();
   const angle = useAppSelector((state) => selectLevelReading(state)?.[axis]);
   if (angle === undefined) return <ReadoutCard label={label} value={null} detail={axisDescription} />;
-  return <ReadoutCard label={label} value={formatAngle(angle, formatter)} detail={describeHighSide(axis, angle)} />;
+  return (
+    <ReadoutCard label={label} value={formatAngle(angle, formatter)} detail={describeHighSide(axis, angle)} />
+  );
 }
 
 export function AngleReadouts(): ReactNode {

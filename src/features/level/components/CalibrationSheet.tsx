@@ -101,7 +101,9 @@ export function CalibrationSheet({ onClose }: { onClose: () => void }): ReactNod
     <Sheet
       title="Calibrate"
       subtitle={
-        isCalibrated ? `Now correcting ${describeOffset(currentOffset)}` : 'Corrects for a camera bump or a case'
+        isCalibrated
+          ? `Now correcting ${describeOffset(currentOffset)}`
+          : 'Corrects for a camera bump or a case'
       }
       onClose={onClose}
     >
@@ -119,7 +121,9 @@ export function CalibrationSheet({ onClose }: { onClose: () => void }): ReactNod
           onPress={() => setMethod('zero')}
         />
       </RowCard>
-      {isCalibrated && <Button label="Reset calibration" variant="dangerText" onPress={() => changeCalibration(null)} />}
+      {isCalibrated && (
+        <Button label="Reset calibration" variant="dangerText" onPress={() => changeCalibration(null)} />
+      )}
     </Sheet>
   );
 }

@@ -26,4 +26,6 @@ export function DimensionsInvitation({ vehicle }: { vehicle: Vehicle | undefined
   );
 }
 
-const styles = StyleSheet.create({ badgeRow: { minHeight: 22, flexDirection: 'row', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  badgeRow: { minHeight: 22, flexDirection: 'row', justifyContent: 'center' },
+});

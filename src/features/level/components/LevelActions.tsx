@@ -60,5 +60,11 @@ export function LevelActions({ onCalibrate }: { onCalibrate: () => void }): Reac
 }
 
 const styles = StyleSheet.create({
-  axes: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8, marginVertical: -4 },
+  axes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+    marginVertical: -4,
+  },
 });

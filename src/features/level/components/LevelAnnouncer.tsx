@@ -31,7 +31,10 @@ export function LevelAnnouncer(): null {
       tilt &&
       spoken.tilt &&
       spoken.hitchPitch === hitchPitch &&
-      isWithinLimit({ pitch: tilt.pitch - spoken.tilt.pitch, roll: tilt.roll - spoken.tilt.roll }, MIN_SPOKEN_CHANGE);
+      isWithinLimit(
+        { pitch: tilt.pitch - spoken.tilt.pitch, roll: tilt.roll - spoken.tilt.roll },
+        MIN_SPOKEN_CHANGE,
+      );
     if (message === spoken.text || isSmallChange) return;
     spokenRef.current = { text: message, tilt, hitchPitch };
     system.announceMessage(message);

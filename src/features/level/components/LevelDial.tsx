@@ -57,7 +57,12 @@ export function LevelDial({ size }: { size: number }): ReactNode {
   const isRigLevel = reading !== null && isLevel(reading);
   return (
     <View style={styles.container}>
-      <View accessible aria-label="Point the top of the phone to the front of the rig" role="img" style={styles.front}>
+      <View
+        accessible
+        aria-label="Point the top of the phone to the front of the rig"
+        role="img"
+        style={styles.front}
+      >
         <Icon icon={ArrowUp} size={14} color="textMuted" />
         <Text variant="section" color="textMuted">
           Front of rig

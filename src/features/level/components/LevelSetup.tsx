@@ -31,7 +31,11 @@ export function LevelSetup({ vehicle, onOpenSheet }: LevelSetupProps): ReactNode
         <ListRow
           icon={Link}
           title="Hitch height"
-          detail={hitchPosition ? `Saved ${formatter.formatDateTime(hitchPosition.savedAt)}` : 'Save it when you unhitch'}
+          detail={
+            hitchPosition
+              ? `Saved ${formatter.formatDateTime(hitchPosition.savedAt)}`
+              : 'Save it when you unhitch'
+          }
           onPress={() => onOpenSheet('hitch')}
         />
       )}
@@ -48,7 +52,9 @@ export function LevelSetup({ vehicle, onOpenSheet }: LevelSetupProps): ReactNode
         title={vehicle.name}
         detail={hasOtherVehicles ? 'Choose the rig to level' : 'Edit its dimensions'}
         onPress={() =>
-          hasOtherVehicles ? onOpenSheet('vehicle') : navigation.navigate('VehicleEdit', { vehicleId: vehicle.id })
+          hasOtherVehicles
+            ? onOpenSheet('vehicle')
+            : navigation.navigate('VehicleEdit', { vehicleId: vehicle.id })
         }
       />
     </RowCard>

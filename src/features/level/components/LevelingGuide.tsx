@@ -55,9 +55,15 @@ function GuideContent({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const options = useStepOptions();
 
   if (!reading?.isFlat)
-    return <GuideMessage vehicle={vehicle} message="Lay the phone face up on the floor, top edge to the front." />;
+    return (
+      <GuideMessage vehicle={vehicle} message="Lay the phone face up on the floor, top edge to the front." />
+    );
   if (hitchPitch !== null)
-    return <TrailerSteps steps={[createHitchStep(calculateHitchError(reading.pitch, hitchPitch), vehicle, options)]} />;
+    return (
+      <TrailerSteps
+        steps={[createHitchStep(calculateHitchError(reading.pitch, hitchPitch), vehicle, options)]}
+      />
+    );
   if (!hasDimensions(vehicle)) return null;
   if (!isWithinLimit(reading, MAX_CORRECTABLE_ANGLE))
     return <GuideMessage vehicle={vehicle} message="Too steep for blocks. Look for a flatter spot." />;

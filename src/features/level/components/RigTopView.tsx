@@ -24,7 +24,8 @@ interface RigTopViewProps {
 
 function TopView({ isTrailer, highlightedParts }: RigTopViewProps): ReactNode {
   const { colors } = useTheme();
-  const getPartFill = (part: RigPart): string => (highlightedParts.includes(part) ? colors.accent : colors.surface);
+  const getPartFill = (part: RigPart): string =>
+    highlightedParts.includes(part) ? colors.accent : colors.surface;
   return (
     <Svg width={80} height={122} viewBox="0 0 84 128" aria-hidden>
       <G fill="none" stroke={colors.primary} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">

@@ -17,7 +17,10 @@ export function VehicleSheet({ onClose }: { onClose: () => void }): ReactNode {
       options={vehicles.map((vehicle) => ({
         value: vehicle.id,
         label: vehicle.name,
-        detail: joinDetails([VEHICLE_TYPE_LABELS[vehicle.type], !hasDimensions(vehicle) && 'No dimensions yet']),
+        detail: joinDetails([
+          VEHICLE_TYPE_LABELS[vehicle.type],
+          !hasDimensions(vehicle) && 'No dimensions yet',
+        ]),
       }))}
       selectedValue={selectedVehicle?.id}
       onSelect={(vehicleId) => dispatch(updateLevelSettings({ vehicleId }))}
