@@ -1,1 +1,103 @@
-export const INSTRUMENTS_SCENARIOS = [];
+import { fillFields, pressButton, pressControl } from '../support/preview';
+
+/** Returns scenarios that open the tool's tile on the Tools tab and then run their own steps. */
+function createToolScenarios(tileName, scenarios) {
+  return scenarios.map(({ name, run, ...scenario }) => ({
+    ...scenario,
+    name: `${tileName.toLowerCase()}-${name}`,
+    tab: 'Tools',
+    async run(page) {
+      await pressButton(page, new RegExp(`^${tileName}`));
+      await run?.(page);
+    },
+  }));
+}
+
+function pressButtons(...names) {
+  return async (page) => {
+    for (const name of names) await pressButton(page, name);
+  };
+}
+
+const LEVEL_SCENARIOS = createToolScenarios('Level', [
+  { name: 'trailer', text: 'Raise left 2 in' },
+  { name: 'reached', query: { pitch: 0.2, roll: -0.1 }, text: 'Sides are level' },
+  { name: 'metric', query: { locale: 'metric', pitch: -3.4, roll: -2 }, text: 'Over the 3° fridge limit' },
+  { name: 'motorhome-extreme', query: { dataset: 'extreme', pitch: -2.6 }, text: 'Front left' },
+  { name: 'no-dimensions', query: { dataset: 'empty' }, text: 'Within the fridge limit' },
+  { name: 'too-steep', query: { roll: 14 }, text: 'Too steep for blocks' },
+  { name: 'not-flat', query: { pitch: 70 }, text: 'Lay the phone flat' },
+  { name: 'no-reading', query: { sensors: 'silent' }, text: 'No reading' },
+  { name: 'unsupported', query: { sensors: 'none' }, text: 'Level not supported' },
+  { name: 'sound', run: pressButtons('Sound off'), text: 'Raise left 2 in' },
+  { name: 'calibrate', run: pressButtons('Calibrate'), text: 'Two-position calibration' },
+  { name: 'calibrate-first', run: pressButtons('Calibrate', /^Two-position/), text: 'Step 1 of 2' },
+  {
+    name: 'calibrate-second',
+    run: pressButtons('Calibrate', /^Two-position/, 'Measure'),
+    text: 'Step 2 of 2',
+  },
+  {
+    name: 'calibrate-error',
+    query: { pitch: 70 },
+    run: pressButtons('Calibrate', /^Two-position/, 'Measure'),
+    text: 'The phone is not flat',
+  },
+  {
+    name: 'calibrate-zero',
+    run: pressButtons('Calibrate', /^Set current/),
+    text: 'The rig must already be level',
+  },
+  { name: 'hitch-save', run: pressButtons(/^Hitch height/), text: 'Save this height' },
+  {
+    name: 'hitch-recall',
+    run: pressButtons(/^Hitch height/, 'Save this height', /^Hitch height/, 'Guide me back'),
+    text: 'At hitch height',
+  },
+  {
+    name: 'block-height-error',
+    async run(page) {
+      await pressButton(page, /^Block height/);
+      await fillFields(page, { 'Block height': '40' });
+      await pressButton(page, 'Save');
+    },
+    text: 'Enter 10 or less',
+  },
+]);
+
+const COMPASS_SCENARIOS = createToolScenarios('Compass', [
+  { name: 'true-north', text: '312° NW' },
+  { name: 'magnetic', query: { dataset: 'empty' }, text: '302° NW' },
+  {
+    name: 'denied',
+    query: { dataset: 'empty', location: 'denied' },
+    run: pressButtons(/^Use my position/),
+    text: 'Location permission is off',
+  },
+  { name: 'low-accuracy', query: { sensors: 'inaccurate' }, text: 'The compass needs calibrating' },
+  { name: 'no-reading', query: { sensors: 'silent' }, text: 'No reading' },
+  { name: 'polar-day', query: { latitude: 78 }, text: 'Midnight sun' },
+  { name: 'unsupported', query: { sensors: 'none' }, text: 'Compass not supported' },
+  {
+    name: 'site',
+    async run(page) {
+      await pressButton(page, /^Point me to a site/);
+      await pressControl(page, 'radio', /^Calf Creek/);
+    },
+    text: /away at/,
+  },
+]);
+
+const FLASHLIGHT_SCENARIOS = createToolScenarios('Flashlight', [
+  { name: 'off', text: 'Torch off' },
+  { name: 'on', run: (page) => pressControl(page, 'switch', 'Torch'), text: 'Torch on' },
+  { name: 'screen-light', run: pressButtons('Screen light'), text: 'Turn off' },
+  {
+    name: 'fallback',
+    query: { torch: 'none' },
+    run: (page) => pressControl(page, 'switch', 'Torch'),
+    text: 'The torch is not available',
+  },
+]);
+
+export const INSTRUMENTS_SCENARIOS = [...LEVEL_SCENARIOS, ...COMPASS_SCENARIOS, ...FLASHLIGHT_SCENARIOS];

@@ -1,8 +1,8 @@
 import { joinDetails } from '../../../lib/text';
 import { useNow } from '../../../navigation/useNow';
 import { usePosition } from '../../../navigation/usePosition';
+import { useStaleFixAge } from '../../../navigation/useStaleFixAge';
 import { useFormatter } from '../../../ui/useFormatter';
-import { useStaleFixAge } from '../../campsites/useStaleFixAge';
 import { describeDaylight } from '../daylight';
 
 /** Renders only a string, for a header subtitle. */

@@ -1,10 +1,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
+import { useStaleFixAge } from '../../../navigation/useStaleFixAge';
 import { RowCard } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { LocationErrorNotice } from '../../../ui/LocationErrorNotice';
 import { Spinner } from '../../../ui/Spinner';
-import { useStaleFixAge } from '../../campsites/useStaleFixAge';
 import type { CompassPosition } from '../useCompassPosition';
 
 /** Offers to get a position that is missing or old, and shows the progress or error of that request. */
