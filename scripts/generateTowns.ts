@@ -17,13 +17,13 @@ const FULL_COVERAGE_COUNTRY_CODES = new Set(
   ].flatMap((codes) => codes.split(' ')),
 );
 const LARGE_TOWN_POPULATION = 15_000;
-/** A town that is labelled by this zoom is about 30 km from any larger one, and is kept whatever its size. */
+/** A town that is labelled by this zoom is about 20 km from any larger one, and is kept whatever its size. */
 const ISOLATED_TOWN_MAX_ZOOM = 8;
 /** The GeoNames feature codes of historical, abandoned and destroyed places. */
 const UNINHABITED_FEATURE_CODES = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
 const CITY_SECTION_FEATURE_CODE = 'PPLX';
 /** The least population of a labelled town, indexed by zoom. */
-const MIN_LABEL_POPULATIONS = [Infinity, 5_000_000, 1_000_000, 100_000, 15_000, 2_000];
+const MIN_LABEL_POPULATIONS = [Infinity, 5_000_000, 1_000_000, 250_000, 50_000, 15_000, 2_000];
 
 /** A section of a city ranks below every town, so that a site is described by the city itself. */
 function getRankedPopulation({ featureCode, population }: GeoNamesRecord): number {
@@ -47,15 +47,10 @@ const records = readGeoNames()
       getRankedPopulation(second) - getRankedPopulation(first) || first.geonameId - second.geonameId,
   );
 
-const minZooms = calculateLabelZooms(
-  records.map((record) => ({
-    ...projectLatLon(record),
-    earliestZoom: getEarliestZoom(record),
-  })),
-);
+const labelZooms = calculateLabelZooms(records.map(projectLatLon));
 
 const includedRecords = records
-  .map((record, index) => ({ ...record, minZoom: minZooms[index]! }))
+  .map((record, index) => ({ ...record, minZoom: Math.max(labelZooms[index]!, getEarliestZoom(record)) }))
   .filter((record) => isIncluded(record, record.minZoom));
 
 const regionNames = [...new Set(includedRecords.map(getRegionName))];

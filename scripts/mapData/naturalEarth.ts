@@ -32,7 +32,7 @@ export function readNaturalEarth(scope: 'world' | 'north-america'): NaturalEarth
 
 /** Simplification can collapse a small ring, or reverse it so that it encloses the rest of the globe. */
 function isValidPolygon(rings: Position[][]): boolean {
-  const area = geoArea({ type: 'Polygon', coordinates: rings.slice(0, 1) });
+  const area = geoArea({ type: 'Polygon', coordinates: rings });
   return area > 1e-9 && area < 2 * Math.PI;
 }
 

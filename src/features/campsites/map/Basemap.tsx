@@ -15,11 +15,11 @@ interface DrawingPass {
 const DRAWING_PASSES: DrawingPass[] = [
   { layer: 'land', color: 'mapShore', strokeWidth: 1.8 },
   { layer: 'land', color: 'mapLand' },
-  { layer: 'rivers', color: 'mapShore', strokeWidth: 0.9 },
+  { layer: 'rivers', color: 'mapShore', strokeWidth: 1.1 },
   { layer: 'lakes', color: 'mapShore', strokeWidth: 1.4 },
   { layer: 'lakes', color: 'mapWater' },
   { layer: 'stateBorders', color: 'mapBorder', strokeWidth: 0.7 },
-  { layer: 'countryBorders', color: 'mapBorder', strokeWidth: 1.4 },
+  { layer: 'countryBorders', color: 'mapBorder', strokeWidth: 1.2 },
 ];
 
 interface BasemapProps {
@@ -45,7 +45,7 @@ export const Basemap = memo(function Basemap({ levels, frame }: BasemapProps): R
               <Path
                 key={key}
                 d={tile[layer]}
-                transform={`matrix(${scale} 0 0 ${scale} ${left} ${top})`}
+                transform={[scale, 0, 0, scale, left, top]}
                 fill={strokeWidth ? 'none' : colors[color]}
                 stroke={strokeWidth ? colors[color] : 'none'}
                 strokeWidth={strokeWidth && strokeWidth / scale}

@@ -6,10 +6,15 @@ import { useMapData } from './useMapData';
 import type { Size } from './viewport';
 
 /** Fills its parent. It paints an empty surface first, and draws in a deferred render. */
-export const CampsiteMap = memo(function CampsiteMap({ campsites, ...props }: CampsiteMapProps): ReactNode {
+export const CampsiteMap = memo(function CampsiteMap({
+  campsites,
+  position,
+  ...props
+}: CampsiteMapProps): ReactNode {
   const { colors } = useTheme();
   const mapData = useMapData();
   const deferredCampsites = useDeferredValue(campsites);
+  const deferredPosition = useDeferredValue(position);
   const [size, setSize] = useState<Size>();
 
   function updateSize({ nativeEvent }: LayoutChangeEvent): void {
@@ -26,7 +31,15 @@ export const CampsiteMap = memo(function CampsiteMap({ campsites, ...props }: Ca
       onLayout={updateSize}
       style={[styles.map, { backgroundColor: colors.mapUndrawn }]}
     >
-      {mapData && size && <MapView {...props} campsites={deferredCampsites} mapData={mapData} size={size} />}
+      {mapData && size && (
+        <MapView
+          {...props}
+          campsites={deferredCampsites}
+          position={deferredPosition}
+          mapData={mapData}
+          size={size}
+        />
+      )}
     </View>
   );
 });

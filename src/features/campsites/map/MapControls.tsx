@@ -1,8 +1,8 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
@@ -12,16 +12,14 @@ import type { Bounds, Size } from './viewport';
 const MARGIN = 10;
 const GAP = 8;
 
-/** The area that the buttons cover, in dp from the map's top left corner. */
-export function getControlBounds({ width, height }: Size, isCard: boolean): Bounds {
-  const left = isCard ? 0 : width - MARGIN - TOUCH_TARGET;
-  const buttonCount = isCard ? 1 : 4;
-  return {
-    left,
-    top: height - MARGIN - buttonCount * (TOUCH_TARGET + GAP) + GAP,
-    right: left + MARGIN + TOUCH_TARGET,
-    bottom: height,
-  };
+/** The areas that the buttons cover, in dp from the map's top left corner. */
+export function listButtonBounds({ width, height }: Size, leftCount: number, rightCount: number): Bounds[] {
+  const getRowWidth = (buttonCount: number): number => buttonCount * (TOUCH_TARGET + GAP);
+  const top = height - MARGIN - TOUCH_TARGET;
+  return [
+    { left: MARGIN, top, right: MARGIN + getRowWidth(leftCount), bottom: height },
+    { left: width - MARGIN - getRowWidth(rightCount), top, right: width - MARGIN, bottom: height },
+  ].filter(({ left, right }) => right > left);
 }
 
 interface CardControlsProps {
@@ -32,7 +30,7 @@ interface CardControlsProps {
 
 export function CardControls({ onExpand, onReset }: CardControlsProps): ReactNode {
   return (
-    <View style={[styles.column, styles.left]}>
+    <View style={[styles.group, styles.left, styles.column]}>
       {onReset && <IconButton icon={Scan} label="Show all sites" onPress={onReset} />}
       <IconButton icon={Maximize2} label="Expand map" onPress={onExpand} />
     </View>
@@ -56,17 +54,22 @@ export const FullScreenControls = memo(function FullScreenControls({
   onLocate,
 }: FullScreenControlsProps): ReactNode {
   return (
-    <View style={[styles.column, styles.right]}>
-      {onLocate && <IconButton icon={LocateFixed} label="Center on my position" onPress={onLocate} />}
-      <IconButton icon={Scan} label="Show all sites" onPress={onReset} />
-      <IconButton icon={Plus} label="Zoom in" isDisabled={!canZoomIn} onPress={() => onScale(2)} />
-      <IconButton icon={Minus} label="Zoom out" isDisabled={!canZoomOut} onPress={() => onScale(0.5)} />
-    </View>
+    <>
+      <View style={[styles.group, styles.left]}>
+        <IconButton icon={Scan} label="Show all sites" onPress={onReset} />
+        {onLocate && <IconButton icon={LocateFixed} label="Center on my position" onPress={onLocate} />}
+      </View>
+      <View style={[styles.group, styles.right]}>
+        <IconButton icon={Minus} label="Zoom out" isDisabled={!canZoomOut} onPress={() => onScale(0.5)} />
+        <IconButton icon={Plus} label="Zoom in" isDisabled={!canZoomIn} onPress={() => onScale(2)} />
+      </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', bottom: MARGIN, gap: GAP },
+  group: { position: 'absolute', bottom: MARGIN, flexDirection: 'row', gap: GAP },
+  column: { flexDirection: 'column' },
   left: { left: MARGIN },
   right: { right: MARGIN },
 });

@@ -13,7 +13,8 @@ import {
   placeLabels,
 } from './labels';
 import { MapLabel } from './MapLabel';
-import { ClusterMarker, getMarkerSize, POSITION_MARKER_SIZE, PositionMarker } from './markers';
+import { DOT_DIAMETER, placeMarker } from './markerLayout';
+import { ClusterMarker, PositionMarker } from './markers';
 import type { Point } from './mercator';
 import type { MapData } from './tiles';
 import { toFramePoint, type Bounds, type Frame } from './viewport';
@@ -54,22 +55,22 @@ export const MapDrawing = memo(function MapDrawing({
     right: frame.width - overscan,
     bottom: frame.height - overscan,
   };
-  const markers = clusters.map((cluster) => {
-    const center = toFramePoint(cluster, frame);
-    return { cluster, center, bounds: getSquareBounds(center, getMarkerSize(cluster)) };
-  });
   const positionCenter = position && toFramePoint(position, frame);
-  const positionBounds = positionCenter ? [getSquareBounds(positionCenter, POSITION_MARKER_SIZE - 12)] : [];
+  const markers = clusters.map((cluster) => placeMarker(cluster, frame, positionCenter));
+
+  function isVisible(center: Point): boolean {
+    return doBoundsOverlap(getSquareBounds(center, 0), visibleBounds);
+  }
 
   const labels = placeLabels(
     [
-      ...listCampsiteCandidates(clusters, frame),
+      ...listCampsiteCandidates(markers),
       ...listStateCandidates(mapData.states, frame),
       ...(townData ? listTownCandidates(townData, frame) : []),
     ],
     [
-      ...markers.map(({ bounds }) => bounds),
-      ...positionBounds,
+      ...markers.filter(isVisible).map((marker) => getSquareBounds(marker, marker.diameter)),
+      ...(positionCenter ? [getSquareBounds(positionCenter, DOT_DIAMETER)] : []),
       ...controlBounds.map((bounds) => offsetBounds(bounds, overscan)),
     ],
     visibleBounds,
@@ -84,15 +85,12 @@ export const MapDrawing = memo(function MapDrawing({
           <MapLabel key={label.key} label={label} />
         ))}
       </View>
-      {positionCenter && doBoundsOverlap(positionBounds[0]!, visibleBounds) && (
-        <PositionMarker center={positionCenter} />
-      )}
-      {markers.map(({ cluster, center, bounds }) => (
+      {positionCenter && isVisible(positionCenter) && <PositionMarker center={positionCenter} />}
+      {markers.map((marker) => (
         <ClusterMarker
-          key={cluster.members[0]!.campsite.id}
-          cluster={cluster}
-          center={center}
-          onPress={doBoundsOverlap(bounds, visibleBounds) ? onPressCluster : undefined}
+          key={marker.cluster.members[0]!.campsite.id}
+          marker={marker}
+          onPress={isVisible(marker) ? onPressCluster : undefined}
         />
       ))}
     </>

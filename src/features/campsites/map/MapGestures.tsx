@@ -1,10 +1,14 @@
-import { useRef, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
+  useTapGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import type { Point } from './mercator';
 import type { ViewportController } from './useViewport';
@@ -13,11 +17,17 @@ import { panViewport, scaleViewport, type Size } from './viewport';
 /** After a flick, the map continues as far as it would move in this time at the release velocity. */
 const FLING_DURATION_S = 0.08;
 const MAX_FLING_DISTANCE = 140;
+const MAX_TAP_DISTANCE = 16;
 
-interface MapGesturesProps {
-  controller: ViewportController;
+interface MapGesturesProps extends Pick<ViewportController, 'dragViewport' | 'moveViewport'> {
   size: Size;
   children: ReactNode;
+}
+
+interface GestureConfigs {
+  pan: PanGestureConfig;
+  pinch: PinchGestureConfig;
+  doubleTap: TapGestureConfig;
 }
 
 function getFlingOffset(velocityX: number, velocityY: number): Point {
@@ -25,36 +35,46 @@ function getFlingOffset(velocityX: number, velocityY: number): Point {
   return { x: velocityX * duration, y: velocityY * duration };
 }
 
-export function MapGestures({ controller, size, children }: MapGesturesProps): ReactNode {
-  const { dragViewport, moveViewport } = controller;
-  const activeGestureCountRef = useRef(0);
+function createGestureConfigs({
+  dragViewport,
+  moveViewport,
+  size,
+}: Omit<MapGesturesProps, 'children'>): GestureConfigs {
+  return {
+    pan: {
+      averageTouches: true,
+      onUpdate: ({ changeX, changeY }) =>
+        dragViewport((viewport) => panViewport(viewport, { x: changeX, y: changeY }, size)),
+      onDeactivate: ({ velocityX, velocityY }) =>
+        moveViewport((viewport) => panViewport(viewport, getFlingOffset(velocityX, velocityY), size)),
+    },
+    pinch: {
+      onUpdate: ({ scaleChange, focalX, focalY }) =>
+        dragViewport((viewport) => scaleViewport(viewport, scaleChange, { x: focalX, y: focalY }, size)),
+      onDeactivate: () => moveViewport((viewport) => viewport),
+    },
+    doubleTap: {
+      numberOfTaps: 2,
+      maxDistance: MAX_TAP_DISTANCE,
+      onActivate: ({ x, y }) => moveViewport((viewport) => scaleViewport(viewport, 2, { x, y }, size)),
+    },
+  };
+}
 
-  function startGesture(): void {
-    activeGestureCountRef.current += 1;
-  }
-
-  function endGesture(flingOffset: Point): void {
-    activeGestureCountRef.current -= 1;
-    if (activeGestureCountRef.current === 0)
-      moveViewport((viewport) => panViewport(viewport, flingOffset, size));
-  }
-
-  const pan = usePanGesture({
-    averageTouches: true,
-    onActivate: startGesture,
-    onUpdate: ({ changeX, changeY }) =>
-      dragViewport((viewport) => panViewport(viewport, { x: changeX, y: changeY }, size)),
-    onDeactivate: ({ velocityX, velocityY }) => endGesture(getFlingOffset(velocityX, velocityY)),
-  });
-  const pinch = usePinchGesture({
-    onActivate: startGesture,
-    onUpdate: ({ scaleChange, focalX, focalY }) =>
-      dragViewport((viewport) => scaleViewport(viewport, scaleChange, { x: focalX, y: focalY }, size)),
-    onDeactivate: () => endGesture({ x: 0, y: 0 }),
-  });
+export function MapGestures({ dragViewport, moveViewport, size, children }: MapGesturesProps): ReactNode {
+  // This renders on every frame of a gesture, and each new config object is sent to the native handler.
+  const { pan, pinch, doubleTap } = useMemo(
+    () => createGestureConfigs({ dragViewport, moveViewport, size }),
+    [dragViewport, moveViewport, size],
+  );
+  const gesture = useSimultaneousGestures(
+    usePanGesture(pan),
+    usePinchGesture(pinch),
+    useTapGesture(doubleTap),
+  );
 
   return (
-    <GestureDetector gesture={useSimultaneousGestures(pan, pinch)}>
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.surface}>
         {children}
       </View>

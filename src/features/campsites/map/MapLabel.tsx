@@ -9,7 +9,7 @@ const TEXT_PROPS = {
   state: { variant: 'section', color: 'textMuted' },
   town: { variant: 'caption', color: 'text' },
 } as const;
-const TEXT_ALIGNMENTS = { right: 'left', left: 'right', center: 'center' } as const;
+const TEXT_ALIGNMENTS = { right: 'left', left: 'right', below: 'center', center: 'center' } as const;
 const TOWN_DOT_SIZE = 5;
 
 export function MapLabel({ label }: { label: Label }): ReactNode {

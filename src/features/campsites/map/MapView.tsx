@@ -4,10 +4,11 @@ import type { LocationFix } from '../../../platform/LocationSource';
 import type { Campsite } from '../campsite';
 import { isClusterSeparable, projectCampsites, type Cluster } from './clusters';
 import { ClusterSheet } from './ClusterSheet';
-import { CardControls, FullScreenControls, getControlBounds } from './MapControls';
+import { CardControls, FullScreenControls, listButtonBounds } from './MapControls';
 import { MapDrawing } from './MapDrawing';
 import { MapGestures } from './MapGestures';
 import { projectLatLon } from './mercator';
+import { SCALE_BAR_BOUNDS, ScaleBar } from './ScaleBar';
 import type { MapData } from './tiles';
 import { useViewport } from './useViewport';
 import {
@@ -36,10 +37,12 @@ interface MapViewProps extends CampsiteMapProps {
   size: Size;
 }
 
-/** How far the full-screen map is drawn beyond each edge, in dp. */
-const OVERSCAN = 140;
-/** Keeps fitted markers clear of the edges and of the buttons, in dp. */
-const FIT_PADDING = { x: 76, y: 26 };
+/**
+ * In dp. `overscan` is how far the map is drawn beyond each edge, for a gesture to reveal.
+ * `fitPadding` keeps fitted markers clear of the edges and of the buttons.
+ */
+const CARD_LAYOUT = { overscan: 0, fitPadding: { x: 76, y: 22 } };
+const FULL_SCREEN_LAYOUT = { overscan: 140, fitPadding: { x: 36, y: 80 } };
 /** A view of one place still shows the towns and borders around it. */
 const PLACE_ZOOM = 7;
 
@@ -66,7 +69,7 @@ export function MapView({
   size,
 }: MapViewProps): ReactNode {
   const isCard = onExpand !== undefined;
-  const overscan = isCard ? 0 : OVERSCAN;
+  const { overscan, fitPadding } = isCard ? CARD_LAYOUT : FULL_SCREEN_LAYOUT;
   const [listedCampsites, setListedCampsites] = useState<Campsite[]>();
 
   const points = useMemo(() => projectCampsites(campsites), [campsites]);
@@ -79,19 +82,22 @@ export function MapView({
       fitViewport(
         getPointBounds(positionPoint ? [...points, positionPoint] : points),
         size,
-        FIT_PADDING,
+        fitPadding,
         PLACE_ZOOM,
       ),
-    [points, positionPoint, size],
+    [points, positionPoint, size, fitPadding],
   );
 
-  const controller = useViewport(fittedViewport);
-  const { viewport, drawnViewport, isMoved, moveViewport, resetViewport } = controller;
+  const { viewport, drawnViewport, isMoved, dragViewport, moveViewport, resetViewport } =
+    useViewport(fittedViewport);
   const frame = useMemo(
     () => ({ viewport: drawnViewport, width: size.width + 2 * overscan, height: size.height + 2 * overscan }),
     [drawnViewport, size, overscan],
   );
-  const controlBounds = useMemo(() => [getControlBounds(size, isCard)], [size, isCard]);
+  const controlBounds = useMemo(
+    () => (isCard ? listButtonBounds(size, 1, 0) : [...listButtonBounds(size, 2, 2), SCALE_BAR_BOUNDS]),
+    [size, isCard],
+  );
 
   const openCluster = useCallback(
     (cluster: Cluster) => {
@@ -99,13 +105,13 @@ export function MapView({
       if (members.length === 1) {
         onOpenCampsite(members[0]!.campsite.id);
       } else if (isClusterSeparable(cluster, drawnViewport.zoom)) {
-        const fitted = fitViewport(getPointBounds(members), size, FIT_PADDING, MAX_ZOOM);
+        const fitted = fitViewport(getPointBounds(members), size, fitPadding, MAX_ZOOM);
         moveViewport(({ zoom }) => clampViewport({ ...fitted, zoom: Math.max(fitted.zoom, zoom + 1) }, size));
       } else {
         setListedCampsites(members.map(({ campsite }) => campsite));
       }
     },
-    [drawnViewport, moveViewport, onOpenCampsite, size],
+    [drawnViewport, moveViewport, onOpenCampsite, size, fitPadding],
   );
 
   const scaleMap = useCallback(
@@ -146,9 +152,10 @@ export function MapView({
         </>
       ) : (
         <>
-          <MapGestures controller={controller} size={size}>
+          <MapGestures dragViewport={dragViewport} moveViewport={moveViewport} size={size}>
             {drawing}
           </MapGestures>
+          <ScaleBar viewport={drawnViewport} />
           <FullScreenControls
             canZoomIn={drawnViewport.zoom < MAX_ZOOM}
             canZoomOut={drawnViewport.zoom > getMinZoom(size)}

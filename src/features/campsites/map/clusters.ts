@@ -13,7 +13,7 @@ export interface Cluster extends Point {
 }
 
 /** The least distance between two markers in dp, which is the size of their touch targets. */
-export const MARKER_SPACING = 48;
+const MARKER_SPACING = 48;
 const BIN_SIZE = MARKER_SPACING / 2;
 
 export function projectCampsites(campsites: readonly Campsite[]): CampsitePoint[] {
@@ -53,8 +53,7 @@ function binPoints(points: readonly CampsitePoint[], frame: Frame): Cluster[] {
     if (bin) bin.members.push(point);
     else bins.set(key, { x, y: point.y, members: [point] });
   }
-  // A fixed order keeps the clusters the same when the list of campsites is sorted differently.
-  return [...bins].sort(([firstKey], [secondKey]) => firstKey - secondKey).map(([, bin]) => bin);
+  return [...bins.values()];
 }
 
 function mergeNeighbors(clusters: readonly Cluster[], frame: Frame): Cluster[] {
@@ -64,8 +63,10 @@ function mergeNeighbors(clusters: readonly Cluster[], frame: Frame): Cluster[] {
     extent: getWorldSize(frame.viewport.zoom),
     radius: MARKER_SPACING,
   });
+  // Supercluster grows clusters in input order, so the largest come first and stay where the campsites are.
+  const sortedClusters = [...clusters].sort((first, second) => second.members.length - first.members.length);
   index.load(
-    clusters.map((source) => {
+    sortedClusters.map((source) => {
       // Longitudes relative to the frame's center keep neighbors across the antimeridian adjacent.
       const { lat, lon } = unprojectPoint({ x: source.x - frame.viewport.x + 0.5, y: source.y });
       return {

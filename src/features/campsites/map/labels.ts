@@ -1,5 +1,5 @@
 import { listTownsNear, MAIN_TOWN_MAX_ZOOM, type Town, type TownData } from '../towns/townGrid';
-import type { Cluster } from './clusters';
+import type { Marker } from './markerLayout';
 import { projectLatLon, unprojectPoint, type Point } from './mercator';
 import type { StateLabel } from './tiles';
 import { getFrameBounds, toFramePoint, type Bounds, type Frame } from './viewport';
@@ -14,7 +14,7 @@ export interface LabelCandidate extends Point {
 }
 
 export interface Label extends LabelCandidate {
-  side: 'left' | 'right' | 'center';
+  side: 'left' | 'right' | 'below' | 'center';
   bounds: Bounds;
 }
 
@@ -27,7 +27,7 @@ interface LabelMetrics {
 }
 
 const LABEL_METRICS: Record<LabelKind, LabelMetrics> = {
-  campsite: { characterWidth: 7, gap: 12, sides: ['right', 'left'] },
+  campsite: { characterWidth: 7, gap: 12, sides: ['right', 'left', 'below'] },
   state: { characterWidth: 11, gap: 0, sides: ['center'] },
   town: { characterWidth: 6.5, gap: 6, sides: ['right', 'left'] },
 };
@@ -35,12 +35,12 @@ const LINE_HEIGHT = 17;
 const MAX_TEXT_WIDTH = 150;
 const STATE_ZOOM_RANGE = { min: 3.25, max: 7 };
 
-export function listCampsiteCandidates(clusters: readonly Cluster[], frame: Frame): LabelCandidate[] {
-  return clusters
-    .filter(({ members }) => members.length === 1)
-    .map((cluster) => {
+export function listCampsiteCandidates(markers: readonly Marker[]): LabelCandidate[] {
+  return markers
+    .filter(({ cluster }) => cluster.members.length === 1)
+    .map(({ x, y, cluster }) => {
       const { id, name } = cluster.members[0]!.campsite;
-      return { ...toFramePoint(cluster, frame), key: id, kind: 'campsite', text: name };
+      return { x, y, key: id, kind: 'campsite', text: name };
     });
 }
 
@@ -74,9 +74,10 @@ export function getSquareBounds({ x, y }: Point, size: number): Bounds {
 function getTextBounds({ x, y, kind, text }: LabelCandidate, side: Label['side'], fontScale: number): Bounds {
   const { characterWidth, gap } = LABEL_METRICS[kind];
   const width = Math.min(MAX_TEXT_WIDTH, (text.length + 1) * characterWidth) * fontScale;
-  const halfHeight = (LINE_HEIGHT * fontScale) / 2;
-  const left = { right: x + gap, left: x - gap - width, center: x - width / 2 }[side];
-  return { left, top: y - halfHeight, right: left + width, bottom: y + halfHeight };
+  const height = LINE_HEIGHT * fontScale;
+  const left = { right: x + gap, left: x - gap - width, below: x - width / 2, center: x - width / 2 }[side];
+  const top = side === 'below' ? y + gap : y - height / 2;
+  return { left, top, right: left + width, bottom: top + height };
 }
 
 export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {

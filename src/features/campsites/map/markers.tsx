@@ -6,40 +6,35 @@ import { Touchable } from '../../../ui/Touchable';
 import { FONTS } from '../../../ui/typography';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { Cluster } from './clusters';
+import { DOT_DIAMETER, type Marker } from './markerLayout';
 import type { Point } from './mercator';
 
-export const POSITION_MARKER_SIZE = 34;
-
-export function getMarkerSize({ members }: Cluster): number {
-  if (members.length === 1) return 18;
-  return members.length < 100 ? 30 : 38;
-}
+const POSITION_HALO_DIAMETER = 34;
 
 interface ClusterMarkerProps {
-  cluster: Cluster;
-  /** In dp from the frame's top left corner. */
-  center: Point;
+  marker: Marker;
   /** Without it the marker is only a picture, as it is beyond the visible edge of the map. */
   onPress?: (cluster: Cluster) => void;
 }
 
-export function ClusterMarker({ cluster, center, onPress }: ClusterMarkerProps): ReactNode {
+export function ClusterMarker({ marker, onPress }: ClusterMarkerProps): ReactNode {
   const { colors } = useTheme();
-  const { formatCount } = useFormatter();
+  const { formatCount, formatNumber } = useFormatter();
+  const { cluster, diameter, x, y } = marker;
   const count = cluster.members.length;
-  const size = getMarkerSize(cluster);
-  const style = [styles.target, { left: center.x, top: center.y }];
+  const targetStyle = [styles.target, { left: x, top: y }];
+  const discStyle = {
+    width: diameter,
+    height: diameter,
+    backgroundColor: colors.primary,
+    borderColor: colors.surface,
+  };
 
   const disc = (
-    <View
-      style={[
-        styles.disc,
-        { width: size, height: size, backgroundColor: colors.primary, borderColor: colors.surface },
-      ]}
-    >
+    <View style={[styles.disc, discStyle]}>
       {count > 1 && (
         <Text variant="tab" color="onSolid" style={styles.count}>
-          {count < 1000 ? count : `${Math.floor(count / 1000)}k`}
+          {count < 1000 ? count : `${formatNumber(count / 1000, count < 10_000 ? 1 : 0)}k`}
         </Text>
       )}
     </View>
@@ -47,24 +42,22 @@ export function ClusterMarker({ cluster, center, onPress }: ClusterMarkerProps):
 
   if (!onPress)
     return (
-      <View aria-hidden style={style}>
+      <View aria-hidden style={targetStyle}>
         {disc}
       </View>
     );
-  const label =
-    count === 1
-      ? `${cluster.members[0]!.campsite.name} on the map`
-      : `${formatCount(count, 'site')} on the map`;
+  const name = count === 1 ? cluster.members[0]!.campsite.name : formatCount(count, 'site');
   return (
-    <Touchable aria-label={label} onPress={() => onPress(cluster)} style={style}>
+    <Touchable aria-label={`Map marker: ${name}`} onPress={() => onPress(cluster)} style={targetStyle}>
       {disc}
     </Touchable>
   );
 }
 
-/** The halo is under the campsite markers, and shows around one that is at the same spot. */
+/** The halo shows around a campsite at the same spot. At night, its outline tells the two apart. */
 export function PositionMarker({ center }: { center: Point }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
+  const dotColors = { backgroundColor: colors.accent, borderColor: colors.surface };
   return (
     <View
       accessible
@@ -72,14 +65,15 @@ export function PositionMarker({ center }: { center: Point }): ReactNode {
       aria-label="Your position"
       style={[styles.target, styles.position, { left: center.x, top: center.y }]}
     >
-      <View style={[styles.halo, { backgroundColor: colors.accent }]} />
       <View
         style={[
-          styles.disc,
-          styles.positionDot,
-          { backgroundColor: colors.accent, borderColor: colors.surface },
+          styles.halo,
+          isNight
+            ? { borderWidth: 2, borderColor: colors.accent }
+            : { opacity: 0.35, backgroundColor: colors.accent },
         ]}
       />
+      <View style={[styles.disc, styles.positionDot, dotColors]} />
     </View>
   );
 }
@@ -99,10 +93,9 @@ const styles = StyleSheet.create({
   position: { pointerEvents: 'none' },
   halo: {
     position: 'absolute',
-    width: POSITION_MARKER_SIZE,
-    height: POSITION_MARKER_SIZE,
-    borderRadius: POSITION_MARKER_SIZE / 2,
-    opacity: 0.35,
+    width: POSITION_HALO_DIAMETER,
+    height: POSITION_HALO_DIAMETER,
+    borderRadius: POSITION_HALO_DIAMETER / 2,
   },
-  positionDot: { width: 18, height: 18 },
+  positionDot: { width: DOT_DIAMETER, height: DOT_DIAMETER },
 });

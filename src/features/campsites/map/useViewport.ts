@@ -77,12 +77,15 @@ export function useViewport(fittedViewport: Viewport): ViewportController {
 
   const resetViewport = useCallback(() => animateViewport(undefined), [animateViewport]);
 
-  function dragViewport(update: (viewport: Viewport) => Viewport): void {
-    const latest = latestRef.current;
-    cancelAnimationFrame(latest.frameId);
-    latest.target = undefined;
-    showViewport(update(latest.viewport ?? fittedViewport));
-  }
+  const dragViewport = useCallback<ViewportController['dragViewport']>(
+    (update) => {
+      const latest = latestRef.current;
+      cancelAnimationFrame(latest.frameId);
+      latest.target = undefined;
+      showViewport(update(latest.viewport ?? fittedViewport));
+    },
+    [fittedViewport, showViewport],
+  );
 
   return {
     viewport: movedViewport ?? fittedViewport,
