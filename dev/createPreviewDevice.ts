@@ -8,7 +8,11 @@ import { createDataset } from './datasets/createDataset';
 import { seedDatabase } from './datasets/dataset';
 import { createEmitter, type Emitter } from './fakes/emitter';
 import { createFakeBackButton } from './fakes/fakeBackButton';
-import { createFakeLocationSource, type FakeLocationSource } from './fakes/fakeLocationSource';
+import {
+  createFakeLocationSource,
+  DEFAULT_COORDINATES,
+  type FakeLocationSource,
+} from './fakes/fakeLocationSource';
 import { createFakeMotionSource, type FakeMotionSource } from './fakes/fakeMotionSource';
 import { createFakeNotificationScheduler } from './fakes/fakeNotificationScheduler';
 import { createFakeTorch } from './fakes/fakeTorch';
@@ -31,10 +35,13 @@ export interface PreviewDevice {
 function createMotionSource(options: PreviewOptions, orientation: Orientation): FakeMotionSource {
   const motion = createFakeMotionSource();
   motion.isAvailable = options.sensors !== 'none';
+  if (options.sensors === 'silent') return motion;
+
+  const accuracy = options.sensors === 'inaccurate' ? 'low' : 'high';
   setInterval(() => {
     const samples = createOrientationSamples(orientation, performance.now());
     motion.accelerometer.emit(samples.accelerometer);
-    motion.magnetometer.emit(samples.magnetometer);
+    motion.magnetometer.emit({ ...samples.magnetometer, accuracy });
   }, SAMPLE_INTERVAL_MS);
   return motion;
 }
@@ -68,6 +75,7 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
     // A dataset with content stands for a user who has answered the permission prompt before.
     hasPrompted: options.dataset !== undefined && options.dataset !== 'empty',
   });
+  if (options.latitude !== undefined) location.moveTo(options.latitude, DEFAULT_COORDINATES.longitude);
 
   const backButton = createFakeBackButton();
   document.addEventListener('keydown', (event) => event.key === 'Escape' && backButton.press(), {

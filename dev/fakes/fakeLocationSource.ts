@@ -12,6 +12,9 @@ export const LOCATION_OUTCOMES = [
 ] as const;
 export type LocationOutcome = (typeof LOCATION_OUTCOMES)[number];
 
+/** Near Boulder, Utah. */
+export const DEFAULT_COORDINATES = { latitude: 37.9, longitude: -111.42 };
+
 const ERROR_CODE_BY_OUTCOME: Partial<Record<LocationOutcome, LocationErrorCode>> = {
   denied: 'PERMISSION_DENIED',
   timeout: 'TIMEOUT',
@@ -30,8 +33,7 @@ export interface FakeLocationSource extends LocationSource {
 
 export function createFakeLocationSource(clock: Clock): FakeLocationSource {
   const emitter = createEmitter<LocationResult>();
-  // Near Boulder, Utah.
-  let coordinates = { latitude: 37.9, longitude: -111.42 };
+  let coordinates = DEFAULT_COORDINATES;
 
   function getResult(): LocationResult {
     const errorCode = ERROR_CODE_BY_OUTCOME[source.outcome];

@@ -1,9 +1,12 @@
 import type { DatabaseFile } from '../../src/platform/SqlConnection';
 
-export const DATABASE_FAULTS = ['none', 'corrupt', 'loading', 'full'] as const;
+export const DATABASE_FAULTS = ['none', 'corrupt', 'newer', 'loading', 'full'] as const;
 export type DatabaseFault = (typeof DATABASE_FAULTS)[number];
 
-/** `corrupt` fails until the file is archived, `loading` never opens, and `full` fails each command. */
+/**
+ * `corrupt` fails until the file is archived, `newer` has a later schema version, `loading` never opens,
+ * and `full` fails each command.
+ */
 export function createFaultyDatabaseFile(databaseFile: DatabaseFile, fault: DatabaseFault): DatabaseFile {
   let isCorrupt = fault === 'corrupt';
   return {
@@ -11,6 +14,7 @@ export function createFaultyDatabaseFile(databaseFile: DatabaseFile, fault: Data
       if (fault === 'loading') await new Promise(() => undefined);
       if (isCorrupt) throw new Error('SQLITE_CORRUPT: database disk image is malformed');
       const connection = await databaseFile.open();
+      if (fault === 'newer') await connection.execute('PRAGMA user_version = 99');
       return {
         close: connection.close,
         execute: (sql, parameters) =>

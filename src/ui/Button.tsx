@@ -43,7 +43,7 @@ export function Button({
   const { content, background, border }: ButtonColors = BUTTON_VARIANTS[variant];
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled}
       style={[
         styles.button,

@@ -34,7 +34,7 @@ export function IconButton({
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-checked={isChecked}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       onLongPress={onLongPress}
       disabled={isDisabled}
       style={[

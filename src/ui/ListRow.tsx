@@ -62,7 +62,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable role={role} aria-checked={isChecked} onPress={() => onPress()} style={styles.content}>
+        <Touchable role={role} aria-checked={isChecked} onPress={onPress} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -46,7 +46,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): null {
     return () => setLayer(id, null);
   }, [setLayer, id]);
 
-  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
+  useEffect(() => backButton.subscribe(() => void handleBackPress()), [backButton]);
 
   return null;
 }
