@@ -1,50 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy } from '../../lib/collections';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentDate } from '../../store/sessionSlice';
 import { createTableSelectors } from '../../store/tableSelectors';
+import { selectItemMap } from '../inventory/inventorySelectors';
 import { selectDistanceUnit, selectDueSoonDays } from '../settings/settingsSelectors';
-import { calculateCurrentMeter, getMeterUnit } from '../vehicles/meter';
-import { selectReadingsByVehicleId, selectVehicleMap, selectVehicles } from '../vehicles/vehiclesSelectors';
-import { serviceRecordTable, taskSpareTable, taskTable } from './maintenanceTables';
-import { listServiceMeterEntries } from './meterLog';
-import { compareRecords } from './serviceRecord';
-import { compareSummaries, summarizeTask } from './taskSummary';
-
-const { selectAll: selectTasks } = createTableSelectors(taskTable);
-const { selectAll: selectRecords } = createTableSelectors(serviceRecordTable);
+import { selectVehicleMap } from '../vehicles/vehiclesSelectors';
+import { taskSpareTable } from './maintenanceTables';
+import { selectCurrentMeters } from './meterSelectors';
+import { selectRecordsByTaskId, selectTasks } from './taskSelectors';
+import { compareSummaries, summarizeTask, type TaskSummary } from './taskSummary';
 
 export const { selectAll: selectTaskSpares } = createTableSelectors(taskSpareTable);
 
-/** Each list is sorted newest first. */
-const selectRecordsByTaskId = createSelector([selectRecords], (records) => {
-  const recordsByTaskId = groupBy(records, (record) => record.taskId);
-  for (const taskRecords of recordsByTaskId.values()) taskRecords.sort(compareRecords);
-  return recordsByTaskId;
-});
-
-const selectServiceEntriesByVehicleId = createSelector(
-  [selectTasks, selectRecordsByTaskId],
-  (tasks, recordsByTaskId) =>
-    groupBy(
-      tasks.flatMap((task) => listServiceMeterEntries(task, recordsByTaskId.get(task.id) ?? [])),
-      (entry) => entry.task.vehicleId,
-    ),
-);
-
-/** The current meter by vehicle id, in hours or the user's distance unit; null without a reading. */
-const selectCurrentMeters = createSelector(
-  [selectVehicles, selectReadingsByVehicleId, selectServiceEntriesByVehicleId, selectDistanceUnit],
-  (vehicles, readingsByVehicleId, entriesByVehicleId, distanceUnit) =>
-    new Map(
-      vehicles.map(({ id, meterType }) => {
-        const entries = [...(readingsByVehicleId.get(id) ?? []), ...(entriesByVehicleId.get(id) ?? [])];
-        return [id, calculateCurrentMeter(entries, getMeterUnit(meterType, distanceUnit))];
-      }),
-    ),
-);
-
-const selectStatusContext = createSelector(
+export const selectStatusContext = createSelector(
   [selectCurrentDate, selectDueSoonDays, selectDistanceUnit],
   (currentDate, dueSoonDays, distanceUnit) => ({ currentDate, dueSoonDays, distanceUnit }),
 );
@@ -68,6 +36,15 @@ export const selectTaskSummaries = createSelector([selectAllTaskSummaries], (sum
   summaries.filter(({ vehicle }) => !vehicle?.isArchived),
 );
 
+export const selectVehicleTaskSummaries = createSelector(
+  [selectAllTaskSummaries, (_state: RootState, vehicleId: string) => vehicleId],
+  (summaries, vehicleId) => summaries.filter(({ task }) => task.vehicleId === vehicleId),
+);
+
+export function selectTaskSummary(state: RootState, taskId: string): TaskSummary | undefined {
+  return selectAllTaskSummaries(state).find(({ task }) => task.id === taskId);
+}
+
 export const selectOverdueTaskCount = createSelector(
   [selectTaskSummaries],
   (summaries) => summaries.filter(({ status }) => status === 'overdue').length,
@@ -77,3 +54,12 @@ export const selectOverdueTaskCount = createSelector(
 export function selectSpareTaskCount(state: RootState, itemId: string): number {
   return selectTaskSpares(state).filter((spare) => spare.itemId === itemId).length;
 }
+
+/** The items that the task uses, each with its required quantity. */
+export const selectRequiredSpares = createSelector(
+  [selectTaskSpares, selectItemMap, (_state: RootState, taskId: string | undefined) => taskId],
+  (spares, itemsById, taskId) =>
+    spares
+      .filter((spare) => spare.taskId === taskId)
+      .map(({ itemId, quantity }) => ({ item: itemsById.get(itemId)!, quantity })),
+);

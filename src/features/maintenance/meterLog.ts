@@ -1,14 +1,22 @@
 import { toLocalDate, type LocalDate } from '../../lib/localDate';
-import type { MeterEntry } from '../vehicles/meter';
+import { compareStrings } from '../../lib/text';
+import { compareByCreation, type MeterEntry, type MeterReading } from '../vehicles/meter';
 import { getOdometer, type ServiceRecord } from './serviceRecord';
 import { getInitialOdometer, type MaintenanceTask } from './task';
 
 /** A reading that was entered with `task` itself, or with one of its service records. */
-export interface ServiceMeterEntry extends MeterEntry {
+interface ServiceMeterEntry extends MeterEntry {
   kind: 'lowerBound';
   date: LocalDate;
   task: MaintenanceTask;
   record: ServiceRecord | null;
+}
+
+export type MeterLogEntry = MeterReading | ServiceMeterEntry;
+
+/** Newest first by date, then by the time of entry. */
+export function compareLogEntries(left: MeterLogEntry, right: MeterLogEntry): number {
+  return compareStrings(right.date, left.date) || compareByCreation(right, left);
 }
 
 export function listServiceMeterEntries(

@@ -23,8 +23,10 @@ export const serviceRecordSchema = z.object({
 });
 
 export type ServiceRecord = z.infer<typeof serviceRecordSchema>;
+/** The fields that the user edits. */
+export type RecordValues = Omit<ServiceRecord, 'id' | 'taskId' | 'createdAt'>;
 
-export function getOdometer(record: ServiceRecord): MeterValue | null {
+export function getOdometer(record: RecordValues): MeterValue | null {
   return record.odometer === null ? null : { value: record.odometer, unit: record.odometerUnit };
 }
 

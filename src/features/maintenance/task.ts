@@ -35,12 +35,27 @@ export const taskSpareSchema = z.object({
 
 export type MaintenanceTask = z.infer<typeof taskSchema>;
 export type TaskSpare = z.infer<typeof taskSpareSchema>;
+/** The fields that the user edits. */
+export type TaskValues = Omit<MaintenanceTask, 'id' | 'createdAt'>;
+export type SpareValues = Pick<TaskSpare, 'itemId' | 'quantity'>;
 
-export function getMeterInterval(task: MaintenanceTask): MeterValue | null {
+export const NEW_TASK_VALUES: TaskValues = {
+  name: '',
+  vehicleId: null,
+  intervalDays: 90,
+  meterInterval: null,
+  meterIntervalUnit: 'mi',
+  initialDoneAt: null,
+  initialOdometer: null,
+  initialOdometerUnit: 'mi',
+  notes: null,
+};
+
+export function getMeterInterval(task: TaskValues): MeterValue | null {
   return task.meterInterval === null ? null : { value: task.meterInterval, unit: task.meterIntervalUnit };
 }
 
-export function getInitialOdometer(task: MaintenanceTask): MeterValue | null {
+export function getInitialOdometer(task: TaskValues): MeterValue | null {
   return task.initialOdometer === null
     ? null
     : { value: task.initialOdometer, unit: task.initialOdometerUnit };

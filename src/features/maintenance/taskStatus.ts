@@ -8,6 +8,12 @@ import { getInitialOdometer, type MaintenanceTask } from './task';
 export const TASK_STATUSES = ['overdue', 'dueSoon', 'onTrack'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
+export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
+  overdue: 'Overdue',
+  dueSoon: 'Due Soon',
+  onTrack: 'On Track',
+};
+
 const METER_DUE_SOON_FRACTION = 0.1;
 
 /** `remaining` and `dueSoonLimit` have the same unit: days, a distance or hours. */

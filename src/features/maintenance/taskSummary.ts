@@ -9,7 +9,7 @@ import {
   type MeterValue,
 } from '../vehicles/meter';
 import type { Vehicle } from '../vehicles/vehicle';
-import type { ServiceRecord } from './serviceRecord';
+import { getOdometer, type RecordValues, type ServiceRecord } from './serviceRecord';
 import { getMeterInterval, type MaintenanceTask } from './task';
 import {
   calculateNextDueDate,
@@ -46,7 +46,7 @@ export interface TaskSummary {
   meter: MeterSchedule | null;
 }
 
-export interface TaskInputs {
+interface TaskInputs {
   task: MaintenanceTask;
   vehicle: Vehicle | null;
   /** Sorted newest first. */
@@ -54,7 +54,7 @@ export interface TaskInputs {
   currentMeter: MeterValue | null;
 }
 
-export interface StatusContext {
+interface StatusContext {
   currentDate: LocalDate;
   dueSoonDays: number;
   distanceUnit: DistanceUnit;
@@ -97,6 +97,22 @@ export function summarizeTask(inputs: TaskInputs, context: StatusContext): TaskS
   return { task, vehicle, status, dateStatus, lastDoneAt, dueDate, daysRemaining, meter };
 }
 
+/** The summary that the task would have after a completion with `values`. */
+export function previewCompletion(
+  inputs: TaskInputs,
+  values: RecordValues,
+  context: StatusContext,
+): TaskSummary {
+  const record = { ...values, id: '', taskId: inputs.task.id, createdAt: null };
+  const records = [record, ...inputs.records].sort((left, right) =>
+    compareStrings(right.doneAt, left.doneAt),
+  );
+  return summarizeTask(
+    { ...inputs, records, currentMeter: inputs.currentMeter ?? getOdometer(values) },
+    context,
+  );
+}
+
 /** Worst status first, then by due date. */
 export function compareSummaries(left: TaskSummary, right: TaskSummary): number {
   return (
@@ -105,4 +121,18 @@ export function compareSummaries(left: TaskSummary, right: TaskSummary): number 
     compareStrings(left.task.name, right.task.name) ||
     compareStrings(left.task.id, right.task.id)
   );
+}
+
+/** The used fraction of the interval in days. */
+export function calculateDateProgress({ task, daysRemaining }: TaskSummary): number {
+  return 1 - daysRemaining / task.intervalDays;
+}
+
+/** Returns the meter schedule when it is more urgent than the date, else null. */
+export function getLimitingMeter(summary: TaskSummary): MeterSchedule | null {
+  const { meter, dateStatus } = summary;
+  if (!meter || dateStatus === 'overdue') return null;
+  const urgencyOrder =
+    compareStatuses(meter.status, dateStatus) || calculateDateProgress(summary) - meter.progress;
+  return urgencyOrder < 0 ? meter : null;
 }

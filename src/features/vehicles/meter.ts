@@ -42,6 +42,10 @@ export function getMeterUnit(meterType: MeterType, distanceUnit: DistanceUnit): 
   return meterType === 'hours' ? 'h' : distanceUnit;
 }
 
+export function getDisplayUnit(unit: MeterUnit, distanceUnit: DistanceUnit): MeterUnit {
+  return unit === 'h' ? 'h' : distanceUnit;
+}
+
 /** Hours have one decimal and distances have none. */
 export function roundMeterValue({ value, unit }: MeterValue): number {
   return roundToDecimals(value, unit === 'h' ? 1 : 0);

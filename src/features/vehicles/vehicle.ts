@@ -11,19 +11,24 @@ export const VEHICLE_TYPES = [
   'generator',
 ] as const;
 
+export const MAX_TRACK_WIDTH_CM = 400;
+export const MAX_WHEELBASE_CM = 2000;
+
 export const vehicleSchema = z.object({
   id: idSchema,
   name: nameSchema,
   type: z.enum(VEHICLE_TYPES),
   meterType: z.enum(METER_TYPES).default('distance'),
-  trackWidthCm: makeOptional(z.number().positive().max(400)),
+  trackWidthCm: makeOptional(z.number().positive().max(MAX_TRACK_WIDTH_CM)),
   /** For a trailer, the distance from the axle to the coupler. */
-  wheelbaseCm: makeOptional(z.number().positive().max(2000)),
+  wheelbaseCm: makeOptional(z.number().positive().max(MAX_WHEELBASE_CM)),
   isArchived: z.boolean().default(false),
 });
 
 export type Vehicle = z.infer<typeof vehicleSchema>;
 export type VehicleType = Vehicle['type'];
+/** The fields that the user edits. */
+export type VehicleValues = Omit<Vehicle, 'id' | 'isArchived'>;
 
 export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = {
   motorhome: 'Motorhome',

@@ -1,1 +1,96 @@
-export const MAINTENANCE_SCENARIOS = [];
+import { pressButtons } from '../support/pressButtons';
+import { fillFields, pressButton, pressControl } from '../support/preview';
+
+const EMPTY = { dataset: 'empty' };
+const EXTREME = { dataset: 'extreme' };
+
+async function enableReminders(page) {
+  await pressButton(page, 'Reminders');
+  await pressControl(page, 'switch', /^Remind me/);
+}
+
+export const MAINTENANCE_SCENARIOS = [
+  { name: 'maintenance-empty', query: EMPTY, text: 'No tasks yet' },
+  { name: 'maintenance-filled', text: '10 days overdue' },
+  { name: 'maintenance-extreme', query: EXTREME, text: '3,649 days overdue' },
+  {
+    name: 'maintenance-no-matches',
+    async run(page) {
+      await pressControl(page, 'checkbox', '1 Overdue');
+      await pressControl(page, 'radio', 'Generator');
+    },
+    text: 'No matches',
+  },
+  { name: 'maintenance-mark-done', run: pressButtons('Mark Oil change done'), text: 'or at 53,210 mi' },
+  {
+    name: 'maintenance-mark-done-errors',
+    async run(page) {
+      await pressButton(page, 'Mark Oil change done');
+      await fillFields(page, { Odometer: '48210.5', Cost: '6x' });
+      await pressButton(page, 'Mark done');
+    },
+    text: 'Enter a whole number',
+  },
+  { name: 'maintenance-done-toast', run: pressButtons('Mark Oil change done', 'Mark done'), text: 'Undo' },
+  { name: 'maintenance-detail', run: pressButtons(/^Oil change/), text: '48,900 mi' },
+  { name: 'maintenance-detail-days', run: pressButtons(/^Tire check/), text: 'Every 30 days' },
+  { name: 'maintenance-detail-extreme', query: EXTREME, run: pressButtons(/^Inspect/), text: 'Next due' },
+  {
+    name: 'maintenance-detail-no-baseline',
+    query: EXTREME,
+    run: pressButtons(/^Brake check/),
+    text: 'Going by days only',
+  },
+  {
+    name: 'maintenance-record-edit',
+    run: pressButtons(/^Tire check/, /^Apr 19/),
+    text: 'Edit service record',
+  },
+  {
+    name: 'maintenance-record-delete',
+    run: pressButtons(/^Tire check/, /^Delete Tire check on Apr 19/),
+    text: 'Delete this record?',
+  },
+  {
+    name: 'maintenance-task-errors',
+    query: EMPTY,
+    async run(page) {
+      await pressButton(page, 'Add task');
+      await fillFields(page, { 'Interval in days': '4000' });
+      await pressButtons('More', 'Save')(page);
+    },
+    text: 'Enter 3,650 or less',
+  },
+  { name: 'maintenance-task-edit', run: pressButtons(/^Oil change/, 'Edit'), text: 'Edit task' },
+  {
+    name: 'maintenance-task-spares',
+    async run(page) {
+      await pressButtons(/^Oil change/, 'Edit', 'Add spare')(page);
+      await pressControl(page, 'radio', /^15 A fuses/);
+    },
+    text: 'Spares it uses',
+  },
+  { name: 'maintenance-spare-picker', run: pressButtons('Add task', 'Add spare'), text: '15 A fuses' },
+  {
+    name: 'maintenance-task-delete',
+    run: pressButtons(/^Oil change/, 'Edit', 'Delete task'),
+    text: 'and its 3 service records',
+  },
+  {
+    name: 'maintenance-templates',
+    async run(page) {
+      await pressButton(page, 'Templates');
+      await pressControl(page, 'checkbox', /^Brake adjustment/);
+    },
+    text: 'Add 1 task',
+  },
+  { name: 'maintenance-templates-no-vehicle', query: EMPTY, run: pressButtons('Templates'), text: 'any rig' },
+  { name: 'maintenance-reminders-off', run: pressButtons('Reminders'), text: 'Remind me' },
+  { name: 'maintenance-reminders-on', run: enableReminders, text: 'Coming up' },
+  {
+    name: 'maintenance-reminders-denied',
+    query: { notifications: 'denied' },
+    run: enableReminders,
+    text: 'Notifications are blocked',
+  },
+].map((scenario) => ({ tab: 'Maintenance', ...scenario }));

@@ -1,0 +1,56 @@
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { addDays } from '../../../lib/localDate';
+import { useAppSelector } from '../../../store/hooks';
+import { selectCurrentDate } from '../../../store/sessionSlice';
+import { Chip, ChipGroup } from '../../../ui/Chip';
+import { DatePickerSheet } from '../../../ui/fields/DateField';
+import { Field } from '../../../ui/fields/Field';
+import type { Form } from '../../../ui/forms/useZodForm';
+import { useFormatter } from '../../../ui/useFormatter';
+import type { RecordFormInput } from '../recordForm';
+import type { RecordValues } from '../serviceRecord';
+
+export function DoneDateChips({ form }: { form: Form<RecordFormInput, RecordValues> }): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'doneAt' });
+  const { formatDate } = useFormatter();
+  const currentDate = useAppSelector(selectCurrentDate);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const presets = [
+    { label: 'Today', date: currentDate },
+    { label: 'Yesterday', date: addDays(currentDate, -1) },
+  ];
+  const isOtherDate = presets.every(({ date }) => date !== field.value);
+
+  return (
+    <Field label="Date" error={fieldState.error?.message}>
+      <ChipGroup>
+        {presets.map(({ label, date }) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={date === field.value}
+            onPress={() => field.onChange(date)}
+          />
+        ))}
+        <Chip
+          label={isOtherDate ? formatDate(field.value) : 'Other date'}
+          icon={CalendarIcon}
+          isSelected={isOtherDate}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </ChipGroup>
+      {isPickerOpen && (
+        <DatePickerSheet
+          title="Date"
+          value={field.value}
+          maxDate={currentDate}
+          onChange={field.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

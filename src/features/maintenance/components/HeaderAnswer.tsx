@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
+
+/** A screen's main figure on the header color, with a badge or a caption as `children`. */
+export function HeaderAnswer({ text, children }: { text: string; children?: ReactNode }): ReactNode {
+  const { hasLargeText } = useTheme();
+  return (
+    <View style={styles.answer}>
+      <Text variant={hasLargeText ? 'heading' : 'answer'} color="onHeader" style={styles.text}>
+        {text}
+      </Text>
+      <View style={styles.text}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 2 },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,110 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks';
+import { Button, ButtonRow } from '../../../ui/Button';
+import { EmptyState, NoMatches } from '../../../ui/EmptyState';
+import { FloatingButton } from '../../../ui/FloatingButton';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { useTheme } from '../../../ui/theme';
+import { selectActiveVehicles } from '../../vehicles/vehiclesSelectors';
+import { DashboardChips } from '../components/DashboardChips';
+import { StatusCounters } from '../components/StatusCounters';
+import { TaskList } from '../components/TaskList';
+import { ToolboxIllustration } from '../components/ToolboxIllustration';
+import { selectTaskSummaries } from '../maintenanceSelectors';
+import { countByStatus, createStatusSections } from '../taskList';
+import type { TaskStatus } from '../taskStatus';
+
+function EmptyDashboard(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="Maintenance" subtitle="Keep the rig ready to roll">
+      <ScrollArea>
+        <EmptyState
+          illustration={<ToolboxIllustration />}
+          title="No tasks yet"
+          message="Add your first task, like an oil change or a seal check. You will see when it comes due."
+        >
+          <Button label="Add task" icon={Plus} onPress={() => navigation.navigate('TaskEdit')} />
+          <ButtonRow>
+            <Button
+              label="Templates"
+              variant="secondary"
+              onPress={() => navigation.navigate('TaskTemplates')}
+            />
+            <Button label="My rig" variant="secondary" onPress={() => navigation.navigate('Vehicles')} />
+          </ButtonRow>
+          <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
+        </EmptyState>
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+function Dashboard(): ReactNode {
+  const navigation = useAppNavigation();
+  const { hasLargeText } = useTheme();
+  const summaries = useAppSelector(selectTaskSummaries);
+  const vehicles = useAppSelector(selectActiveVehicles);
+  const [status, setStatus] = useState<TaskStatus | null>(null);
+  const [selectedVehicleId, setSelectedVehicleId] = useState<string>();
+  // The selected vehicle can be archived or deleted on another screen.
+  const vehicleId = vehicles.find(({ id }) => id === selectedVehicleId)?.id;
+
+  const vehicleSummaries = useMemo(
+    () => summaries.filter(({ task }) => vehicleId === undefined || task.vehicleId === vehicleId),
+    [summaries, vehicleId],
+  );
+  const entries = useMemo(
+    () =>
+      createStatusSections(
+        vehicleSummaries.filter((summary) => status === null || summary.status === status),
+      ),
+    [vehicleSummaries, status],
+  );
+
+  function clearFilters(): void {
+    setStatus(null);
+    setSelectedVehicleId(undefined);
+  }
+
+  const nextTask = vehicleSummaries[0]?.task;
+  const counters = (
+    <StatusCounters counts={countByStatus(vehicleSummaries)} selectedStatus={status} onSelect={setStatus} />
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {hasLargeText && counters}
+      <DashboardChips vehicleId={vehicleId} onSelectVehicle={setSelectedVehicleId} />
+    </View>
+  );
+  return (
+    <Screen
+      title="Maintenance"
+      subtitle={nextTask ? `Next up: ${nextTask.name}` : 'No tasks for this vehicle'}
+      headerContent={!hasLargeText && counters}
+    >
+      <TaskList
+        entries={entries}
+        header={listHeader}
+        emptyState={<NoMatches onClearFilters={clearFilters} />}
+        scrollResetKey={`${status}:${vehicleId}`}
+      />
+      <FloatingButton
+        label="Add task"
+        icon={Plus}
+        onPress={() => navigation.navigate('TaskEdit', { vehicleId })}
+      />
+    </Screen>
+  );
+}
+
+export function MaintenanceScreen(): ReactNode {
+  const hasTasks = useAppSelector((state) => selectTaskSummaries(state).length > 0);
+  return hasTasks ? <Dashboard /> : <EmptyDashboard />;
+}
+
+const styles = StyleSheet.create({ listHeader: { gap: 8 } });
