@@ -2,7 +2,7 @@ import type { AppThunk } from '../../store/thunk';
 import { savePreImportSnapshot } from '../backup/backupThunks';
 import type { ImportCommand, ImportRequest } from './fileImportCommands';
 
-type ImportOutcome =
+export type ImportOutcome =
   { status: 'imported'; recordCount: number } | { status: 'snapshotFailed' | 'commitFailed' };
 
 /** Runs `command` only after a snapshot of the current data is saved. */

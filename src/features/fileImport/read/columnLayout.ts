@@ -1,7 +1,7 @@
 import { parseCoordinate } from '../../../lib/parseCoordinates';
 import { parseCoordinatesCell } from '../convert/coordinateCells';
 import type { ColumnLayout, ImportField, ImportFormat, SourceRow } from '../importFormat';
-import { acceptsManyColumns, matchHeaders } from './matchHeaders';
+import { matchHeaders } from './matchHeaders';
 
 /** At most this many title rows precede the header. */
 export const MAX_HEADER_INDEX = 20;
@@ -97,20 +97,4 @@ function guessLayout(format: ImportFormat, rows: readonly SourceRow[]): ColumnLa
 
 export function detectLayout(format: ImportFormat, rows: readonly SourceRow[]): ColumnLayout {
   return findHeader(format, rows) ?? guessLayout(format, rows);
-}
-
-/** Gives column `columnIndex` to `field`, and takes the field from the column that had it. */
-export function assignColumn(
-  layout: ColumnLayout,
-  columnIndex: number,
-  field: ImportField | null,
-): ColumnLayout {
-  const fields = layout.fields.map((currentField, index) => {
-    if (index === columnIndex) return field;
-    return field !== null && currentField === field && !acceptsManyColumns(field) ? null : currentField;
-  });
-  const isAxisChanged = [field, layout.fields[columnIndex]].some(
-    (value) => value === 'lat' || value === 'lon',
-  );
-  return { ...layout, fields, hasPositionalAxes: layout.hasPositionalAxes && !isAxisChanged };
 }

@@ -1,14 +1,15 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { extractDocuments } from './extractDocuments';
 
 /** Offered when a file is not valid UTF-8. */
-export const ENCODINGS = [
-  { name: 'windows-1252', label: 'Windows-1252 (Excel’s plain CSV)' },
-  { name: 'macintosh', label: 'Mac Roman' },
-  { name: 'windows-1250', label: 'Windows-1250 (Central European)' },
-  { name: 'windows-1251', label: 'Windows-1251 (Cyrillic)' },
-  { name: 'utf-16le', label: 'UTF-16' },
-  { name: 'utf-8', label: 'UTF-8, skipping damaged entries' },
-] as const;
+export const ENCODING_LABELS: Record<string, string> = {
+  'windows-1252': 'Windows-1252 (Excel’s plain CSV)',
+  macintosh: 'Mac Roman',
+  'windows-1250': 'Windows-1250 (Central European)',
+  'windows-1251': 'Windows-1251 (Cyrillic)',
+  'utf-16le': 'UTF-16',
+  'utf-8': 'UTF-8, skipping damaged entries',
+};
 
 const SAMPLE_RADIUS = 16;
 
@@ -17,11 +18,19 @@ export function isGarbled(text: string): boolean {
   return text.includes('\ufffd') || text.includes('\0');
 }
 
-/** Returns the text around the first byte that is not ASCII, as `encoding` decodes it. */
-export function decodeSample(bytes: Uint8Array, encoding: string): string {
+/** Each `sample` is the text around the first byte that is not ASCII, as that encoding decodes it. */
+export function listEncodingOptions(
+  fileBytes: Uint8Array,
+): { name: string; label: string; sample: string }[] {
+  const [bytes = fileBytes] = extractDocuments(fileBytes);
   const byteIndex = bytes.findIndex((byte) => byte === 0 || byte > 0x7f);
   // An even offset keeps UTF-16 code units aligned.
   const centerIndex = byteIndex - (byteIndex % 2);
   const sampleBytes = bytes.subarray(Math.max(0, centerIndex - SAMPLE_RADIUS), centerIndex + SAMPLE_RADIUS);
-  return legacyHookDecode(sampleBytes, encoding).replace(/\0/g, '\ufffd').replace(/\s+/g, ' ').trim();
+  return Object.entries(ENCODING_LABELS).map(([name, label]) => {
+    const text = legacyHookDecode(sampleBytes, name)
+      .replace(/[\0\ufffd]/g, '?')
+      .replace(/\s+/g, ' ');
+    return { name, label, sample: `…${text.trim()}…` };
+  });
 }

@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { ImportError, MAX_FILE_BYTE_COUNT } from '../importError';
 import type { ImportFormat, ProgressCallback, SourceTable } from '../importFormat';
 import { isGarbled } from './encodings';
-import { extractKmlDocuments, isZipArchive } from './extractKml';
+import { extractDocuments } from './extractDocuments';
 import { readCsv } from './readCsv';
 import { readWaypoints } from './readWaypoints';
 
@@ -37,12 +37,9 @@ export async function readSourceTable(
   onProgress: ProgressCallback,
 ): Promise<SourceTable> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) throw new ImportError('tooLarge');
-  const isArchive = isZipArchive(bytes);
-  const texts = (isArchive ? extractKmlDocuments(bytes) : [bytes]).map((document) =>
-    decodeText(document, encoding),
-  );
+  const texts = extractDocuments(bytes).map((document) => decodeText(document, encoding));
   const [firstText = ''] = texts;
-  if (!isArchive && !XML_START.test(firstText.slice(0, HEAD_LENGTH))) return readCsv(format, firstText);
+  if (!XML_START.test(firstText.slice(0, HEAD_LENGTH))) return readCsv(format, firstText);
   if (format.kind !== 'sites') throw new ImportError('mapFile');
   // XML forbids whitespace before its declaration, but copied and templated files have it.
   return readWaypoints(

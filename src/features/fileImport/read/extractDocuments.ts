@@ -8,7 +8,7 @@ const KML_ENTRY = /^(?!__MACOSX\/).*\.kml$/i;
 /** Entries of XLSX, ODS and Numbers files. */
 const WORKBOOK_ENTRY = /^(xl\/|content\.xml$|Index\/)/;
 
-export function isZipArchive(bytes: Uint8Array): boolean {
+function isZipArchive(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
@@ -29,8 +29,12 @@ function listEntries(bytes: Uint8Array): UnzipFileInfo[] {
   return entries;
 }
 
-/** Returns every KML document of a KMZ archive. The size limit is checked before anything is inflated. */
-export function extractKmlDocuments(bytes: Uint8Array): Uint8Array[] {
+/**
+ * Returns every KML document of a KMZ archive, or `bytes` alone for any other file. The size limit is checked
+ * before anything is inflated.
+ */
+export function extractDocuments(bytes: Uint8Array): Uint8Array[] {
+  if (!isZipArchive(bytes)) return [bytes];
   const entries = listEntries(bytes);
   const kmlEntries = entries.filter(({ name }) => KML_ENTRY.test(name));
   if (kmlEntries.length === 0) {

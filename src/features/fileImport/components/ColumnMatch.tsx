@@ -1,0 +1,91 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../ui/Badge';
+import { CardRow, RowCard } from '../../../ui/Card';
+import { List } from '../../../ui/List';
+import { ListRow } from '../../../ui/ListRow';
+import { Notice } from '../../../ui/Notice';
+import { OptionSheet } from '../../../ui/overlays/OptionSheet';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { useTheme } from '../../../ui/theme';
+import { ToggleRow } from '../../../ui/ToggleRow';
+import type { ColumnLayout, ImportField, ImportFormat, SourceTable } from '../importFormat';
+import { assignColumn, listColumns, type Column } from '../columns';
+import { describeColumnDoubt } from '../reviewMessages';
+
+interface ColumnMatchProps {
+  format: ImportFormat;
+  table: SourceTable;
+  /** The header row that was detected, or null. */
+  detectedHeaderIndex: number | null;
+  onChange: (layout: ColumnLayout) => void;
+}
+
+const IGNORED_LABEL = 'Not imported';
+
+/** Lists the columns of a CSV file, each with the field that it fills. */
+export function ColumnMatch({ format, table, detectedHeaderIndex, onChange }: ColumnMatchProps): ReactNode {
+  const { hasLargeText } = useTheme();
+  const [editedColumn, setEditedColumn] = useState<Column | null>(null);
+  const { layout } = table;
+  const columns = listColumns(table);
+  const doubt = describeColumnDoubt(format, table);
+  const fieldOptions: { value: ImportField | null; label: string }[] = [
+    { value: null, label: IGNORED_LABEL },
+    ...format.fieldDefinitions.map(({ field, label }) => ({ value: field, label })),
+  ];
+
+  function renderColumn({ item: column, index }: { item: Column; index: number }): ReactElement {
+    const label = fieldOptions.find(({ value }) => value === column.field)?.label ?? IGNORED_LABEL;
+    const badge = (
+      <View style={styles.badge}>
+        <Badge label={label} isSolid={column.field !== null} />
+      </View>
+    );
+    return (
+      <CardRow isFirst={index === 0} isLast={index === columns.length - 1}>
+        <ListRow
+          title={hasLargeText ? `${column.title}: ${label}` : column.title}
+          detail={column.sample}
+          trailing={hasLargeText ? undefined : badge}
+          onPress={() => setEditedColumn(column)}
+        />
+      </CardRow>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {doubt && <Notice tone="warning" title="Check the columns" message={doubt} />}
+      <RowCard>
+        <ToggleRow
+          title="The file has a header row"
+          isChecked={layout.headerIndex !== null}
+          onChange={(hasHeader) =>
+            onChange({ ...layout, headerIndex: hasHeader ? (detectedHeaderIndex ?? 0) : null })
+          }
+        />
+      </RowCard>
+      <SectionHeader title="Tap a column to change it" />
+    </View>
+  );
+  return (
+    <>
+      <List data={columns} ListHeaderComponent={header} renderItem={renderColumn} />
+      {editedColumn && (
+        <OptionSheet
+          title={`Import “${editedColumn.title}” as`}
+          options={fieldOptions}
+          selectedValue={editedColumn.field}
+          onSelect={(field) => onChange(assignColumn(layout, editedColumn.index, field))}
+          onClose={() => setEditedColumn(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingTop: 6, paddingBottom: 8 },
+  badge: { maxWidth: '45%' },
+});

@@ -1,0 +1,80 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactNode } from 'react';
+import { useDependencies } from '../../../store/useDependencies';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { ExportSection } from '../components/ExportSection';
+import { FileRefusal } from '../components/FileRefusal';
+import { FileReview } from '../components/FileReview';
+import { FileIllustration } from '../components/illustrations';
+import { ITEM_TARGET, SITE_TARGET, type ImportTarget, type NamedValues } from '../components/importTargets';
+import { ImportError, MAX_FILE_BYTE_COUNT } from '../importError';
+import type { ImportKind } from '../importFormat';
+
+/** The bytes stay in component state, because route parameters must be serializable. */
+type Selection = { key: number; fileName: string } & ({ bytes: Uint8Array } | { error: ImportError });
+
+function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarget<Values> }): ReactNode {
+  const { fileTransfer } = useDependencies();
+  const [selection, setSelection] = useState<Selection | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function chooseFile(): Promise<void> {
+    if (isPicking) return;
+    const key = (selection?.key ?? 0) + 1;
+    setIsPicking(true);
+    try {
+      const result = await fileTransfer.pickFile(MAX_FILE_BYTE_COUNT);
+      if (result.status === 'picked') setSelection({ key, fileName: result.fileName, bytes: result.bytes });
+      if (result.status === 'tooLarge')
+        setSelection({ key, fileName: result.fileName, error: new ImportError('tooLarge') });
+    } catch {
+      setSelection({ key, fileName: '', error: new ImportError('unreadable') });
+    } finally {
+      setIsPicking(false);
+    }
+  }
+
+  if (selection && 'error' in selection) {
+    return <FileRefusal fileName={selection.fileName} error={selection.error} onChooseFile={chooseFile} />;
+  }
+  if (selection) {
+    const { key, fileName, bytes } = selection;
+    return (
+      <FileReview key={key} target={target} fileName={fileName} bytes={bytes} onChooseFile={chooseFile} />
+    );
+  }
+  return (
+    <Screen
+      title="Import and export"
+      subtitle={target.collectionName}
+      footer={
+        <Button
+          label={isPicking ? 'Opening the file…' : 'Choose a file to import'}
+          icon={FolderOpen}
+          isDisabled={isPicking}
+          onPress={chooseFile}
+        />
+      }
+    >
+      <ScrollArea>
+        <EmptyState
+          illustration={<FileIllustration kind={target.format.kind} />}
+          title={target.heading}
+          message={`${target.sourcesText} You review it first, and nothing is replaced.`}
+        />
+        <ExportSection target={target} />
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+export function FileImportScreen({ kind }: { kind: ImportKind }): ReactNode {
+  return kind === 'sites' ? (
+    <ImportFlow key={kind} target={SITE_TARGET} />
+  ) : (
+    <ImportFlow key={kind} target={ITEM_TARGET} />
+  );
+}
