@@ -1,3 +1,4 @@
 export type TripCheckRoutes = {
   TripCheck: undefined;
+  TripEdit: undefined;
 };

@@ -1,0 +1,94 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Route from 'lucide-react-native/icons/route';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../lib/text';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
+import { Text } from '../../../ui/Text';
+import { useFormatter } from '../../../ui/useFormatter';
+import { selectDistanceUnit } from '../../settings/settingsSelectors';
+import { MapIllustration } from '../components/MapIllustration';
+import { ReportList } from '../components/ReportList';
+import type { Trip } from '../trip';
+import { selectCurrentTrip, selectDestination, selectTripReport } from '../tripCheckSelectors';
+import type { TripReport } from '../tripReport';
+import { describeReport, describeTrip } from '../tripText';
+
+function NoTripScreen(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title="Trip check">
+      <ScrollArea>
+        <EmptyState
+          illustration={<MapIllustration />}
+          title="No trip planned"
+          message="Say when you leave and for how long. You will see what service, supplies and power need before you go."
+        >
+          <Button label="Plan a trip" icon={Route} onPress={() => navigation.navigate('TripEdit')} />
+        </EmptyState>
+      </ScrollArea>
+    </Screen>
+  );
+}
+
+const ReportScreen = memo(function ReportScreen({
+  trip,
+  report,
+}: {
+  trip: Trip;
+  report: TripReport;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const formatter = useFormatter();
+  const distanceUnit = useAppSelector(selectDistanceUnit);
+  const destination = useAppSelector(selectDestination);
+  const summary = (
+    <View style={styles.summary}>
+      <View style={styles.summaryText}>
+        <Text variant="title" color="onHeader">
+          {describeReport(report, formatter)}
+        </Text>
+        <Text variant="detail" color="onHeaderMuted" numberOfLines={3}>
+          {joinDetails([describeTrip(trip, distanceUnit, formatter), destination?.name])}
+        </Text>
+      </View>
+      <IconButton
+        variant="header"
+        icon={Pencil}
+        label="Edit trip"
+        onPress={() => navigation.navigate('TripEdit')}
+      />
+    </View>
+  );
+  return (
+    <Screen
+      title="Trip check"
+      headerContent={summary}
+      footer={<Button label="Open departure checklist" onPress={() => navigation.navigate('Checklist')} />}
+    >
+      <ReportList trip={trip} report={report} />
+    </Screen>
+  );
+});
+
+function CurrentTripScreen({ trip }: { trip: Trip }): ReactNode {
+  // Deferred, because this screen stays mounted while the user resolves its findings on other screens.
+  const report = useDeferredValue(useAppSelector(selectTripReport));
+  return <ReportScreen trip={trip} report={report} />;
+}
+
+export function TripCheckScreen(): ReactNode {
+  const trip = useAppSelector(selectCurrentTrip);
+  return trip ? <CurrentTripScreen trip={trip} /> : <NoTripScreen />;
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summaryText: { flex: 1, gap: 2 },
+});
