@@ -6,10 +6,7 @@ import { MIGRATIONS } from '../database/migrations/migrations';
 import { findRows } from '../database/rowQueries';
 import type { Row, Table } from '../database/table';
 import type { BackupRecords } from '../features/backup/backupFormat';
-import {
-  createRevisionTrigger,
-  insertMissingBackupStatus,
-} from '../features/backup/backupRepository';
+import { createRevisionTrigger, insertMissingBackupStatus } from '../features/backup/backupRepository';
 import { replaceRecords } from '../features/backup/restoreRepository';
 import { insertMissingSettings } from '../features/settings/settingsRepository';
 import { selectSettings } from '../features/settings/settingsSelectors';

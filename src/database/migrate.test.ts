@@ -24,7 +24,9 @@ test('applies only the pending migrations', async () => {
 test('keeps the data and the version when a migration fails', async () => {
   const { database, query } = await createMigratedDatabase([VERSION_1]);
 
-  await expect(migrateDatabase(database, [VERSION_1, ['DROP TABLE notes', 'INVALID']])).rejects.toThrow('syntax error');
+  await expect(migrateDatabase(database, [VERSION_1, ['DROP TABLE notes', 'INVALID']])).rejects.toThrow(
+    'syntax error',
+  );
 
   expect(query('SELECT text FROM notes')).toEqual([{ text: 'first' }]);
   expect(query('PRAGMA user_version')).toEqual([{ user_version: 1 }]);
@@ -39,7 +41,9 @@ test('rejects a database of a newer version', async () => {
 test('creates only STRICT tables', async () => {
   const { query } = await createMigratedDatabase(MIGRATIONS);
 
-  expect(query("SELECT name FROM pragma_table_list WHERE NOT strict AND name NOT LIKE 'sqlite_%'")).toEqual([]);
+  expect(query("SELECT name FROM pragma_table_list WHERE NOT strict AND name NOT LIKE 'sqlite_%'")).toEqual(
+    [],
+  );
 });
 
 test('creates an index on each foreign key', async () => {

@@ -12,7 +12,9 @@ const NOTE = { id: 'a', bodyText: 'Text', isPinned: true };
 
 async function createTable(rows) {
   const connection = await createMemoryDatabaseFile().open();
-  await connection.execute('CREATE TABLE pinned_notes (id TEXT PRIMARY KEY, body_text TEXT, is_pinned INTEGER) STRICT');
+  await connection.execute(
+    'CREATE TABLE pinned_notes (id TEXT PRIMARY KEY, body_text TEXT, is_pinned INTEGER) STRICT',
+  );
   await upsertRows(connection, noteTable, rows);
   return connection;
 }
@@ -52,7 +54,9 @@ test('rejects an update of a missing row', async () => {
 });
 
 test('rejects a row that lacks a field', async () => {
-  await expect(createTable([{ id: 'a', isPinned: true }])).rejects.toThrow('Row has no value for field bodyText');
+  await expect(createTable([{ id: 'a', isPinned: true }])).rejects.toThrow(
+    'Row has no value for field bodyText',
+  );
 });
 
 test('deletes only the given ids', async () => {

@@ -8,7 +8,9 @@ export async function runWithoutChangeLog(
   transaction: Transaction,
   operation: () => Promise<void>,
 ): Promise<void> {
-  const triggers = await transaction.execute("SELECT name, sql FROM sqlite_temp_schema WHERE type = 'trigger'");
+  const triggers = await transaction.execute(
+    "SELECT name, sql FROM sqlite_temp_schema WHERE type = 'trigger'",
+  );
   for (const { name } of triggers) await transaction.execute(`DROP TRIGGER temp.${name}`);
   await operation();
   // SQLite stores the statement without its TEMP keyword.

@@ -4,17 +4,14 @@ import { CURRENT_DATE } from '../../../test/fakes/createTestDependencies';
 import { exportDocument } from '../../../test/support/backups';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { TABLES } from '../../app/tables';
-import { serializeBackup } from './backupFormat';
 import { findReferences } from './backupReferences';
 import { MAX_BACKUP_BYTE_COUNT, parseBackupText } from './parseBackup';
 
 /** The state of this installation, which is not the user's data. */
 const UNEXPORTED_SQL_NAMES = ['backup_status', 'last_fix'];
 
-function serializeDataset(name) {
-  const records = Object.fromEntries(TABLES.map(({ key }) => [key, []]));
-  Object.assign(records, createDataset(name, CURRENT_DATE));
-  return serializeBackup({ exportedAt: '2027-05-14T12:00:00Z', records }, TABLES);
+async function exportDataset(name) {
+  return JSON.stringify(await exportDocument(await createTestStore(createDataset(name, CURRENT_DATE))));
 }
 
 test('exports every table of the database', async () => {
@@ -23,8 +20,12 @@ test('exports every table of the database', async () => {
   const document = await exportDocument(app);
 
   const exportedSqlNames = TABLES.filter(({ key }) => key in document).map(({ sqlName }) => sqlName);
-  const sqlTables = app.dependencies.databaseFile.query("SELECT name FROM sqlite_schema WHERE type = 'table'");
-  expect([...exportedSqlNames, ...UNEXPORTED_SQL_NAMES].sort()).toEqual(sqlTables.map(({ name }) => name).sort());
+  const sqlTables = app.dependencies.databaseFile.query(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  expect([...exportedSqlNames, ...UNEXPORTED_SQL_NAMES].sort()).toEqual(
+    sqlTables.map(({ name }) => name).sort(),
+  );
 });
 
 test('defines every column of the database', async () => {
@@ -52,14 +53,17 @@ test('validates the same references as the foreign keys of the database', async 
 test.each([
   ['2027-01-05', '2027-05-01'],
   ['2027-05-09', '2027-05-09'],
-])('exports initialDoneAt %s and a record of 2027-05-01 as lastDoneAt %s', async (initialDoneAt, expectedDate) => {
-  const app = await createTestStore({
-    maintenanceTasks: [buildTask({ initialDoneAt })],
-    serviceRecords: [buildServiceRecord({ doneAt: '2027-05-01' })],
-  });
+])(
+  'exports initialDoneAt %s and a record of 2027-05-01 as lastDoneAt %s',
+  async (initialDoneAt, expectedDate) => {
+    const app = await createTestStore({
+      maintenanceTasks: [buildTask({ initialDoneAt })],
+      serviceRecords: [buildServiceRecord({ doneAt: '2027-05-01' })],
+    });
 
-  expect((await exportDocument(app)).maintenanceTasks[0].lastDoneAt).toBe(expectedDate);
-});
+    expect((await exportDocument(app)).maintenanceTasks[0].lastDoneAt).toBe(expectedDate);
+  },
+);
 
 test('exports the settings as one object', async () => {
   const { settings } = await exportDocument(await createTestStore());
@@ -67,10 +71,10 @@ test('exports the settings as one object', async () => {
   expect(settings).toEqual({ dueSoonDays: 7, distanceUnit: 'mi', nightModeDefault: false });
 });
 
-test.each(['sample', 'extreme', 'large'])('accepts a backup of the %s dataset', (name) => {
-  expect(parseBackupText(serializeDataset(name), TABLES).errorMessage).toBeUndefined();
+test.each(['sample', 'extreme', 'large'])('accepts a backup of the %s dataset', async (name) => {
+  expect(parseBackupText(await exportDataset(name), TABLES).errorMessage).toBeUndefined();
 });
 
-test('has a size limit above ten times the backup of the large dataset', () => {
-  expect(Buffer.byteLength(serializeDataset('large')) * 10).toBeLessThan(MAX_BACKUP_BYTE_COUNT);
+test('has a size limit above ten times the backup of the large dataset', async () => {
+  expect(Buffer.byteLength(await exportDataset('large')) * 10).toBeLessThan(MAX_BACKUP_BYTE_COUNT);
 });

@@ -30,4 +30,3 @@ export async function createRevisionTrigger(
      BEGIN UPDATE backup_status SET revision = revision + 1; END`,
   );
 }
-

@@ -57,7 +57,10 @@ test.each([
 });
 
 test.each([
-  [{ schemaVersion: 2 }, 'This backup was made by a newer version of the app (backup version 2). Update the app and try again.'],
+  [
+    { schemaVersion: 2 },
+    'This backup was made by a newer version of the app (backup version 2). Update the app and try again.',
+  ],
   [{ schemaVersion: '1' }, 'In this file, “schemaVersion” is “1”, but must be a number.'],
   [{ exportedAt: undefined }, 'In this file, “exportedAt” is missing.'],
   [{ visits: undefined }, 'This backup is incomplete: “visits” is missing.'],
@@ -71,7 +74,11 @@ test.each([
 test.each([
   ['items', { quantity: -1 }, 'In “items”, record 1 (“Lentils”): “quantity” is -1, but must be at least 0.'],
   ['items', { name: ' ' }, 'In “items”, record 1: “name” is “ ”, but must not be blank.'],
-  ['items', { category: 'Toys' }, '“category” is “Toys”, but must be one of Food, Tools, Spares, Medical, Other.'],
+  [
+    'items',
+    { category: 'Toys' },
+    '“category” is “Toys”, but must be one of Food, Tools, Spares, Medical, Other.',
+  ],
   ['items', { expiry: '2027-02-31' }, '“expiry” is “2027-02-31”, but must be a real date, like 2027-05-14.'],
   ['maintenanceTasks', { intervalDays: 3651 }, '“intervalDays” is 3651, but must be at most 3650.'],
   ['maintenanceTasks', { intervalDays: 1.5 }, '“intervalDays” is 1.5, but must be a whole number.'],

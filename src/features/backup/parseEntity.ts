@@ -31,7 +31,12 @@ function deriveMissingFields(table: Table, record: JsonObject, { distanceUnit }:
   return record;
 }
 
-function parseRecord(table: Table, record: JsonObject, context: EntityContext, createError: (problem: string) => Error): Row {
+function parseRecord(
+  table: Table,
+  record: JsonObject,
+  context: EntityContext,
+  createError: (problem: string) => Error,
+): Row {
   const result = table.schema.safeParse(deriveMissingFields(table, record, context));
   if (result.success) return result.data;
 

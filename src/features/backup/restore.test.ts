@@ -72,20 +72,25 @@ test('keeps the stored settings when the backup has none', async () => {
 });
 
 test('keeps the level calibration of this phone', async () => {
-  const app = await createTestStore({ levelCalibration: [{ id: 'singleton', pitchOffset: 0.2, rollOffset: 0.3 }] });
+  const app = await createTestStore({
+    levelCalibration: [{ id: 'singleton', pitchOffset: 0.2, rollOffset: 0.3 }],
+  });
 
   await importDocument(app, buildBackup());
 
   expect((await exportDocument(app)).levelCalibration).toEqual({ pitchOffset: 0.2, rollOffset: 0.3 });
 });
 
-test.each(['listFileNames', 'writeFile', 'renameFile'])('does not start when %s of the snapshot fails', async (methodName) => {
-  const app = await createTestStore({ items: [buildItem({ name: 'Rice' })] });
-  jest.spyOn(app.dependencies.snapshotDirectory, methodName).mockRejectedValue(new Error('ENOSPC'));
+test.each(['listFileNames', 'writeFile', 'renameFile'])(
+  'does not start when %s of the snapshot fails',
+  async (methodName) => {
+    const app = await createTestStore({ items: [buildItem({ name: 'Rice' })] });
+    jest.spyOn(app.dependencies.snapshotDirectory, methodName).mockRejectedValue(new Error('ENOSPC'));
 
-  expect(await importDocument(app, buildBackup())).toBe('snapshotFailed');
-  expect(queryRows(app, 'SELECT name FROM items')).toEqual([{ name: 'Rice' }]);
-});
+    expect(await importDocument(app, buildBackup())).toBe('snapshotFailed');
+    expect(queryRows(app, 'SELECT name FROM items')).toEqual([{ name: 'Rice' }]);
+  },
+);
 
 test('reports a file that the picker cannot read', async () => {
   const { store, dependencies } = await createTestStore();

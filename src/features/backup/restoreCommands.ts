@@ -11,11 +11,14 @@ const EVENT_TYPE = 'backup/dataReplaced';
 
 /** A commit event has one entry per table, in which a later row overrides an earlier one. */
 function mergeChanges(changes: TableChanges[]): TableChanges[] {
-  return Array.from(groupBy(changes, (change) => change.tableKey), ([tableKey, tableChanges]) => ({
-    tableKey,
-    deletedIds: tableChanges.flatMap((change) => change.deletedIds),
-    upsertedRows: tableChanges.flatMap((change) => change.upsertedRows),
-  }));
+  return Array.from(
+    groupBy(changes, (change) => change.tableKey),
+    ([tableKey, tableChanges]) => ({
+      tableKey,
+      deletedIds: tableChanges.flatMap((change) => change.deletedIds),
+      upsertedRows: tableChanges.flatMap((change) => change.upsertedRows),
+    }),
+  );
 }
 
 /**

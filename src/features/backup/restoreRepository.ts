@@ -22,7 +22,8 @@ export async function replaceRecords(
   // Checklist items can reference a Departure list that is inserted after them.
   await transaction.execute('PRAGMA defer_foreign_keys = ON');
   await runWithoutChangeLog(transaction, async () => {
-    for (const table of [...replacedTables].reverse()) await transaction.execute(`DELETE FROM ${table.sqlName}`);
+    for (const table of [...replacedTables].reverse())
+      await transaction.execute(`DELETE FROM ${table.sqlName}`);
     for (const table of replacedTables) await upsertRows(transaction, table, records[table.key] ?? []);
   });
   // The revision trigger does not see unlogged writes.

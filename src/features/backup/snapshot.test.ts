@@ -45,7 +45,14 @@ test('lists the kind, the time and the counts of the data before an import', asy
   await importDocument(app, buildBackup());
 
   expect(await getSnapshots(app)).toEqual([
-    { sequenceNumber: 1, kind: 'import', timestamp: new Date('2027-05-14T12:00:00').getTime(), itemCount: 1, taskCount: 0, campsiteCount: 0 },
+    {
+      sequenceNumber: 1,
+      kind: 'import',
+      timestamp: new Date('2027-05-14T12:00:00').getTime(),
+      itemCount: 1,
+      taskCount: 0,
+      campsiteCount: 0,
+    },
   ]);
 });
 
@@ -124,7 +131,9 @@ test('keeps the oldest snapshot when it is the one being restored', async () => 
   await saveImportSnapshots(app, 3);
   const oldestSnapshot = (await getSnapshots(app)).at(-1);
 
-  await app.store.dispatch(restoreBackup(await app.store.dispatch(loadSnapshot(oldestSnapshot)), oldestSnapshot));
+  await app.store.dispatch(
+    restoreBackup(await app.store.dispatch(loadSnapshot(oldestSnapshot)), oldestSnapshot),
+  );
 
   expect(await getSequenceNumbers(app)).toEqual([4, 3, 2, 1]);
 });

@@ -62,7 +62,12 @@ export const BACKUP_SCENARIOS = [
     text: 'which is not in “campsites”',
   },
   { name: 'backup-snapshots', run: importBackup, text: 'Before an import or restore' },
-  { name: 'backup-reminder', query: { dataset: 'empty' }, run: openOverdueExport, text: 'No backup in 30 days' },
+  {
+    name: 'backup-reminder',
+    query: { dataset: 'empty' },
+    run: openOverdueExport,
+    text: 'No backup in 30 days',
+  },
   {
     name: 'backup-database-error',
     query: { database: 'corrupt' },

@@ -59,7 +59,9 @@ test('changes nothing when the import is canceled', async () => {
 test('names the cause when the file is invalid', async () => {
   await pickDocument(buildBackup({ items: undefined }));
 
-  expect(await screen.findByText('This backup is incomplete: “items” is missing. Nothing was changed.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This backup is incomplete: “items” is missing. Nothing was changed.'),
+  ).toBeOnTheScreen();
 });
 
 test('says that the restore did not start when its snapshot fails', async () => {
@@ -100,7 +102,9 @@ test('saves the daily snapshot when the app leaves the foreground', async () => 
 
   await moveToBackground(dependencies);
 
-  await waitFor(() => expect([...dependencies.snapshotDirectory.files.keys()]).toEqual([expect.stringContaining('1-daily-')]));
+  await waitFor(() =>
+    expect([...dependencies.snapshotDirectory.files.keys()]).toEqual([expect.stringContaining('1-daily-')]),
+  );
 });
 
 test.each(['Not now', 'Export backup'])('hides the export reminder after “%s”', async (buttonName) => {
