@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { createFaultyDatabaseFile } from '../../dev/fakes/faultyDatabaseFile';
 import { buildItem } from '../../test/builders/buildItem';
 import { openTab, pressButton } from '../../test/support/interactions';
@@ -20,6 +20,11 @@ async function renderWithFault(fault, configure = undefined) {
   const databaseFile = createFaultyDatabaseFile(dependencies.databaseFile, fault);
   await render(<App dependencies={{ ...dependencies, databaseFile }} />);
   return dependencies;
+}
+
+/** `pressButton` would wait for the handler, which waits for the answer to the dialog. */
+async function openDialog(buttonName) {
+  await userEvent.press(await screen.findByRole('button', { name: buttonName }));
 }
 
 function getArchivedItems({ archivedDatabases }) {
@@ -74,7 +79,7 @@ test('asks for an update and offers no replacement of a newer database', async (
 test('archives the database and restores a snapshot', async () => {
   const { databaseFile } = await renderWithFault('corrupt');
 
-  await pressButton(/1 item/);
+  await openDialog(/1 item/);
   await pressButton('Restore');
 
   expect(await screen.findByText('Rice')).toBeOnTheScreen();
@@ -84,7 +89,7 @@ test('archives the database and restores a snapshot', async () => {
 test('archives the database and starts empty', async () => {
   const { databaseFile } = await renderWithFault('corrupt');
 
-  await pressButton('Start with an empty app');
+  await openDialog('Start with an empty app');
   await pressButton('Start empty');
 
   expect(await screen.findByText('No items yet')).toBeOnTheScreen();
@@ -96,7 +101,7 @@ test('does not archive the database for a damaged snapshot', async () => {
     for (const [fileName, text] of files) files.set(fileName, text.slice(0, 50));
   });
 
-  await pressButton(/1 item/);
+  await openDialog(/1 item/);
 
   expect(await screen.findByText(/damaged or cut short/)).toBeOnTheScreen();
   expect(databaseFile.archivedDatabases.size).toBe(0);

@@ -13,7 +13,7 @@ async function importDocument(page, document) {
   await pressButton(page, 'Settings');
   await chooseFile(page, /^Import backup/, 'backup.json', JSON.stringify(document));
   await pressButton(page, 'Replace');
-  await page.getByText('Backup restored').waitFor();
+  await page.getByText('Backup restored', { exact: true }).waitFor();
 }
 
 test('moves the data to a fresh install through a backup file', async ({ page }) => {

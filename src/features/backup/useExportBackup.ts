@@ -4,7 +4,7 @@ import { exportBackup } from './backupThunks';
 import { useExclusiveTask } from './useExclusiveTask';
 
 const OUTCOME_MESSAGES = {
-  saved: 'Backup saved. Keep a copy away from this phone.',
+  saved: 'Backup saved. Keep a copy off this phone.',
   failed: 'The backup was not saved. Check the free storage, or choose another place.',
 };
 

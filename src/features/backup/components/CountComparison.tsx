@@ -1,4 +1,4 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -49,7 +49,7 @@ function CountRow({ label, currentCount, incomingCount }: CountRowProps): ReactN
         <Text color="textMuted">{formatNumber(currentCount)}</Text>
       </View>
       <View style={columnStyle}>
-        {isDecrease && <Icon icon={ArrowDown} size={16} color="danger" />}
+        {isDecrease && <Icon icon={TriangleAlert} size={14} color="danger" />}
         <Text variant="rowTitle" color={isDecrease ? 'danger' : 'text'}>
           {formatNumber(incomingCount)}
         </Text>
@@ -97,13 +97,13 @@ export function CountComparison({
   );
 }
 
-const CELL = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 } as const;
+const CELL = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 5 } as const;
 
 const styles = StyleSheet.create({
   list: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   label: { flex: 1 },
   fullWidthLabel: { width: '100%' },
-  column: { ...CELL, width: 76 },
+  column: { ...CELL, width: 80 },
   wideColumn: { ...CELL, width: '50%' },
 });
