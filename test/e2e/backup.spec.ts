@@ -20,7 +20,7 @@ test('moves the data to a fresh install through a backup file', async ({ page })
   await openPreview(page, { dataset: 'sample' });
   await pressButton(page, 'Settings');
   const document = await downloadBackup(page);
-  const { exportedAt, checklistItems, levelCalibration, ...expectedEntities } = document;
+  const { exportedAt, checklistItems, levelCalibration, hitchPosition, ...expectedEntities } = document;
 
   await openPreview(page);
   await importDocument(page, document);

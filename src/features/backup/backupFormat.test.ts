@@ -7,7 +7,6 @@ import { TABLES } from '../../app/tables';
 import { findReferences } from './backupReferences';
 import { MAX_BACKUP_BYTE_COUNT, parseBackupText } from './parseBackup';
 
-/** The state of this installation, which is not the user's data. */
 const UNEXPORTED_SQL_NAMES = ['backup_status', 'last_fix'];
 
 async function exportDataset(name) {

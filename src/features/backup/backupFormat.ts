@@ -5,6 +5,9 @@ import { addLastDoneAt } from './lastDoneAt';
 export const BACKUP_SCHEMA_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 50;
 
+/** The state of this installation, which is not the user's data. */
+const UNEXPORTED_KEYS = ['backupStatus', 'lastFix'];
+
 /** Rows by table key. */
 export type BackupRecords = Readonly<Record<string, readonly Row[]>>;
 
@@ -19,9 +22,9 @@ export function getRestoredTables(tables: readonly Table[]): Table[] {
   return tables.filter((table) => !table.isDeviceLocal);
 }
 
-/** The level calibration is the user's data, so it is exported although a restore keeps the phone's own. */
+/** Includes the device-local tables that the user fills, such as the level calibration. */
 export function getExportedTables(tables: readonly Table[]): Table[] {
-  return tables.filter((table) => !table.isDeviceLocal || table.key === 'levelCalibration');
+  return tables.filter((table) => !UNEXPORTED_KEYS.includes(table.key));
 }
 
 function formatEntity(table: Table, rows: readonly Row[]): unknown {
