@@ -1,0 +1,186 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildItem } from '../../../../test/builders/buildItem';
+import { buildServiceRecord, buildTask, buildTaskSpare } from '../../../../test/builders/buildTask';
+import { buildMeterReading, buildVehicle } from '../../../../test/builders/buildVehicle';
+import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
+import { renderApp } from '../../../../test/support/renderApp';
+
+const TRUCK = {
+  items: [buildItem({ name: 'Oil filter', quantity: 1, binId: 'C2' })],
+  vehicles: [buildVehicle()],
+  meterReadings: [buildMeterReading({ value: 47_600 })],
+};
+const OIL_CHANGE = buildTask({
+  vehicleId: 'vehicle-Truck',
+  meterInterval: 5000,
+  initialDoneAt: '2027-05-01',
+  initialOdometer: 43_000,
+});
+const RIG = { ...TRUCK, maintenanceTasks: [OIL_CHANGE], taskSpares: [buildTaskSpare({ quantity: 2 })] };
+
+async function openMaintenance(dataset, configure) {
+  const { dependencies } = await renderApp(dataset, configure);
+  await openTab('Maintenance');
+  return dependencies;
+}
+
+async function enableReminders() {
+  await pressButton('Reminders');
+  await pressControl('switch', /^Remind me/);
+}
+
+test('a new task stores its meter interval and spare', async () => {
+  await openMaintenance(TRUCK);
+
+  await pressButton('Add task');
+  await fillFields({ Name: 'Oil change', 'Meter interval': '5,000', 'Starting reading': '43,000' });
+  await pressButton('Add spare');
+  await pressControl('radio', /^Oil filter/);
+  await pressButton('Save');
+  await pressButton(/^Oil change.*400 mi left/);
+
+  expect(await screen.findByText('Oil filter: 1 left, bin C2')).toBeOnTheScreen();
+});
+
+test('two taps record a completion at the current reading', async () => {
+  const { databaseFile } = await openMaintenance(RIG);
+
+  await pressButton('Mark Oil change done');
+  await pressButton('Mark done');
+
+  expect(await screen.findByText(/Done today/)).toBeOnTheScreen();
+  expect(databaseFile.query('SELECT done_at, odometer FROM service_records')).toEqual([
+    { done_at: '2027-05-14', odometer: 47_600 },
+  ]);
+});
+
+test('Undo in the toast restores the status and the stock', async () => {
+  const { databaseFile } = await openMaintenance(RIG);
+  await pressButton('Mark Oil change done');
+  await pressButton('Mark done');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('400 mi left')).toBeOnTheScreen();
+  expect(databaseFile.query('SELECT quantity FROM items')).toEqual([{ quantity: 1 }]);
+});
+
+test('Mark done asks before it saves a reading below the meter', async () => {
+  const { databaseFile } = await openMaintenance(RIG);
+  await pressButton('Mark Oil change done');
+
+  await fillFields({ Odometer: '4,760' });
+  await pressButton('Mark done');
+  await pressButton('Change it');
+
+  expect(await screen.findByDisplayValue('4,760')).toBeOnTheScreen();
+  expect(databaseFile.query('SELECT id FROM service_records')).toEqual([]);
+});
+
+test('a confirmed lower reading becomes the meter', async () => {
+  await openMaintenance(RIG);
+  await pressButton('My rig');
+  await pressButton('Update meter of Truck');
+
+  await fillFields({ Odometer: '46,700' });
+  await pressButton('Save');
+  await pressButton('Save anyway');
+
+  expect(await screen.findByText('Tow vehicle · 46,700 mi')).toBeOnTheScreen();
+});
+
+test('deleting a task returns to the dashboard', async () => {
+  await openMaintenance({ ...RIG, serviceRecords: [buildServiceRecord()] });
+  await pressButton(/^Oil change/);
+  await pressButton('Edit');
+
+  await pressButton('Delete task');
+  await screen.findByText('This removes the task and its 1 service record.');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No tasks yet')).toBeOnTheScreen();
+});
+
+test('only the checked templates are added', async () => {
+  const { databaseFile } = await openMaintenance(TRUCK);
+
+  await pressButton('Templates');
+  await pressControl('checkbox', /^Air filter/);
+  await pressButton('Add 1 task');
+
+  await screen.findByText(/Never done/);
+  expect(databaseFile.query('SELECT name, vehicle_id FROM maintenance_tasks')).toEqual([
+    { name: 'Air filter', vehicle_id: 'vehicle-Truck' },
+  ]);
+});
+
+test("the saved history holds only that vehicle's records", async () => {
+  const { fileTransfer } = await openMaintenance({
+    ...RIG,
+    maintenanceTasks: [OIL_CHANGE, buildTask({ name: 'Seals' })],
+    serviceRecords: [
+      buildServiceRecord(),
+      buildServiceRecord({ taskId: 'task-Seals', doneAt: '2027-04-01' }),
+    ],
+  });
+  await pressButton('My rig');
+  await pressButton(/^Truck/);
+  await pressButton(/^Service history/);
+
+  await pressButton('Save CSV');
+
+  await screen.findByText(/^Saved truck/);
+  expect(fileTransfer.savedFiles[0].text).toContain('Oil change');
+  expect(fileTransfer.savedFiles[0].text).not.toContain('Seals');
+});
+
+describe('reminders', () => {
+  const getScheduledIds = ({ schedule }) => schedule.map(({ id }) => id);
+  const ENABLED = { ...RIG, reminderSettings: [{ id: 'singleton', isEnabled: true }] };
+
+  test('are scheduled only after the opt-in', async () => {
+    const { notifications } = await openMaintenance(RIG);
+    expect(notifications.schedule).toEqual([]);
+
+    await enableReminders();
+
+    await screen.findByText('Coming up');
+    expect(getScheduledIds(notifications)).toEqual(['maintenance-2027-05-24', 'maintenance-2027-05-31']);
+  });
+
+  test('are rescheduled after a completion', async () => {
+    const { notifications } = await openMaintenance(ENABLED);
+
+    await pressButton('Mark Oil change done');
+    await pressButton('Mark done');
+
+    await waitFor(() =>
+      expect(getScheduledIds(notifications)).toEqual(['maintenance-2027-06-06', 'maintenance-2027-06-13']),
+    );
+  });
+
+  test('are canceled by the opt-out', async () => {
+    const { notifications } = await openMaintenance(ENABLED);
+    await waitFor(() => expect(notifications.schedule).toHaveLength(2));
+
+    await pressButton('Reminders');
+    await pressControl('switch', /^Remind me/);
+
+    await waitFor(() => expect(notifications.schedule).toEqual([]));
+  });
+
+  test('start when a refused permission is granted in the system settings', async () => {
+    const { notifications, appLifecycle } = await openMaintenance(RIG, (dependencies) => {
+      dependencies.notifications.isPermitted = false;
+    });
+    await enableReminders();
+    await screen.findByText('Notifications are blocked');
+
+    await act(() => appLifecycle.setIsInForeground(false));
+    notifications.isPermitted = true;
+    await act(() => appLifecycle.setIsInForeground(true));
+
+    await screen.findByText('Coming up');
+    expect(notifications.schedule).toHaveLength(2);
+  });
+});
