@@ -1,6 +1,7 @@
 import { randomInt, randomLcg, randomNormal } from 'd3-random';
 import { MAX_NIGHT_COUNT, type Amenity, type Campsite } from '../../src/features/campsites/campsite';
 import { MAX_VISIT_COST, visitSchema, type Visit } from '../../src/features/campsites/visit';
+import { SINGLETON_ID } from '../../src/lib/fieldSchemas';
 import { addDays, toLocalDateTime, type LocalDate } from '../../src/lib/localDate';
 import { roundToDecimals } from '../../src/lib/numbers';
 import type { Dataset, DatasetSource } from './dataset';
@@ -149,6 +150,16 @@ function createExtreme(currentDate: LocalDate): Dataset {
       createCampsite(currentDate, ['Taumatawhakatangihangakoauauotamatea', -40.346, 176.5402, null, []]),
     ],
     visits: visits.map((visit) => createVisit(currentDate, visit)),
+    // A stale fix near the open visit, which stays in use when `location` is not `granted`.
+    lastFix: [
+      {
+        id: SINGLETON_ID,
+        latitude: -45.2,
+        longitude: 179.9,
+        accuracy: 35,
+        timestamp: toLocalDateTime(addDays(currentDate, -3)).getTime(),
+      },
+    ],
   };
 }
 

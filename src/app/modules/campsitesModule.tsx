@@ -1,6 +1,7 @@
 import { CampLogScreen } from '../../features/campsites/screens/CampLogScreen';
 import { CampsiteDetailScreen } from '../../features/campsites/screens/CampsiteDetailScreen';
 import { CampsiteEditScreen } from '../../features/campsites/screens/CampsiteEditScreen';
+import { CampsiteLocationScreen } from '../../features/campsites/screens/CampsiteLocationScreen';
 import { CampsiteMapScreen } from '../../features/campsites/screens/CampsiteMapScreen';
 import { NewCampsiteScreen } from '../../features/campsites/screens/NewCampsiteScreen';
 import type { CampsitesRoutes } from '../../navigation/campsitesRoutes';
@@ -11,6 +12,7 @@ export const campsitesModule: FeatureModule<CampsitesRoutes> = {
     CampLog: CampLogScreen,
     CampsiteDetail: ({ route }) => <CampsiteDetailScreen campsiteId={route.params.campsiteId} />,
     CampsiteEdit: ({ route }) => <CampsiteEditScreen campsiteId={route.params.campsiteId} />,
+    CampsiteLocation: ({ route }) => <CampsiteLocationScreen campsiteId={route.params.campsiteId} />,
     CampsiteMap: CampsiteMapScreen,
     NewCampsite: ({ route }) => <NewCampsiteScreen fix={route.params?.fix} />,
   },

@@ -48,12 +48,23 @@ const PAIR_FAILURE_MESSAGES: Record<CoordinatePairFailure, string> = {
     'This link has no coordinates in it. Drop a pin in your maps app and copy its coordinates.',
 };
 
+function describeUnrecognizedCoordinate(text: string, axis: CoordinateAxis): string {
+  const pair = parseCoordinatePair(text);
+  if (pair.status === 'parsed') return 'Enter one value here, or use “Paste a location”';
+  return pair.reason === 'unrecognized'
+    ? COORDINATE_FORMAT_MESSAGES[axis]
+    : PAIR_FAILURE_MESSAGES[pair.reason];
+}
+
 function createCoordinateFieldSchema(axis: CoordinateAxis): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
     const result = parseCoordinate(text, axis);
     if (result.status === 'parsed') return result.value;
-    const messages = result.reason === 'outOfRange' ? COORDINATE_RANGE_MESSAGES : COORDINATE_FORMAT_MESSAGES;
-    context.addIssue(messages[axis]);
+    context.addIssue(
+      result.reason === 'outOfRange'
+        ? COORDINATE_RANGE_MESSAGES[axis]
+        : describeUnrecognizedCoordinate(text, axis),
+    );
     return z.NEVER;
   });
 }

@@ -60,6 +60,14 @@ describe('getOpenVisitStatus', () => {
       maxDepartureDate,
     });
   });
+
+  test.each([
+    ['2027-05-18', '2027-05-18'],
+    ['2027-05-19', null],
+  ])('superseded on %s has defaultDepartureDate %s', (date, expected) => {
+    const visits = [OPEN_VISIT, buildVisit({ campsiteId: 'other', date, isOpen: true })];
+    expect(getStatus(OPEN_VISIT, { visits, currentDate: '2027-06-01' }).defaultDepartureDate).toBe(expected);
+  });
 });
 
 describe('countTotalNights', () => {

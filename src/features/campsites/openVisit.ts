@@ -19,6 +19,8 @@ export interface OpenVisitStatus {
   state: 'active' | 'unconfirmed' | 'superseded';
   /** The arrival date of the next overnight visit, or the current date. */
   maxDepartureDate: LocalDate;
+  /** Null when nothing indicates the date on which the user left. */
+  defaultDepartureDate: LocalDate | null;
 }
 
 interface OpenVisitContext {
@@ -29,9 +31,13 @@ interface OpenVisitContext {
   currentDate: LocalDate;
 }
 
-/** Never negative, since the current date can precede `arrivalDate` after a time zone change. */
+/** Clamped to the range of `Visit.nights`. */
 export function countNights(arrivalDate: LocalDate, departureDate: LocalDate): number {
   return clampNumber(countDaysBetween(arrivalDate, departureDate), 0, MAX_NIGHT_COUNT);
+}
+
+function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
 }
 
 function findNextArrivalDate(visit: Visit, visits: readonly Visit[]): LocalDate | undefined {
@@ -46,22 +52,22 @@ export function getOpenVisitStatus(
   { campsite, visits, lastFix, currentDate }: OpenVisitContext,
 ): OpenVisitStatus {
   const nextArrivalDate = findNextArrivalDate(visit, visits);
+  // The current date can precede the arrival date after a drive west.
+  const maxDepartureDate = nextArrivalDate ?? getLaterDate(visit.date, currentDate);
+  const confirmedDate = getLaterDate(visit.date, visit.confirmedDate ?? visit.date);
+  const hasExpired = countDaysBetween(confirmedDate, maxDepartureDate) > MAX_UNCONFIRMED_DAYS;
+  const status = { visit, campsite, maxDepartureDate };
   if (nextArrivalDate !== undefined) {
-    return { visit, campsite, state: 'superseded', maxDepartureDate: nextArrivalDate };
+    return { ...status, state: 'superseded', defaultDepartureDate: hasExpired ? null : nextArrivalDate };
   }
 
-  const confirmedDate = visit.confirmedDate ?? visit.date;
-  const hasExpired = countDaysBetween(confirmedDate, currentDate) > MAX_UNCONFIRMED_DAYS;
   const hasDistantFix =
     lastFix !== undefined &&
     toLocalDate(lastFix.timestamp) > confirmedDate &&
     calculateDistanceM(lastFix, campsite) > MAX_PRESENCE_DISTANCE_M;
-  return {
-    visit,
-    campsite,
-    state: hasExpired || hasDistantFix ? 'unconfirmed' : 'active',
-    maxDepartureDate: currentDate < visit.date ? visit.date : currentDate,
-  };
+  return hasExpired || hasDistantFix
+    ? { ...status, state: 'unconfirmed', defaultDepartureDate: null }
+    : { ...status, state: 'active', defaultDepartureDate: maxDepartureDate };
 }
 
 /** The 1-based number of the coming night of an active visit. */

@@ -1,17 +1,24 @@
 import { fillFields, pressButton, pressControl } from '../support/preview';
 
-const openCalfCreek = (page) => pressButton(page, /^Calf Creek/);
 const pressSaveHere = (page) => pressButton(page, 'Save here');
 
 /** The search brings the row into the rendered part of the list on any screen size. */
 async function openCampsite(page, name) {
   await fillFields(page, { 'Search sites': name });
-  await pressButton(page, new RegExp(`^${name}`));
+  // The coordinates tell the row from the map marker of the same name.
+  await pressButton(page, new RegExp(`^${name}.+\\d\\.\\d{4}`));
 }
 
 async function openEditForm(page) {
-  await openCalfCreek(page);
+  await openCampsite(page, 'Calf Creek');
   await pressButton(page, 'Edit site');
+}
+
+async function startVisitElsewhere(page) {
+  await openCampsite(page, 'Fruita');
+  await pressButton(page, 'Start stay');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Clear search');
 }
 
 async function openManualForm(page) {
@@ -22,7 +29,8 @@ async function openManualForm(page) {
 const SCENARIOS = [
   { name: 'empty', query: { dataset: 'empty' }, text: 'No sites yet' },
   { name: 'filled', text: /mi [NSEW]+ of .+, UT/ },
-  { name: 'extreme', query: { dataset: 'extreme' }, text: 'Past the stay limit' },
+  { name: 'extreme', query: { dataset: 'extreme', location: 'timeout' }, text: 'Past the stay limit' },
+  { name: 'stay-unconfirmed', query: { dataset: 'extreme' }, text: 'Still at Grand' },
   {
     name: 'extreme-rows',
     query: { dataset: 'extreme' },
@@ -48,21 +56,13 @@ const SCENARIOS = [
   { name: 'stay-ended', run: (page) => pressButton(page, 'End stay'), text: 'Stay ended after 10 nights' },
   {
     name: 'stay-superseded',
-    async run(page) {
-      await openCampsite(page, 'Fruita');
-      await pressButton(page, 'Start stay');
-      await pressButton(page, 'Back');
-      await pressButton(page, 'Clear search');
-    },
+    run: startVisitElsewhere,
     text: 'When did you leave Calf Creek?',
   },
   {
     name: 'end-stay-sheet',
     async run(page) {
-      await openCampsite(page, 'Fruita');
-      await pressButton(page, 'Start stay');
-      await pressButton(page, 'Back');
-      await pressButton(page, 'Clear search');
+      await startVisitElsewhere(page);
       await pressButton(page, 'Set the date');
     },
     text: 'Left on',
@@ -77,12 +77,19 @@ const SCENARIOS = [
   },
   { name: 'save-timeout', query: { location: 'timeout' }, run: pressSaveHere, text: 'No GPS fix' },
   {
+    name: 'save-last-fix',
+    query: { dataset: 'extreme', location: 'timeout' },
+    run: pressSaveHere,
+    text: 'Use last known position',
+  },
+  {
     name: 'save-nearby',
     query: { dataset: 'empty' },
     async run(page) {
       await pressSaveHere(page);
       await pressButton(page, 'Save');
       await page.getByText('1 site').waitFor();
+      await page.getByText(/^Saved /).waitFor({ state: 'hidden' });
       await pressSaveHere(page);
     },
     text: 'Stayed here again',
@@ -119,7 +126,7 @@ const SCENARIOS = [
     },
     text: 'and its 2 stays',
   },
-  { name: 'page-open-stay', run: openCalfCreek, text: 'Open in Maps' },
+  { name: 'page-open-stay', run: (page) => openCampsite(page, 'Calf Creek'), text: 'Open in Maps' },
   { name: 'page-stays', run: (page) => openCampsite(page, 'Willow Springs'), text: 'Open in Maps' },
   { name: 'page-no-stays', run: (page) => openCampsite(page, 'City of Rocks'), text: 'Not rated yet' },
   {
@@ -127,6 +134,14 @@ const SCENARIOS = [
     query: { dataset: 'extreme' },
     run: (page) => openCampsite(page, 'Grand Staircase'),
     text: 'Weak GPS fix',
+  },
+  {
+    name: 'page-map',
+    async run(page) {
+      await openCampsite(page, 'Willow Springs');
+      await pressButton(page, 'Expand map');
+    },
+    text: 'Moab',
   },
   {
     name: 'stay-sheet',

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Chip, ChipGroup } from '../../../ui/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../ui/Chip';
 import { Disclosure } from '../../../ui/Disclosure';
 import { Field } from '../../../ui/fields/Field';
 import { FormNumberField, FormTextField } from '../../../ui/forms/FormFields';
+import { useTheme } from '../../../ui/theme';
 import { AMENITIES, AMENITY_LABELS, type Amenity } from '../campsite';
 import type { CampsiteFormInput } from '../campsiteForm';
 import type { CampsiteForm } from '../useCampsiteForm';
@@ -38,6 +40,7 @@ export function CampsiteFields({
   accuracyM,
   visitFields,
 }: CampsiteFieldsProps): ReactNode {
+  const { hasLargeText } = useTheme();
   return (
     <>
       <FormTextField
@@ -51,11 +54,13 @@ export function CampsiteFields({
       <CoordinateFields form={form} initialInput={initialInput} accuracyM={accuracyM} />
       <FormRatingField form={form} name="rating" />
       <Field label="Amenities">
-        <ChipGroup>
+        <View style={styles.amenities}>
           {AMENITIES.map((amenity) => (
-            <AmenityToggle key={amenity} form={form} amenity={amenity} />
+            <View key={amenity} style={!hasLargeText && styles.amenity}>
+              <AmenityToggle form={form} amenity={amenity} />
+            </View>
           ))}
-        </ChipGroup>
+        </View>
       </Field>
       {visitFields}
       <FormTextField form={form} name="notes" label="Notes" multiline />
@@ -72,3 +77,8 @@ export function CampsiteFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amenities: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  amenity: { flexBasis: '40%', flexGrow: 1 },
+});

@@ -1,12 +1,10 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { NoMatches } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
-import { RADIUS, useTheme } from '../../../ui/theme';
 import type { Campsite } from '../campsite';
 import { selectOpenVisitStatuses } from '../campsitesSelectors';
 import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
@@ -16,23 +14,20 @@ import { CampsiteListControls } from './CampsiteListControls';
 import { CampsiteRow } from './CampsiteRow';
 import { FilteredCampsiteMap } from './FilteredCampsiteMap';
 import { FixAgeText } from './FixAgeText';
+import { MapFrame } from './MapFrame';
 import { OpenVisitCard } from './OpenVisitCard';
-
-const MAP_HEIGHT_FRACTION = 0.2;
 
 const Overview = memo(function Overview(): ReactNode {
   const navigation = useAppNavigation();
-  const { colors } = useTheme();
   const statuses = useAppSelector(selectOpenVisitStatuses);
-  const mapHeight = Math.round(useSafeAreaFrame().height * MAP_HEIGHT_FRACTION);
   return (
     <View style={styles.overview}>
       {statuses.map((status) => (
         <OpenVisitCard key={status.visit.id} status={status} />
       ))}
-      <View style={[styles.map, { height: mapHeight, borderColor: colors.border }]}>
+      <MapFrame>
         <FilteredCampsiteMap onExpand={() => navigation.navigate('CampsiteMap')} />
-      </View>
+      </MapFrame>
     </View>
   );
 });
@@ -87,6 +82,5 @@ export function CampsiteList(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingBottom: 6 },
-  map: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.card },
   overview: { gap: 10, paddingTop: 2 },
 });

@@ -8,8 +8,12 @@ import { FieldRow } from '../../../ui/fields/Field';
 import { TextField } from '../../../ui/fields/TextField';
 import { TextEntrySheet } from '../../../ui/forms/TextEntrySheet';
 import { Text } from '../../../ui/Text';
-import { coordinatePairSchema, formatCoordinateInput, hasInitialCoordinates } from '../campsiteForm';
-import type { CampsiteFormInput } from '../campsiteForm';
+import {
+  coordinatePairSchema,
+  formatCoordinateInput,
+  hasInitialCoordinates,
+  type CampsiteFormInput,
+} from '../campsiteForm';
 import type { Coordinates } from '../campsiteLocation';
 import { useLocalityText } from '../towns/useLocalityText';
 import type { CampsiteForm } from '../useCampsiteForm';

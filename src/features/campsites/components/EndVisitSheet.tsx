@@ -27,8 +27,7 @@ export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () =>
   const schema = useMemo(() => createEndVisitFormSchema(decimalSeparator), [decimalSeparator]);
   const { cost, rating, notes } = toVisitFormInput(visit, formatter);
   const form = useZodForm(schema, {
-    // The current date is no evidence of when an unconfirmed visit ended.
-    departureDate: status && status.state !== 'unconfirmed' ? status.maxDepartureDate : null,
+    departureDate: status?.defaultDepartureDate ?? null,
     cost,
     rating,
     notes,

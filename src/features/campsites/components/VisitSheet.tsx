@@ -71,7 +71,7 @@ export function VisitSheet({ campsite, visit, onClose }: VisitSheetProps): React
     >
       <FieldRow>
         <FormDateField form={form} name="date" label="Arrived" maxDate={currentDate} />
-        {!isOpen && (
+        {(!isOpen || form.formState.errors.nights) && (
           <FormNumberField
             form={form}
             name="nights"

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Tent from 'lucide-react-native/icons/tent';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sumNumbers } from '../../../lib/numbers';
 import { joinDetails } from '../../../lib/text';
@@ -23,13 +23,32 @@ import {
   selectCampsiteVisits,
   selectOpenVisitStatuses,
 } from '../campsitesSelectors';
-import { CampsiteFeaturesCard, CampsiteLocationCard } from '../components/CampsiteSummary';
+import { CampsiteFeaturesCard } from '../components/CampsiteFeaturesCard';
+import { CampsiteLocationCard } from '../components/CampsiteLocationCard';
+import { MapFrame } from '../components/MapFrame';
 import { OpenVisitCard } from '../components/OpenVisitCard';
 import { VisitRow } from '../components/VisitRow';
 import { VisitSheet } from '../components/VisitSheet';
+import { CampsiteMap } from '../map/CampsiteMap';
 import { countTotalNights } from '../openVisit';
 import { useLocalityText } from '../towns/useLocalityText';
 import type { Visit } from '../visit';
+
+function LocatorMap({ campsite }: { campsite: Campsite }): ReactNode {
+  const navigation = useAppNavigation();
+  const campsites = useMemo(() => [campsite], [campsite]);
+  const expandMap = (): void => navigation.navigate('CampsiteLocation', { campsiteId: campsite.id });
+  return (
+    <MapFrame>
+      <CampsiteMap
+        campsites={campsites}
+        position={undefined}
+        onOpenCampsite={expandMap}
+        onExpand={expandMap}
+      />
+    </MapFrame>
+  );
+}
 
 function CampsiteOverview({ campsite, visits }: { campsite: Campsite; visits: readonly Visit[] }): ReactNode {
   const { formatCount, formatCurrency } = useFormatter();
@@ -44,6 +63,7 @@ function CampsiteOverview({ campsite, visits }: { campsite: Campsite; visits: re
           <OpenVisitCard key={status.visit.id} status={status} />
         ))}
       <CampsiteFeaturesCard campsite={campsite} />
+      <LocatorMap campsite={campsite} />
       <CampsiteLocationCard campsite={campsite} />
       <SectionHeader
         title="Stays"

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -36,6 +36,11 @@ function CampsiteEditor({ campsite, onDeleteStart }: CampsiteEditorProps): React
   const form = useCampsiteForm(initialInput);
   const submitForm = useFormSubmit(form);
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
+
+  // Rating a visit from this form also changes the stored rating of the campsite.
+  useEffect(() => {
+    if (!form.getFieldState('rating').isDirty) form.resetField('rating', { defaultValue: campsite.rating });
+  }, [form, campsite.rating]);
 
   function saveCampsite(): Promise<void> {
     return submitForm(async (output) => {

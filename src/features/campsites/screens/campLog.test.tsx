@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { buildVisit } from '../../../../test/builders/buildVisit';
 import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
@@ -29,6 +30,18 @@ async function openCampsitePage(campsite, visits = []) {
 async function saveNewCampsite() {
   await pressButton('Save');
   await screen.findByText(/^Saved /);
+}
+
+function getRowOffset(element) {
+  return StyleSheet.flatten(element.props.style)?.top ?? getRowOffset(element.parent);
+}
+
+/** In screen order, which differs from tree order because the list recycles its rows. */
+function listRowNames(namePattern) {
+  return screen
+    .getAllByText(namePattern)
+    .sort((left, right) => getRowOffset(left) - getRowOffset(right))
+    .map((element) => element.props.children);
 }
 
 describe('Save here', () => {
@@ -128,7 +141,7 @@ describe('list', () => {
     await pressControl('radio', 'Nearest');
     await pressControl('checkbox', 'Dump station');
     await screen.findByText('6.9 mi');
-    expect(screen.getAllByText(/^Camp [ABC]/).map((text) => text.props.children)).toEqual(['Camp B', 'Camp A']);
+    expect(listRowNames(/^Camp [ABC]$/)).toEqual(['Camp B', 'Camp A']);
   });
 
   test('shows the age of a fix older than 10 minutes', async () => {
@@ -181,7 +194,9 @@ describe('campsite page', () => {
   });
 
   test('shares the campsite without its notes', async () => {
-    const { system } = await openCampsitePage(buildCampsite({ rating: 4, water: true, notes: 'Gate code 12' }));
+    const { system } = await openCampsitePage(
+      buildCampsite({ rating: 4, water: true, notes: 'Gate code 12' }),
+    );
     await pressButton('Share');
     expect(system.shareText.mock.calls[0][0]).toMatch(
       /^Calf Creek\n(.+, UT\n)?37.79360, -111.41460\n4 of 5 stars · Water\nhttps:\S+37.79360%2C-111.41460$/,
@@ -210,6 +225,16 @@ describe('campsite page', () => {
     expect(await screen.findByText(/and its 1 stay /)).toBeOnTheScreen();
     await pressButton('Delete');
     expect(await screen.findByRole('heading', { name: 'No sites yet' })).toBeOnTheScreen();
+  });
+
+  test('shows the rating of a visit added from the form', async () => {
+    await openCampsitePage(buildCampsite({ rating: 2 }));
+    await pressButton('Edit site');
+    await pressButton('Add stay');
+    await pressControl('radio', '5 stars');
+    await pressButton('Save stay');
+    await screen.findByRole('button', { name: 'May 14, 2027' });
+    expect(screen.getByRole('radio', { name: '5 stars' })).toBeChecked();
   });
 
   test('keeps unrounded coordinates when only the name is edited', async () => {

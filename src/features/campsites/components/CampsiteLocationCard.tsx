@@ -1,53 +1,23 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../lib/text';
 import { useDependencies } from '../../../store/useDependencies';
-import { Badge } from '../../../ui/Badge';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Text } from '../../../ui/Text';
-import { useFormatter } from '../../../ui/useFormatter';
-import { AMENITIES, AMENITY_LABELS, type Campsite } from '../campsite';
+import type { Campsite } from '../campsite';
 import { formatCoordinates } from '../campsiteLocation';
 import { createShareText } from '../campsiteText';
 import { useLocalityText } from '../towns/useLocalityText';
 import { useCopyCoordinates } from '../useCopyCoordinates';
 import { useDistanceFormat, useDistanceText } from '../useDistanceText';
 import { AccuracyNotice } from './AccuracyNotice';
-import { AMENITY_ICONS } from './amenityIcons';
 import { FixAgeText } from './FixAgeText';
-import { Stars } from './Stars';
-
-export function CampsiteFeaturesCard({ campsite }: { campsite: Campsite }): ReactNode {
-  const { formatNumber } = useFormatter();
-  const { rating, stayLimitNights, notes } = campsite;
-  const amenities = AMENITIES.filter((amenity) => campsite[amenity]);
-  return (
-    <Card style={styles.card}>
-      {rating === null ? <Text variant="rowTitle">Not rated yet</Text> : <Stars rating={rating} size={26} />}
-      <View style={styles.badges}>
-        {amenities.map((amenity) => (
-          <Badge key={amenity} icon={AMENITY_ICONS[amenity]} label={AMENITY_LABELS[amenity]} />
-        ))}
-        {amenities.length === 0 && (
-          <Text variant="detail" color="textMuted">
-            No amenities noted
-          </Text>
-        )}
-        {stayLimitNights !== null && (
-          <Badge tone="warning" icon={Hourglass} label={`${formatNumber(stayLimitNights)}-night limit`} />
-        )}
-      </View>
-      {notes ? <Text>{notes}</Text> : null}
-    </Card>
-  );
-}
 
 export function CampsiteLocationCard({ campsite }: { campsite: Campsite }): ReactNode {
   const { system } = useDependencies();
@@ -96,7 +66,6 @@ export function CampsiteLocationCard({ campsite }: { campsite: Campsite }): Reac
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 14 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   coordinateRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   coordinateText: { flex: 1 },
 });
