@@ -20,13 +20,14 @@ import { OpenVisitCard } from './OpenVisitCard';
 const Overview = memo(function Overview(): ReactNode {
   const navigation = useAppNavigation();
   const statuses = useAppSelector(selectOpenVisitStatuses);
+  const expandMap = useCallback(() => navigation.navigate('CampsiteMap'), [navigation]);
   return (
     <View style={styles.overview}>
       {statuses.map((status) => (
         <OpenVisitCard key={status.visit.id} status={status} />
       ))}
       <MapFrame>
-        <FilteredCampsiteMap onExpand={() => navigation.navigate('CampsiteMap')} />
+        <FilteredCampsiteMap onExpand={expandMap} />
       </MapFrame>
     </View>
   );

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Tent from 'lucide-react-native/icons/tent';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sumNumbers } from '../../../lib/numbers';
 import { joinDetails } from '../../../lib/text';
@@ -37,7 +37,10 @@ import type { Visit } from '../visit';
 function LocatorMap({ campsite }: { campsite: Campsite }): ReactNode {
   const navigation = useAppNavigation();
   const campsites = useMemo(() => [campsite], [campsite]);
-  const expandMap = (): void => navigation.navigate('CampsiteLocation', { campsiteId: campsite.id });
+  const expandMap = useCallback(
+    () => navigation.navigate('CampsiteLocation', { campsiteId: campsite.id }),
+    [navigation, campsite.id],
+  );
   return (
     <MapFrame>
       <CampsiteMap

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePosition } from '../../../navigation/usePosition';
@@ -17,12 +17,13 @@ function CampsiteLocation({ campsite }: { campsite: Campsite }): ReactNode {
   const fixAge = useStaleFixAge(position);
   const distanceText = useDistanceText(campsite);
   const campsites = useMemo(() => [campsite], [campsite]);
+  const returnToCampsite = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <Screen
       title={campsite.name}
       subtitle={joinDetails([distanceText && `${distanceText} away`, fixAge && `position ${fixAge} old`])}
     >
-      <CampsiteMap campsites={campsites} position={position} onOpenCampsite={() => navigation.goBack()} />
+      <CampsiteMap campsites={campsites} position={position} onOpenCampsite={returnToCampsite} />
     </Screen>
   );
 }
