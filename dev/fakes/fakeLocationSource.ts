@@ -9,6 +9,7 @@ export const LOCATION_OUTCOMES = [
   'unavailable',
   'approximate',
   'inaccurate',
+  'pending',
 ] as const;
 export type LocationOutcome = (typeof LOCATION_OUTCOMES)[number];
 
@@ -49,10 +50,11 @@ export function createFakeLocationSource(clock: Clock): FakeLocationSource {
       source.hasPrompted && source.outcome !== 'denied' && source.outcome !== 'approximate',
     async getCurrentFix() {
       source.hasPrompted = true;
+      if (source.outcome === 'pending') await new Promise(() => undefined);
       return getResult();
     },
     watchFixes(listener) {
-      listener(getResult());
+      if (source.outcome !== 'pending') listener(getResult());
       return emitter.subscribe(listener);
     },
     moveTo(latitude, longitude) {

@@ -68,7 +68,14 @@ export function Navigator(): ReactNode {
     () => ({
       ...DefaultTheme,
       dark: isNight,
-      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.background,
+        text: colors.text,
+        border: colors.border,
+        notification: colors.danger,
+      },
     }),
     [colors, isNight],
   );
