@@ -38,3 +38,14 @@ test.each([
 test('the default sun is up from 06:00 to 18:00', () => {
   expect(DEFAULT_DAILY_SUN.daylightFractions.join('')).toBe('000000111111111111000000');
 });
+
+test.each(['Pacific/Honolulu', 'Pacific/Auckland'])(
+  'daylight is centered on solar noon with the phone in %s',
+  (timeZone) => {
+    setTimeZone(timeZone);
+
+    const { daylightFractions } = calculateDailySun(0, '2027-04-15');
+
+    expect(daylightFractions.join('')).toBe('000000111111111111000000');
+  },
+);

@@ -3,7 +3,7 @@ import { DEFAULT_DAILY_SUN, type DailySun } from './dailySun';
 import { calculateGenerationWh } from './energyBalance';
 import { HOURS_PER_DAY, type LoadValues, type SolarSetup } from './solarSetup';
 
-export interface HourlyEnergy {
+interface HourlyEnergy {
   generationWh: number;
   loadWh: number;
   daylightFraction: number;

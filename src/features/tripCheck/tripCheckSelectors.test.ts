@@ -160,6 +160,14 @@ describe('power', () => {
   });
 });
 
+test('each report entry has a unique list key', async () => {
+  const store = await createTripStore(buildSolarDataset());
+
+  const keys = selectTripReport(store.getState()).entries.map((entry) => entry.key);
+
+  expect(new Set(keys).size).toBe(keys.length);
+});
+
 test('a section without data has the status noData', async () => {
   expect(getSectionStatuses(await createTripStore({}))).toEqual(['noData', 'noData', 'noData']);
 });

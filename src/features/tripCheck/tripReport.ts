@@ -23,7 +23,12 @@ export interface TripReport {
 }
 
 function listSectionEntries(section: TripSection, result: SectionResult, findings: Finding[]): ReportEntry[] {
-  const header: ReportEntry = { key: section, type: 'header', section, findingCount: findings.length };
+  const header: ReportEntry = {
+    key: `${section}:header`,
+    type: 'header',
+    section,
+    findingCount: findings.length,
+  };
   if (findings.length === 0) {
     const status = result.findings.length > 0 ? 'dismissed' : result.emptyStatus;
     return [header, { key: `${section}:status`, type: 'status', section, status }];

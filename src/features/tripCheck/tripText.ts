@@ -44,15 +44,16 @@ function describeDateInTrip(date: LocalDate, trip: Trip, { formatDate }: Formatt
 }
 
 function describeMissingSpare({ item, missingQuantity }: MissingSpare, { formatNumber }: Formatter): string {
-  const shortage = item.quantity === 0 ? 'none' : `${formatNumber(missingQuantity)} short`;
-  return `${item.name}: ${shortage}${item.binId === null ? '' : ` in bin ${item.binId}`}`;
+  const shortage =
+    item.quantity === 0 ? `no ${item.name}` : `${item.name} ${formatNumber(missingQuantity)} short`;
+  return item.binId === null ? shortage : `${shortage} in bin ${item.binId}`;
 }
 
 function describeDueReason({ summary, reason }: TaskFinding, trip: Trip, formatter: Formatter): string {
   if (reason === 'overdue') return 'Overdue';
   if (reason === 'date') return `Due ${describeDateInTrip(summary.dueDate, trip, formatter)}`;
   const { remaining, unit } = summary.meter!;
-  return `Due in ${formatter.formatNumber(remaining)} ${unit}, on the road`;
+  return `Due in ${formatter.formatNumber(remaining)} ${unit}, during the trip`;
 }
 
 function listItemNames(items: readonly Item[], { formatNumber }: Formatter): string {
@@ -67,7 +68,7 @@ function describePowerRemedy(
 ): string {
   const action = remedy ? describeRemedy(remedy, formatter).title : 'Start with a full battery';
   return joinDetails([
-    `${action}, or plan to charge`,
+    `${action}, or recharge`,
     estimatedSunHours !== null &&
       `an estimated ${formatter.formatCount(estimatedSunHours, 'sun hour')} there`,
   ]);
@@ -81,9 +82,8 @@ export function describeFinding(
   switch (finding.type) {
     case 'task':
       return {
-        title: finding.summary.task.name,
+        title: joinDetails([finding.summary.task.name, finding.summary.vehicle?.name]),
         detail: joinDetails([
-          finding.summary.vehicle?.name,
           describeDueReason(finding, trip, formatter),
           ...finding.missingSpares.map((spare) => describeMissingSpare(spare, formatter)),
         ]),

@@ -4,6 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { joinDetails } from '../../../lib/text';
 import { useAppSelector } from '../../../store/hooks';
 import { Badge } from '../../../ui/Badge';
@@ -20,8 +21,9 @@ const VERDICT_BADGES = {
   deficit: { tone: 'warning', icon: TrendingDown },
 } as const;
 
-/** A longer runtime text does not fit one line of the narrowest phone in the `hero` variant. */
-const MAX_HERO_LENGTH = 10;
+/** In the `hero` variant, a longer runtime text or a narrower screen leaves no room for its captions. */
+const MAX_HERO_LENGTH = 8;
+const MIN_HERO_SCREEN_WIDTH = 375;
 
 function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
   return <Badge label={describeVerdict(balance, useFormatter())} {...VERDICT_BADGES[balance.verdict]} />;
@@ -30,19 +32,25 @@ function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
 /** The Solar tab's answer. */
 export function ResultHeader({ balance }: { balance: EnergyBalance }): ReactNode {
   const formatter = useFormatter();
+  const isNarrow = useSafeAreaFrame().width < MIN_HERO_SCREEN_WIDTH;
   const runtime = formatRuntime(balance, formatter);
   return (
     <View>
       <VerdictBadge balance={balance} />
       <View style={styles.runtimeRow}>
-        <Text variant={runtime.length > MAX_HERO_LENGTH ? 'answer' : 'hero'} color="onHeader">
+        <Text variant={isNarrow || runtime.length > MAX_HERO_LENGTH ? 'answer' : 'hero'} color="onHeader">
           {runtime}
         </Text>
-        {balance.daysWithoutSun !== null && (
-          <Text variant="detail" color="onHeaderMuted">
-            {formatter.formatFixed(balance.daysWithoutSun, 1)} days with no sun
+        <View>
+          <Text variant="label" color="onHeader">
+            Runtime
           </Text>
-        )}
+          {balance.daysWithoutSun !== null && (
+            <Text variant="detail" color="onHeaderMuted">
+              {formatter.formatFixed(balance.daysWithoutSun, 1)} days with no sun
+            </Text>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -85,7 +93,7 @@ export function CompactResultHeader({ analysis, hasErrors }: CompactResultHeader
 }
 
 const styles = StyleSheet.create({
-  runtimeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+  runtimeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, marginTop: 4 },
   compact: { gap: 2, marginTop: -4 },
   compactRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   badge: { maxWidth: '100%' },

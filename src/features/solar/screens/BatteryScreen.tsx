@@ -30,7 +30,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
   return (
     <Screen
       title="Battery"
-      subtitle={isFirstSetup && 'Step 1 of 3'}
+      subtitle={isFirstSetup && 'Step 1 of 3 · typical values to edit'}
       headerContent={<CompactResultHeader hasErrors={hasErrors} />}
       footer={isFirstSetup && <Button label="Next: panels" onPress={openPanels} />}
     >
@@ -62,7 +62,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
           name="dodPct"
           label="Usable depth of discharge"
           suffix="%"
-          hint="How much of the capacity you can use without wearing the battery out; its manual has the last word."
+          hint="How much of the capacity you can use without wearing the battery out; its manual takes precedence."
           nextName="startChargePct"
         />
         <FormNumberField

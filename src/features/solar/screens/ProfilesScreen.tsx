@@ -60,7 +60,7 @@ export function ProfilesScreen(): ReactNode {
           icon={isActive ? BookmarkCheck : Bookmark}
           title={profile.name}
           detail={joinDetails([
-            isActive && (hasUnsavedInputs ? 'In use, edited' : 'In use'),
+            isActive && (hasUnsavedInputs ? 'Edited' : 'In use'),
             `${formatNumber(profile.batteryAh)} Ah`,
             `${formatNumber(profile.panelW)} W`,
             formatCount(loads.length, 'load'),
@@ -111,7 +111,7 @@ export function ProfilesScreen(): ReactNode {
       {overlay?.type === 'confirmLoad' && (
         <Dialog
           title="Save your current setup first?"
-          message={`Loading ${overlay.pendingProfile.name} replaces the battery, panels and loads that you have not saved.`}
+          message={`Loading “${overlay.pendingProfile.name}” replaces the battery, panels and loads that you have not saved.`}
           onDismiss={closeOverlay}
         >
           <Button label="Save first" onPress={() => setOverlay({ ...overlay, type: 'save' })} />

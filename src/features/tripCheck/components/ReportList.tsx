@@ -14,6 +14,7 @@ import type { Trip } from '../trip';
 import { clearDismissals } from '../tripCheckCommands';
 import type { ReportEntry, TripReport } from '../tripReport';
 import { FindingRow } from './FindingRow';
+import { MapIllustration } from './MapIllustration';
 import { SectionStatusRow } from './SectionStatusRow';
 
 const SECTION_HEADERS = {
@@ -54,7 +55,15 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
 
   const footer = (
     <View style={styles.footer}>
-      <Button label="Show dismissed" variant="text" icon={Eye} onPress={() => dispatch(clearDismissals())} />
+      {report.hasDismissedFindings && (
+        <Button
+          label="Show dismissed"
+          variant="text"
+          icon={Eye}
+          onPress={() => dispatch(clearDismissals())}
+        />
+      )}
+      {report.findingCount === 0 && <MapIllustration />}
     </View>
   );
   return (
@@ -63,12 +72,12 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
-      ListFooterComponent={report.hasDismissedFindings ? footer : null}
+      ListFooterComponent={footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingTop: 8, paddingBottom: 8 },
-  footer: { paddingTop: 8 },
+  footer: { alignItems: 'center', gap: 4, paddingTop: 12 },
 });

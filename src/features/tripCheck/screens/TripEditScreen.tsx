@@ -65,7 +65,7 @@ export function TripEditScreen(): ReactNode {
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this trip?',
-      message: 'Its dates and what you dismissed will be forgotten. Your tasks and items stay as they are.',
+      message: 'Its dates and what you dismissed will be forgotten. Your tasks and items stay.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -19,7 +19,7 @@ test('lists the findings of a newly planned trip', async () => {
   await pressButton('Check trip');
 
   expect(await screen.findByText('Battery runs out on night 3')).toBeOnTheScreen();
-  expect(screen.getByText('Add 57 W of panels, or plan to charge')).toBeOnTheScreen();
+  expect(screen.getByText('Add 57 W of panels, or recharge')).toBeOnTheScreen();
 });
 
 test('rejects a trip that returns before the current date', async () => {
