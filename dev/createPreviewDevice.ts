@@ -47,18 +47,18 @@ function createMotionSource(options: PreviewOptions, orientation: Orientation): 
 }
 
 async function createStorage(
-  { dataset, database }: PreviewOptions,
+  { dataset, reset, database }: PreviewOptions,
   clock: Clock,
 ): Promise<Pick<Dependencies, 'databaseFile' | 'snapshotDirectory'>> {
   const name = dataset ? 'dataset' : 'persistent';
   const databaseFile = createBrowserDatabaseFile(name);
   const snapshotDirectory = createBrowserFileDirectory(`${name}-snapshots`);
   // A database fault keeps the snapshots of the previous page load, so that they can be restored.
-  if (dataset && database !== 'corrupt') {
+  if (dataset && reset && database !== 'corrupt') {
     for (const fileName of await snapshotDirectory.listFileNames())
       await snapshotDirectory.deleteFile(fileName);
   }
-  if (dataset) {
+  if (dataset && reset) {
     await databaseFile.deleteFile();
     await seedDatabase(databaseFile, createDataset(dataset, toLocalDate(clock.getNow())));
   }

@@ -10,6 +10,5 @@ const [device] = await Promise.all([
   ...Array.from(document.fonts, (font) => font.load()),
 ]);
 
-performance.mark('app-start');
 createRoot(document.getElementById('phone')!).render(<App dependencies={device.dependencies} />);
 createRoot(document.getElementById('panel')!).render(<ControlPanel device={device} />);

@@ -6,6 +6,7 @@ import { DATABASE_FAULTS } from './fakes/faultyDatabaseFile';
 /** The query parameters of the preview. */
 const previewOptionsSchema = z.object({
   dataset: z.enum(DATASET_NAMES).optional(),
+  reset: z.stringbool().default(true),
   database: z.enum(DATABASE_FAULTS).default('none'),
   location: z.enum(LOCATION_OUTCOMES).default('granted'),
   latitude: z.coerce.number().optional(),
