@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { TABLES } from '../src/app/tables';
+import { formatEntities } from '../src/features/backup/backupFormat';
 import { parseBackup } from '../src/features/backup/parseBackup';
 import { CONVENTION_OPTIONS } from '../src/features/fileImport/convert/inferConventions';
 import type { ImportFormat } from '../src/features/fileImport/importFormat';
@@ -33,6 +34,14 @@ function parseArguments(): z.infer<typeof argumentsSchema> {
   return result.data;
 }
 
+function parseBackupFile(
+  bytes: Uint8Array,
+  encoding?: string,
+): { records?: object; skipped: []; errorMessage?: string } {
+  const { records, errorMessage } = parseBackup(bytes, TABLES, encoding);
+  return { records: records && formatEntities(records, TABLES), skipped: [], errorMessage };
+}
+
 async function printParsedFile(): Promise<void> {
   const { positionals, values } = parseArguments();
   const [kind, filePath] = positionals;
@@ -44,7 +53,7 @@ async function printParsedFile(): Promise<void> {
   };
   const result =
     kind === 'backup'
-      ? { ...parseBackup(bytes, TABLES, values.encoding), skipped: [] }
+      ? parseBackupFile(bytes, values.encoding)
       : await parseImportFile(FORMATS[kind], bytes, { encoding: values.encoding, answers });
   if (result.errorMessage !== undefined) throw new Error(result.errorMessage);
   console.log(JSON.stringify({ records: result.records, skipped: result.skipped }, null, 2));

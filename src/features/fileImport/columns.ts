@@ -1,5 +1,5 @@
 import type { ColumnLayout, ImportField, SourceTable } from './importFormat';
-import { getDataRows } from './read/columnLayout';
+import { getDataRows, getHeaders } from './read/columnLayout';
 import { acceptsManyColumns } from './read/matchHeaders';
 
 const SAMPLE_ROW_COUNT = 20;
@@ -18,8 +18,9 @@ function shortenText(text: string): string {
   return line.length > MAX_TEXT_LENGTH ? `${line.slice(0, MAX_TEXT_LENGTH)}…` : line;
 }
 
-export function listColumns({ rows, layout }: SourceTable): Column[] {
-  const headers = rows[layout.headerIndex ?? -1]?.cells ?? [];
+export function listColumns(table: SourceTable): Column[] {
+  const { rows, layout } = table;
+  const headers = getHeaders(table);
   const sampleRows = getDataRows(rows, layout).slice(0, SAMPLE_ROW_COUNT);
   return layout.fields.map((field, index) => {
     const values = sampleRows.map(({ cells }) => cells[index]?.trim()).filter(Boolean);

@@ -38,8 +38,9 @@ export interface SourceRow {
 }
 
 export interface ColumnLayout {
-  /** Index into `SourceTable.rows`, or null without a header. Rows before the header are titles. */
-  headerIndex: number | null;
+  /** Index into `SourceTable.rows` of the header or the first record. The rows before it are titles. */
+  startIndex: number;
+  hasHeader: boolean;
   /** The field of each column; null ignores the column. */
   fields: readonly (ImportField | null)[];
   /** False when the match is a guess that the user must confirm. */

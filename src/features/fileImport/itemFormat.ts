@@ -123,7 +123,8 @@ function readExpiry(cell: string | undefined, dateOrder: Conventions['dateOrder'
 
 function convertRow(cells: RowCells, { dateOrder, decimalMark }: Conventions): ItemValues {
   if (cells.name === undefined) throw new InvalidCellError('No name');
-  if (SUMMARY_ROW_NAME.test(cells.name)) throw new InvalidCellError('A totals row, not an item');
+  const isSummaryRow = SUMMARY_ROW_NAME.test(cells.name) && !cells.category && !cells.binId;
+  if (isSummaryRow) throw new InvalidCellError('A totals row, not an item');
   const categoryText = cells.category ?? 'Other';
   const category = CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(categoryText))?.[0];
   return {

@@ -105,11 +105,13 @@ const STAY_LIMIT_RULE = {
   label: 'Stay limit',
   schema: campsiteSchema.shape.stayLimitNights,
   requirement: 'a whole number of nights',
+  unitPattern: /^(?:nights?|days?)?$/i,
 };
 const ACCURACY_RULE = {
   label: 'GPS accuracy',
   schema: campsiteSchema.shape.accuracyM,
-  requirement: '0 or more',
+  requirement: 'a distance in meters',
+  unitPattern: /^m?$/,
 };
 
 /** Rounds an average to whole stars. 0 is unrated. */

@@ -1,1 +1,136 @@
-export const FILE_IMPORT_SCENARIOS = [];
+import { chooseFile, pressButton, pressControl } from '../support/preview';
+
+const SITES_CSV = `Id,Location,Name,Category,Description,Latitude,Longitude,Water,Electricity,Sanitation dump station
+1,Utah,Gemini Bridges Road,Wild Camping,Level pads,38.65661,-109.67773,No,No,No
+2,Utah,Goose Island Campground,Campground,On the river,38.60972,-109.55806,Potable,Yes,Yes
+3,Utah,Valley of the Gods,Wild Camping,Washboard road,37.27261,-109.81689,Non-Potable,No,No
+4,Utah,Muley Point,Wild Camping,,37.23333,-109.99167,No,No,No
+5,Utah,Mystery pullout,Wild Camping,,95.1,-109.5,No,No,No
+6,Utah,Hidden spring,Water,,,,Natural Source,No,No
+`;
+const ITEMS_CSV = `Item,Type,Qty,Location,Best before,Price
+Maple syrup,Food,1.5 l,B1,2027-11-30,12
+Sewer hose gasket,Spares,4,C2,,3
+Wheel chocks,Tools,2,D4,,25
+Tent stakes,Tools,lots,C1,,9
+`;
+const EXTREME_CSV = `Name,Quantity,Unit,Bin,A very long header that describes what the previous owner of the trailer paid
+${'Stainless quick-connect propane regulator hose '.repeat(4)},999999.5,individually wrapped packages,Passenger-side pass-through storage,1
+`;
+
+async function openFileImport(page, kind) {
+  await pressButton(page, 'Settings');
+  await pressButton(page, new RegExp(`^Import or export ${kind}`));
+}
+
+/** Returns steps that choose the file and then run `nextSteps`. */
+function createImportSteps(kind, fileName, content, nextSteps = undefined) {
+  return async (page) => {
+    await openFileImport(page, kind);
+    await chooseFile(page, 'Choose a file to import', fileName, content);
+    await nextSteps?.(page);
+  };
+}
+
+const createSitesSteps = (nextSteps) =>
+  createImportSteps('sites', 'iOverlander Utah.csv', SITES_CSV, nextSteps);
+
+export const FILE_IMPORT_SCENARIOS = [
+  { name: 'files-sites', run: (page) => openFileImport(page, 'sites'), text: 'Export as GPX' },
+  {
+    name: 'files-items-empty',
+    query: { dataset: 'empty' },
+    run: (page) => openFileImport(page, 'items'),
+    text: 'Bring in your gear list',
+  },
+  { name: 'files-review-sites', run: createSitesSteps(), text: 'Import 4 sites' },
+  {
+    name: 'files-review-items',
+    run: createImportSteps('items', 'Gear.csv', ITEMS_CSV),
+    text: 'Import 3 items',
+  },
+  {
+    name: 'files-review-extreme',
+    run: createImportSteps('items', `${'Trailer inventory, final version '.repeat(3)}.csv`, EXTREME_CSV),
+    text: 'Import 1 item',
+  },
+  {
+    name: 'files-review-skipped',
+    run: createSitesSteps((page) => pressControl(page, 'radio', 'Skipped 2')),
+    text: 'These are left out',
+  },
+  {
+    name: 'files-review-duplicates',
+    run: createSitesSteps(async (page) => {
+      await pressButton(page, 'Import 4 sites');
+      await chooseFile(page, 'Import another file', 'iOverlander Utah.csv', SITES_CSV);
+    }),
+    text: 'Duplicates 4',
+  },
+  {
+    name: 'files-columns',
+    run: createSitesSteps((page) => pressButton(page, /^Columns/)),
+    text: 'Use these columns',
+  },
+  {
+    name: 'files-columns-unknown',
+    run: createImportSteps('items', 'Vorrat.csv', 'Artikel;Menge;Fach\nReis;2;B3\nLinsen;1;B3\n'),
+    text: 'Check the columns',
+  },
+  {
+    name: 'files-column-sheet',
+    run: createImportSteps('items', 'Gear.csv', ITEMS_CSV, async (page) => {
+      await pressButton(page, /^Columns/);
+      await pressButton(page, /^Item/);
+    }),
+    text: 'Import “Item” as',
+  },
+  {
+    name: 'files-question-coordinates',
+    run: createImportSteps('sites', 'Garmin POI.csv', '-82.55412,35.59511,Lake Powhatan\n'),
+    text: 'Which number comes first?',
+  },
+  {
+    name: 'files-question-date',
+    run: createImportSteps('items', 'Pantry.csv', 'Name,Expiry\nRice,3/4/2028\n'),
+    text: 'Day first',
+  },
+  {
+    name: 'files-encoding',
+    run: createImportSteps(
+      'items',
+      'Pantry.csv',
+      Buffer.from('Name\nPickled jalapeños, crème fraîche', 'latin1'),
+    ),
+    text: 'Some letters would come out wrong',
+  },
+  {
+    name: 'files-refused',
+    run: createImportSteps('sites', 'Sunday hike.gpx', '<gpx><trk><trkseg/></trk></gpx>'),
+    text: 'Only tracks or routes here',
+  },
+  {
+    name: 'files-progress',
+    async run(page) {
+      await openFileImport(page, 'sites');
+      // The reader yields through a zero-delay timer, so dropping those timers holds it in this state.
+      await page.evaluate(() => {
+        const startTimer = window.setTimeout;
+        window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
+      });
+      await chooseFile(page, 'Choose a file to import', 'iOverlander Utah.csv', SITES_CSV);
+    },
+    text: 'Reading the file',
+  },
+  {
+    name: 'files-failed',
+    query: { database: 'full' },
+    run: createSitesSteps((page) => pressButton(page, 'Import 4 sites')),
+    text: 'Nothing was imported',
+  },
+  {
+    name: 'files-finished',
+    run: createSitesSteps((page) => pressButton(page, 'Import 4 sites')),
+    text: '4 sites added',
+  },
+];

@@ -9,22 +9,20 @@ import { OptionSheet } from '../../../ui/overlays/OptionSheet';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { useTheme } from '../../../ui/theme';
 import { ToggleRow } from '../../../ui/ToggleRow';
-import type { ColumnLayout, ImportField, ImportFormat, SourceTable } from '../importFormat';
 import { assignColumn, listColumns, type Column } from '../columns';
+import type { ColumnLayout, ImportField, ImportFormat, SourceTable } from '../importFormat';
 import { describeColumnDoubt } from '../reviewMessages';
 
 interface ColumnMatchProps {
   format: ImportFormat;
   table: SourceTable;
-  /** The header row that was detected, or null. */
-  detectedHeaderIndex: number | null;
   onChange: (layout: ColumnLayout) => void;
 }
 
 const IGNORED_LABEL = 'Not imported';
 
 /** Lists the columns of a CSV file, each with the field that it fills. */
-export function ColumnMatch({ format, table, detectedHeaderIndex, onChange }: ColumnMatchProps): ReactNode {
+export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): ReactNode {
   const { hasLargeText } = useTheme();
   const [editedColumn, setEditedColumn] = useState<Column | null>(null);
   const { layout } = table;
@@ -60,10 +58,8 @@ export function ColumnMatch({ format, table, detectedHeaderIndex, onChange }: Co
       <RowCard>
         <ToggleRow
           title="The file has a header row"
-          isChecked={layout.headerIndex !== null}
-          onChange={(hasHeader) =>
-            onChange({ ...layout, headerIndex: hasHeader ? (detectedHeaderIndex ?? 0) : null })
-          }
+          isChecked={layout.hasHeader}
+          onChange={(hasHeader) => onChange({ ...layout, hasHeader })}
         />
       </RowCard>
       <SectionHeader title="Tap a column to change it" />

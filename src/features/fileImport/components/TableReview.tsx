@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import type { Conventions } from '../importFormat';
@@ -12,9 +13,10 @@ export function TableReview<Values extends NamedValues>(props: TableReviewProps<
   const { target, fileName, table: sourceTable, onChooseFile } = props;
   const [table, setTable] = useState(sourceTable);
   const [answers, setAnswers] = useState<Partial<Conventions>>({});
-  const [isEditingColumns, setIsEditingColumns] = useState(
-    describeColumnDoubt(target.format, table) !== null,
-  );
+  const hasDoubt = describeColumnDoubt(target.format, table) !== null;
+  const [isEditingColumns, setIsEditingColumns] = useState(hasDoubt);
+  // Back returns from the columns to the records that the user came from.
+  usePreventRemove(isEditingColumns && !hasDoubt, () => setIsEditingColumns(false));
 
   function confirmColumns(): void {
     setTable({ ...table, layout: { ...table.layout, isCertain: true } });
@@ -42,7 +44,6 @@ export function TableReview<Values extends NamedValues>(props: TableReviewProps<
       <ColumnMatch
         format={target.format}
         table={table}
-        detectedHeaderIndex={sourceTable.layout.headerIndex}
         onChange={(layout) => setTable({ ...table, layout })}
       />
     </ReviewFrame>

@@ -57,6 +57,8 @@ interface NumberRule {
   schema: z.ZodType<number | null>;
   /** Completes "is not …". */
   requirement: string;
+  /** The units that may follow the number. The default is any. */
+  unitPattern?: RegExp;
 }
 
 /** Returns null for a blank cell. */
@@ -67,9 +69,9 @@ export function readNumber(
 ): number | null {
   if (isBlank(cell)) return null;
   const value = parseNumberCell(cell, decimalMark) ?? rejectCell(rule.label, cell, 'is not a number');
-  return rule.schema.safeParse(value).success
-    ? value
-    : rejectCell(rule.label, cell, `is not ${rule.requirement}`);
+  const isValid =
+    rule.schema.safeParse(value).success && (rule.unitPattern?.test(splitUnit(cell).unit) ?? true);
+  return isValid ? value : rejectCell(rule.label, cell, `is not ${rule.requirement}`);
 }
 
 /** Returns the text of a one-line field. */

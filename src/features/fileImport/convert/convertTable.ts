@@ -1,4 +1,5 @@
 import { unescapeFormula } from '../../../lib/csv';
+import { MAX_NAME_LENGTH } from '../../../lib/fieldSchemas';
 import { InvalidCellError } from '../importError';
 import type {
   ColumnLayout,
@@ -9,7 +10,7 @@ import type {
   SourceRow,
   SourceTable,
 } from '../importFormat';
-import { getDataRows } from '../read/columnLayout';
+import { getDataRows, getHeaders } from '../read/columnLayout';
 import { isGarbled } from '../read/encodings';
 import { inferConvention, type ConventionQuestion, type NumberedCells } from './inferConventions';
 
@@ -39,35 +40,36 @@ interface MappedRow extends NumberedCells {
   skipReason?: string;
 }
 
-function mapRow({ number, cells: sourceCells, skipReason }: SourceRow, table: SourceTable): MappedRow {
-  const { fields, headerIndex } = table.layout;
-  const row: MappedRow = { number, cells: {}, skipReason };
-  const cells: RowCells = row.cells;
+function cleanCell(cell: string, { fileType }: SourceTable): string {
+  const text = cell.trim();
+  return fileType === 'csv' ? unescapeFormula(text).replace(INVISIBLE_EDGES, '').trim() : text;
+}
 
-  for (let index = 0; index < sourceCells.length; index += 1) {
+function mapRow(sourceRow: SourceRow, table: SourceTable): MappedRow {
+  const { fields, hasHeader } = table.layout;
+  const cells: RowCells = {};
+  let { skipReason } = sourceRow;
+
+  sourceRow.cells.forEach((cell, index) => {
     const field = fields[index];
-    const sourceText = field === null ? '' : sourceCells[index]!.trim();
-    if (sourceText === '') continue;
-    if (field === undefined || field === null) {
-      if (headerIndex !== null)
-        row.skipReason ??= 'More cells than the header has columns; a comma may need quotes';
-      continue;
+    const text = field === null || cell === '' ? '' : cleanCell(cell, table);
+    if (text === '') return;
+    if (!field) {
+      if (hasHeader) skipReason ??= 'More cells than the header has; a comma in its text may need quotes';
+      return;
     }
-    const text =
-      table.fileType === 'csv' ? unescapeFormula(sourceText).replace(INVISIBLE_EDGES, '').trim() : sourceText;
-    if (isGarbled(text)) row.skipReason ??= 'Some letters are damaged in the file';
+    if (isGarbled(text)) skipReason ??= 'Some letters are damaged in the file';
     const earlierText = cells[field];
-    if (text !== '')
-      cells[field] = earlierText === undefined || earlierText === text ? text : `${earlierText}\n${text}`;
-  }
-  return row;
+    cells[field] = earlierText === undefined || earlierText === text ? text : `${earlierText}\n${text}`;
+  });
+  return { number: sourceRow.number, cells, skipReason };
 }
 
 /** Files that were joined or printed by page repeat their header. */
 function listRecordRows(table: SourceTable): readonly SourceRow[] {
   const dataRows = getDataRows(table.rows, table.layout);
-  const headers = table.rows[table.layout.headerIndex ?? -1]?.cells;
-  if (!headers || headers.length < 2) return dataRows;
+  const headers = getHeaders(table);
+  if (headers.length < 2) return dataRows;
   return dataRows.filter(
     ({ cells }) => !headers.every((header, index) => cells[index]?.trim() === header.trim()),
   );
@@ -123,7 +125,11 @@ export async function convertTable<Values>(
       conversion.records.push(format.convertRow(cells, conventions));
     } catch (error) {
       if (!(error instanceof InvalidCellError)) throw error;
-      conversion.skipped.push({ number, name: cells.name ?? null, reason: error.message });
+      conversion.skipped.push({
+        number,
+        name: cells.name?.slice(0, MAX_NAME_LENGTH) ?? null,
+        reason: error.message,
+      });
     }
   }
   return conversion;

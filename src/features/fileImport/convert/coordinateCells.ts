@@ -3,6 +3,7 @@ import {
   parseCoordinatePair,
   type CoordinateAxis,
   type CoordinatePairResult,
+  type CoordinateResult,
 } from '../../../lib/parseCoordinates';
 import { InvalidCellError } from '../importError';
 import type { Conventions, RowCells } from '../importFormat';
@@ -25,10 +26,14 @@ export function parseCoordinatesCell(cell: string, order: CoordinateOrder): Coor
   return parseCoordinatePair(cell, order === 'latFirst' ? 'lat' : 'lon');
 }
 
+export function parseAxisCell(cell: string, axis: CoordinateAxis): CoordinateResult {
+  return parseCoordinate(parseExponentNotation(cell)?.toFixed(20) ?? cell, axis);
+}
+
 function readAxis(cell: string | undefined, axis: CoordinateAxis): number {
   const { label, range } = AXIS_TEXTS[axis];
   if (cell === undefined) throw new InvalidCellError(`No ${label.toLowerCase()}`);
-  const result = parseCoordinate(parseExponentNotation(cell)?.toFixed(20) ?? cell, axis);
+  const result = parseAxisCell(cell, axis);
   if (result.status === 'parsed') return result.value;
   return rejectCell(
     label,

@@ -1,6 +1,5 @@
-import { parseCoordinate } from '../../../lib/parseCoordinates';
-import { parseCoordinatesCell } from '../convert/coordinateCells';
-import type { ColumnLayout, ImportField, ImportFormat, SourceRow } from '../importFormat';
+import { parseAxisCell, parseCoordinatesCell } from '../convert/coordinateCells';
+import type { ColumnLayout, ImportField, ImportFormat, SourceRow, SourceTable } from '../importFormat';
 import { matchHeaders } from './matchHeaders';
 
 /** At most this many title rows precede the header. */
@@ -10,30 +9,44 @@ const SAMPLE_ROW_COUNT = 30;
 /** Whole numbers are more often ids or counts than coordinates. */
 const FRACTIONAL_ANGLE = /\d[.,]\d|°/;
 
-export function getDataRows(rows: readonly SourceRow[], { headerIndex }: ColumnLayout): readonly SourceRow[] {
-  return headerIndex === null ? rows : rows.slice(headerIndex + 1);
+export function getDataRows(rows: readonly SourceRow[], layout: ColumnLayout): readonly SourceRow[] {
+  return rows.slice(layout.startIndex + (layout.hasHeader ? 1 : 0));
 }
 
-function countFilledCells({ cells }: SourceRow): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
+/** Empty without a header. */
+export function getHeaders({ rows, layout }: SourceTable): readonly string[] {
+  return layout.hasHeader ? (rows[layout.startIndex]?.cells ?? []) : [];
+}
+
+/** A title fills one cell. Returns 0 for a file with a single column. */
+function findFirstWideRowIndex(rows: readonly SourceRow[]): number {
+  const leadingRows = rows.slice(0, MAX_HEADER_INDEX + 1);
+  return Math.max(
+    0,
+    leadingRows.findIndex(({ cells }) => cells.filter((cell) => cell.trim() !== '').length > 1),
+  );
 }
 
 function isAngle(cell = ''): boolean {
-  const isOnAxis = (axis: 'lat' | 'lon'): boolean => parseCoordinate(cell, axis).status === 'parsed';
+  const isOnAxis = (axis: 'lat' | 'lon'): boolean => parseAxisCell(cell.trim(), axis).status === 'parsed';
   return FRACTIONAL_ANGLE.test(cell) && (isOnAxis('lon') || isOnAxis('lat'));
 }
 
 function isCoordinatePair(cell = ''): boolean {
   const isInOrder = (order: 'latFirst' | 'lonFirst'): boolean =>
-    parseCoordinatesCell(cell, order).status === 'parsed';
+    parseCoordinatesCell(cell.trim(), order).status === 'parsed';
   return FRACTIONAL_ANGLE.test(cell) && (isInOrder('latFirst') || isInOrder('lonFirst'));
 }
 
 /** Of the rows whose cells name the required fields, the first that names the most fields. */
 function findHeader(format: ImportFormat, rows: readonly SourceRow[]): ColumnLayout | null {
-  const layouts = rows.slice(0, MAX_HEADER_INDEX + 1).flatMap((row, headerIndex) => {
+  const firstWideRowIndex = findFirstWideRowIndex(rows);
+  const layouts = rows.slice(0, MAX_HEADER_INDEX + 1).flatMap((row, startIndex) => {
     const { fields, hasTie } = matchHeaders(format, row.cells);
-    return format.hasRequiredFields(fields) ? { headerIndex, fields, isCertain: !hasTie } : [];
+    // One known word, such as "Gear", is as likely to be a title or a value as a header.
+    const isPlausible = fields.filter(Boolean).length > 1 || startIndex === firstWideRowIndex;
+    if (!isPlausible || !format.hasRequiredFields(fields)) return [];
+    return { startIndex, hasHeader: true, fields, isCertain: !hasTie };
   });
   const fieldCounts = layouts.map(({ fields }) => fields.filter(Boolean).length);
   return layouts[fieldCounts.indexOf(Math.max(...fieldCounts))] ?? null;
@@ -70,10 +83,7 @@ function addTextFields(fields: (ImportField | null)[], rows: readonly SourceRow[
 function guessLayout(format: ImportFormat, rows: readonly SourceRow[]): ColumnLayout {
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const columnCount = Math.max(0, ...sampleRows.map((row) => row.cells.length));
-  const firstIndex = Math.max(
-    0,
-    sampleRows.slice(0, MAX_HEADER_INDEX).findIndex((row) => countFilledCells(row) > 1),
-  );
+  const firstIndex = findFirstWideRowIndex(rows);
   const firstCells = sampleRows[firstIndex]?.cells ?? [];
   const hasHeader =
     columnCount > 1 &&
@@ -88,7 +98,9 @@ function guessLayout(format: ImportFormat, rows: readonly SourceRow[]): ColumnLa
 
   const isGarminLayout = !hasHeader && fields[0] === 'lat';
   return {
-    headerIndex: hasHeader ? firstIndex : null,
+    // An item needs only its name, so a row with one cell can be a record.
+    startIndex: hasHeader || format.kind === 'sites' ? firstIndex : 0,
+    hasHeader,
     fields,
     isCertain: isGarminLayout,
     hasPositionalAxes: !hasNamedAxis && fields.includes('lat'),

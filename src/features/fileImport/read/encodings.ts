@@ -27,7 +27,10 @@ export function listEncodingOptions(
   // An even offset keeps UTF-16 code units aligned.
   const centerIndex = byteIndex - (byteIndex % 2);
   const sampleBytes = bytes.subarray(Math.max(0, centerIndex - SAMPLE_RADIUS), centerIndex + SAMPLE_RADIUS);
-  return Object.entries(ENCODING_LABELS).map(([name, label]) => {
+  const entries = Object.entries(ENCODING_LABELS).filter(
+    ([name]) => name !== 'utf-16le' || bytes.includes(0),
+  );
+  return entries.map(([name, label]) => {
     const text = legacyHookDecode(sampleBytes, name)
       .replace(/[\0\ufffd]/g, '?')
       .replace(/\s+/g, ' ');

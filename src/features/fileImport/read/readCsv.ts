@@ -6,6 +6,8 @@ import { detectLayout, getDataRows, MAX_HEADER_INDEX } from './columnLayout';
 
 /** The comma is last and so loses a tie, because it is also a decimal mark and common in text. */
 const DELIMITERS = ['\t', ';', '|', ','];
+/** Excel's delimiter hint, and the fence around a table that was copied from a chat or a web page. */
+const NON_DATA_LINE = /^(?:sep=.?|```\w*)$/;
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 50;
 
@@ -31,7 +33,8 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
     step({ data: cells, errors }, parser) {
       rowNumber += 1;
       if (errors.length > 0) result.malformedRowNumber ??= rowNumber;
-      if (cells.some((cell) => cell.trim() !== '')) result.rows.push({ number: rowNumber, cells });
+      const hasData = cells.some((cell) => cell.trim() !== '' && !NON_DATA_LINE.test(cell));
+      if (hasData) result.rows.push({ number: rowNumber, cells });
       if (result.rows.length >= maxRowCount) parser.abort();
     },
   });
@@ -41,7 +44,11 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
 /** Ranks by the number of recognized columns, then by the number of rows that have the same width. */
 function scoreDelimiter(format: ImportFormat, sampleText: string, delimiter: string): number {
   const { rows } = parseRows(sampleText, delimiter, SAMPLE_ROW_COUNT);
-  const fieldCount = detectLayout(format, rows).fields.filter(Boolean).length;
+  const { fields, hasHeader } = detectLayout(format, rows);
+  // Without a header, only coordinates are evidence: any text passes for a name.
+  const fieldCount = fields.filter((field) =>
+    hasHeader ? field : field === 'lat' || field === 'lon' || field === 'coordinates',
+  ).length;
   const rowsByWidth = groupBy(rows, (row) => row.cells.length);
   rowsByWidth.delete(1);
   const regularRowCount = Math.max(0, ...Array.from(rowsByWidth.values(), (group) => group.length));

@@ -21,8 +21,8 @@ function decodeText(bytes: Uint8Array, encoding: string | null): string {
   if (BINARY_CONTENT.test(head)) throw new ImportError('unsupportedType');
   if (JSON_START.test(head))
     throw new ImportError(head.includes('"schemaVersion"') ? 'backup' : 'unsupportedType');
-  // After the user has selected an encoding, the rows that remain garbled are skipped one by one.
-  if (encoding === null ? isGarbled(text) : head.includes('\0')) throw new ImportError('garbledText');
+  // After the user has selected an encoding, garbled rows are skipped one by one, unless all are UTF-16.
+  if (encoding === null ? isGarbled(text) : head[1] === '\0') throw new ImportError('garbledText');
   return text;
 }
 

@@ -139,6 +139,6 @@ export async function readWaypoints(
   return {
     fileType: isGpx ? 'gpx' : 'kml',
     rows: document.waypoints.map(isGpx ? toGpxRow : toKmlRow),
-    layout: { headerIndex: null, fields: FIELDS, isCertain: true },
+    layout: { startIndex: 0, hasHeader: false, fields: FIELDS, isCertain: true },
   };
 }
