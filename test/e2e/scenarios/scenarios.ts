@@ -6,6 +6,7 @@ import { FILE_IMPORT_SCENARIOS } from './fileImport';
 import { INSTRUMENTS_SCENARIOS } from './instruments';
 import { INVENTORY_SCENARIOS } from './inventory';
 import { MAINTENANCE_SCENARIOS } from './maintenance';
+import { MAP_SCENARIOS } from './map';
 import { SOLAR_SCENARIOS } from './solar';
 import { TRIP_CHECK_SCENARIOS } from './tripCheck';
 import { VEHICLES_SCENARIOS } from './vehicles';
@@ -20,6 +21,7 @@ export const SCENARIOS = [
   ...INSTRUMENTS_SCENARIOS,
   ...INVENTORY_SCENARIOS,
   ...MAINTENANCE_SCENARIOS,
+  ...MAP_SCENARIOS,
   ...SOLAR_SCENARIOS,
   ...TRIP_CHECK_SCENARIOS,
   ...VEHICLES_SCENARIOS,

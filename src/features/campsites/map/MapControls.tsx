@@ -30,10 +30,16 @@ interface CardControlsProps {
 
 export function CardControls({ onExpand, onReset }: CardControlsProps): ReactNode {
   return (
-    <View style={[styles.group, styles.left, styles.column]}>
-      {onReset && <IconButton icon={Scan} label="Show all sites" onPress={onReset} />}
-      <IconButton icon={Maximize2} label="Expand map" onPress={onExpand} />
-    </View>
+    <>
+      <View style={[styles.group, styles.left]}>
+        <IconButton icon={Maximize2} label="Expand map" onPress={onExpand} />
+      </View>
+      {onReset && (
+        <View style={[styles.group, styles.right]}>
+          <IconButton icon={Scan} label="Show all sites" onPress={onReset} />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -69,7 +75,6 @@ export const FullScreenControls = memo(function FullScreenControls({
 
 const styles = StyleSheet.create({
   group: { position: 'absolute', bottom: MARGIN, flexDirection: 'row', gap: GAP },
-  column: { flexDirection: 'column' },
   left: { left: MARGIN },
   right: { right: MARGIN },
 });

@@ -45,6 +45,8 @@ const CARD_LAYOUT = { overscan: 0, fitPadding: { x: 76, y: 22 } };
 const FULL_SCREEN_LAYOUT = { overscan: 140, fitPadding: { x: 36, y: 80 } };
 /** A view of one place still shows the towns and borders around it. */
 const PLACE_ZOOM = 7;
+/** A press on a cluster zooms in by at least this, even if its members then overflow the map. */
+const MIN_ZOOM_STEP = 0.5;
 
 /** Positions a drawing of `frame` so that a map of `size` shows `viewport`. */
 function getDrawingStyle(frame: Frame, viewport: Viewport, size: Size): ViewStyle {
@@ -95,8 +97,11 @@ export function MapView({
     [drawnViewport, size, overscan],
   );
   const controlBounds = useMemo(
-    () => (isCard ? listButtonBounds(size, 1, 0) : [...listButtonBounds(size, 2, 2), SCALE_BAR_BOUNDS]),
-    [size, isCard],
+    () =>
+      isCard
+        ? listButtonBounds(size, 1, isMoved ? 1 : 0)
+        : [...listButtonBounds(size, 2, 2), SCALE_BAR_BOUNDS],
+    [size, isCard, isMoved],
   );
 
   const openCluster = useCallback(
@@ -106,7 +111,9 @@ export function MapView({
         onOpenCampsite(members[0]!.campsite.id);
       } else if (isClusterSeparable(cluster, drawnViewport.zoom)) {
         const fitted = fitViewport(getPointBounds(members), size, fitPadding, MAX_ZOOM);
-        moveViewport(({ zoom }) => clampViewport({ ...fitted, zoom: Math.max(fitted.zoom, zoom + 1) }, size));
+        moveViewport(({ zoom }) =>
+          clampViewport({ ...fitted, zoom: Math.max(fitted.zoom, zoom + MIN_ZOOM_STEP) }, size),
+        );
       } else {
         setListedCampsites(members.map(({ campsite }) => campsite));
       }

@@ -10,7 +10,7 @@ export interface ViewportController {
   viewport: Viewport;
   /** What the map was last drawn for. The drawing is transformed to match `viewport`. */
   drawnViewport: Viewport;
-  /** False until the user moves the map, and again after `resetViewport`. */
+  /** False while the map is drawn for the fitted viewport. */
   isMoved: boolean;
   /** Applies one step of a gesture, without a redraw. */
   dragViewport: (update: (viewport: Viewport) => Viewport) => void;
@@ -87,10 +87,13 @@ export function useViewport(fittedViewport: Viewport): ViewportController {
     [fittedViewport, showViewport],
   );
 
+  // The redraw is deferred, so that it does not delay the frame that ends a gesture.
+  const drawnRestingViewport = useDeferredValue(restingViewport);
+
   return {
     viewport: movedViewport ?? fittedViewport,
-    drawnViewport: useDeferredValue(restingViewport ?? fittedViewport),
-    isMoved: movedViewport !== undefined,
+    drawnViewport: drawnRestingViewport ?? fittedViewport,
+    isMoved: drawnRestingViewport !== undefined,
     dragViewport,
     moveViewport,
     resetViewport,
