@@ -4,7 +4,7 @@ import { TABLES } from '../../src/app/tables';
 import { exportDocument, importDocument } from '../support/backups';
 import { createTestStore } from '../support/createTestStore';
 import { COMMANDS } from './commands';
-import { DATASET } from './dataset';
+import { createSeededApp } from './createSeededApp';
 
 const SEQUENCE_COUNT = 60;
 const SEQUENCE_LENGTH = 25;
@@ -15,7 +15,7 @@ const sequenceArbitrary = fc.array(stepArbitrary, { minLength: SEQUENCE_LENGTH, 
 /** Runs `checkSequence(app, steps)` for each random sequence, on a new app. */
 function checkSequences(seed, checkSequence) {
   const property = fc.asyncProperty(sequenceArbitrary, async (steps) =>
-    checkSequence(await createTestStore(DATASET), steps),
+    checkSequence(await createSeededApp(), steps),
   );
   return fc.assert(property, { seed, numRuns: SEQUENCE_COUNT, endOnFailure: true });
 }

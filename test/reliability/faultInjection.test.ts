@@ -6,9 +6,9 @@ import { selectFailedCommandCount } from '../../src/store/sessionSlice';
 import { buildBackup } from '../builders/buildBackup';
 import { createMemoryDatabaseFile } from '../fakes/memoryDatabaseFile';
 import { importDocument } from '../support/backups';
-import { createTestStore } from '../support/createTestStore';
 import { prepareDependencies } from '../support/prepareDependencies';
 import { COMMANDS } from './commands';
+import { createSeededApp } from './createSeededApp';
 import { DATASET } from './dataset';
 import { dumpDatabase } from './dumpDatabase';
 
@@ -54,9 +54,7 @@ async function isFailureReported(store, operation) {
 
 test.each(COMMANDS)('a fault in $name changes nothing and is reported', async ({ createAction }) => {
   for (const seed of ARGUMENT_SEEDS) {
-    const { store, dependencies } = await createTestStore(DATASET, ({ location }) => {
-      location.hasPrompted = true;
-    });
+    const { store, dependencies } = await createSeededApp();
     const action = createAction(seed, store);
 
     const faults = await failEachStatement(dependencies.databaseFile, () =>
@@ -68,7 +66,7 @@ test.each(COMMANDS)('a fault in $name changes nothing and is reported', async ({
 });
 
 test('a fault in a restore from a file changes nothing and is reported', async () => {
-  const app = await createTestStore(DATASET);
+  const app = await createSeededApp();
 
   const faults = await failEachStatement(app.dependencies.databaseFile, () =>
     importDocument(app, buildBackup()),

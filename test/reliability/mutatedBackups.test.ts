@@ -1,6 +1,5 @@
 import { exportDocument, importFile } from '../support/backups';
-import { createTestStore } from '../support/createTestStore';
-import { DATASET } from './dataset';
+import { createSeededApp } from './createSeededApp';
 import { dumpDatabase } from './dumpDatabase';
 import { createPicker, EDGE_VALUES } from './randomSource';
 
@@ -57,7 +56,7 @@ const MUTATIONS = {
 test.each(Object.entries(MUTATIONS))(
   'a backup with %s is restored whole, or rejected without a write',
   async (_name, mutateText) => {
-    const app = await createTestStore(DATASET);
+    const app = await createSeededApp();
     const { databaseFile } = app.dependencies;
     const text = JSON.stringify(await exportDocument(app));
     const pickValue = createPicker(1);
