@@ -1,12 +1,14 @@
 import { getPosition, getTimes } from 'suncalc';
 
+const MS_PER_MINUTE = 60_000;
+
 interface Coordinates {
   latitude: number;
   longitude: number;
 }
 
 export interface SunEvent {
-  /** Milliseconds since the Unix epoch. */
+  /** Milliseconds since the Unix epoch, rounded to the minute as in almanacs; a time format truncates. */
   timestamp: number;
   /** Degrees clockwise from true north. */
   bearing: number;
@@ -29,7 +31,9 @@ export function calculateSunDay(instant: Date | number, { latitude, longitude }:
   const { sunrise, sunset, alwaysUp, alwaysDown } = getTimes(new Date(instant), latitude, longitude);
 
   function toSunEvent(date: Date | null): SunEvent | null {
-    return date && { timestamp: date.getTime(), bearing: getPosition(date, latitude, longitude).azimuth };
+    if (!date) return null;
+    const timestamp = Math.round(date.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE;
+    return { timestamp, bearing: getPosition(date, latitude, longitude).azimuth };
   }
 
   if (alwaysUp) return { sunrise: null, sunset: null, polarState: 'polarDay' };
