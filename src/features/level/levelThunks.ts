@@ -1,5 +1,5 @@
 import { createLowPassFilter, createReadingThrottle } from '../../lib/sensorFilters';
-import { calculateMagnitude } from '../../lib/vector';
+import { calculateMagnitude, type Vector } from '../../lib/vector';
 import type { MotionSample } from '../../platform/MotionSource';
 import type { Tone } from '../../platform/TonePlayer';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
@@ -67,16 +67,21 @@ export function startTones(): AppThunk<Unsubscribe> {
 export function captureTilt(onResult: (result: CaptureResult) => void): AppThunk<Unsubscribe> {
   return (_dispatch, _getState, { dependencies: { motion } }) => {
     const samples: MotionSample[] = [];
+    let magneticField: Vector | null = null;
     const throttle = createReadingThrottle(() => finishCapture({ errorCode: 'NO_READING' }));
-    const unsubscribe = motion.subscribeToAccelerometer((sample) => {
+    const unsubscribeFromMagnetometer = motion.subscribeToMagnetometer((sample) => {
+      magneticField = calculateMagnitude(sample) > 0 ? sample : null;
+    });
+    const unsubscribeFromAccelerometer = motion.subscribeToAccelerometer((sample) => {
       throttle.acceptSample(sample.timestamp);
       samples.push(sample);
       if (sample.timestamp - samples[0]!.timestamp >= CAPTURE_DURATION_MS)
-        finishCapture(evaluateCapture(samples));
+        finishCapture(evaluateCapture(samples, magneticField));
     });
 
     function cancelCapture(): void {
-      unsubscribe();
+      unsubscribeFromAccelerometer();
+      unsubscribeFromMagnetometer();
       throttle.stop();
     }
 

@@ -79,7 +79,7 @@ function createSideStep(roll: number, vehicle: MeasuredVehicle, options: StepOpt
 
 function createTongueStep(pitch: number, vehicle: MeasuredVehicle, options: StepOptions): LevelingStep {
   if (Math.abs(pitch) <= LEVEL_TOLERANCE)
-    return { title: 'Ends are level', detail: 'Leave the jack', part: null };
+    return { title: 'Ends are level', detail: 'No jack work needed', part: null };
   return { title: describeJackMove(pitch, vehicle, options), detail: 'After you unhitch', part: 'tongue' };
 }
 

@@ -1,20 +1,21 @@
 import { useCallback, useState } from 'react';
 import { useActiveSubscription } from '../../navigation/useActiveSubscription';
-import type { CaptureErrorCode } from './calibration';
+import type { CaptureErrorCode, Measurement } from './calibration';
 import { captureTilt } from './levelThunks';
-import type { Tilt } from './tilt';
 
 export interface TiltCapture {
   isCapturing: boolean;
   /** Why the last capture was rejected. */
   errorCode: CaptureErrorCode | undefined;
-  /** `onCaptured` receives the uncalibrated tilt. Unmounting cancels the capture. */
-  startCapture: (onCaptured: (tilt: Tilt) => void) => void;
+  /** Unmounting cancels the capture. */
+  startCapture: (onCaptured: (measurement: Measurement) => void) => void;
+  /** Lets `onCaptured` reject its measurement. */
+  rejectCapture: (errorCode: CaptureErrorCode) => void;
 }
 
 export function useTiltCapture(): TiltCapture {
   const [{ onCaptured, errorCode }, setState] = useState<{
-    onCaptured?: (tilt: Tilt) => void;
+    onCaptured?: (measurement: Measurement) => void;
     errorCode?: CaptureErrorCode;
   }>({});
 
@@ -22,12 +23,17 @@ export function useTiltCapture(): TiltCapture {
     () =>
       captureTilt((result) => {
         setState({ errorCode: result.errorCode });
-        if (result.tilt) onCaptured?.(result.tilt);
+        if (result.measurement) onCaptured?.(result.measurement);
       }),
     [onCaptured],
   );
   const isCapturing = onCaptured !== undefined;
   useActiveSubscription(subscribe, isCapturing);
 
-  return { isCapturing, errorCode, startCapture: (callback) => setState({ onCaptured: callback }) };
+  return {
+    isCapturing,
+    errorCode,
+    startCapture: (callback) => setState({ onCaptured: callback }),
+    rejectCapture: (code) => setState({ errorCode: code }),
+  };
 }

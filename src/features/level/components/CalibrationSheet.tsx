@@ -9,7 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { useFormatter } from '../../../ui/useFormatter';
-import { calculateTwoPositionOffset } from '../calibration';
+import { calculateTwoPositionOffset, isUnturned, type Measurement } from '../calibration';
 import { resetCalibration, saveCalibration } from '../levelCommands';
 import { selectCalibration, selectOffset } from '../levelSelectors';
 import { formatAngle, type Tilt } from '../tilt';
@@ -26,26 +26,31 @@ interface MethodSheetProps {
 
 function TwoPositionSheet({ onMeasured, onClose }: MethodSheetProps): ReactNode {
   const capture = useTiltCapture();
-  const [firstTilt, setFirstTilt] = useState<Tilt>();
+  const [firstMeasurement, setFirstMeasurement] = useState<Measurement>();
+
+  function acceptMeasurement(measurement: Measurement): void {
+    if (!firstMeasurement) setFirstMeasurement(measurement);
+    else if (isUnturned(firstMeasurement, measurement)) capture.rejectCapture('NOT_TURNED');
+    else onMeasured(calculateTwoPositionOffset(firstMeasurement, measurement));
+  }
+
   return (
     <Sheet
-      title={firstTilt ? 'Turn the phone 180°' : 'Lay the phone down'}
-      subtitle={`Step ${firstTilt ? 2 : 1} of 2`}
+      title={firstMeasurement ? 'Turn the phone 180°' : 'Lay the phone down'}
+      subtitle={`Step ${firstMeasurement ? 2 : 1} of 2`}
       onClose={onClose}
       footer={
         <CaptureButton
           capture={capture}
-          label={firstTilt ? 'Measure again' : 'Measure'}
-          onCaptured={(tilt) =>
-            firstTilt ? onMeasured(calculateTwoPositionOffset(firstTilt, tilt)) : setFirstTilt(tilt)
-          }
+          label={firstMeasurement ? 'Measure again' : 'Measure'}
+          onCaptured={acceptMeasurement}
         />
       }
     >
       <PhonePlacement
-        isTurned={firstTilt !== undefined}
+        isTurned={firstMeasurement !== undefined}
         instruction={
-          firstTilt
+          firstMeasurement
             ? 'Keep it face up on the same spot, with its top edge pointing the opposite way.'
             : 'Any hard, flat surface works, level or not. Tap Measure and hold still for 2 seconds.'
         }
@@ -67,7 +72,7 @@ function ZeroSheet({ onMeasured, onClose }: MethodSheetProps): ReactNode {
         title="The rig must already be level"
         message="Check it with another level first. Any slope it has now will read as level from here on."
       />
-      <PhonePlacement instruction="Lay the phone on its usual spot, top edge to the front." />
+      <PhonePlacement instruction="Lay the phone flat, top edge to the front." />
     </Sheet>
   );
 }

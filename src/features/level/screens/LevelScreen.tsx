@@ -32,7 +32,8 @@ const SHEETS = {
 };
 
 /** The height in dp of everything except the dial that should show without scrolling. */
-const RESERVED_HEIGHT = 560;
+const RESERVED_HEIGHT = 548;
+const MAX_DIAL_SIZE = 236;
 
 function Level(): ReactNode {
   const dispatch = useAppDispatch();
@@ -41,7 +42,7 @@ function Level(): ReactNode {
   const isRecallingHitch = useAppSelector(selectHitchPitch) !== null;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS>();
   const OpenSheet = sheetName && SHEETS[sheetName];
-  const dialSize = useDialSize(RESERVED_HEIGHT);
+  const dialSize = Math.min(useDialSize(RESERVED_HEIGHT), MAX_DIAL_SIZE);
 
   useKeepAwake();
   useActiveSubscription(subscribeToTilt);

@@ -1,0 +1,65 @@
+import { US_LOCALE } from '../../../dev/fakes/locales';
+import { buildVehicle } from '../../../test/builders/buildVehicle';
+import { createFormatter } from '../../lib/formatter';
+import { createHitchStep, createTrailerSteps, createWheelSteps } from './levelingSteps';
+import { describeLayers, formatLift } from './lift';
+
+const formatter = createFormatter(US_LOCALE, '2027-05-14');
+const OPTIONS = { blockHeightCm: 2.54, lengthUnit: 'in', formatter };
+/** 78 in and 240 in. */
+const DIMENSIONS = { trackWidthCm: 198.12, wheelbaseCm: 609.6 };
+const TRAILER = buildVehicle({ type: 'travelTrailer', ...DIMENSIONS });
+const MOTORHOME = buildVehicle({ type: 'motorhome', ...DIMENSIONS });
+
+test.each([
+  [0, 1.5, ['Raise left 2 in', 'Ends are level']],
+  [0, -3, ['Raise right 4 in', 'Ends are level']],
+  [1, 0.5, ['Sides are level', 'Lower tongue 4¼ in']],
+  [-1, 1.5, ['Raise left 2 in', 'Raise tongue 4¼ in']],
+])('a trailer at pitch %d and roll %d gets the steps %j', (pitch, roll, expected) => {
+  expect(createTrailerSteps({ pitch, roll }, TRAILER, OPTIONS).map((step) => step.title)).toEqual(expected);
+});
+
+test.each([
+  [1, 1.5, ['2 in', '0 in', '6¼ in', '4¼ in']],
+  [1, -1.5, ['0 in', '2 in', '4¼ in', '6¼ in']],
+  [-1, 1.5, ['6¼ in', '4¼ in', '2 in', '0 in']],
+  [-1, -1.5, ['4¼ in', '6¼ in', '0 in', '2 in']],
+  [0.5, -0.5, ['0 in', '0 in', '0 in', '0 in']],
+])(
+  'a motorhome at pitch %d and roll %d lifts front left, front right, rear left and rear right by %j',
+  (pitch, roll, expected) => {
+    expect(createWheelSteps({ pitch, roll }, MOTORHOME, OPTIONS).map((step) => step.title)).toEqual(expected);
+  },
+);
+
+test.each([
+  [1, 'Lower tongue 4¼ in'],
+  [-0.2, 'Raise tongue ¾ in'],
+  [0.1, 'At hitch height'],
+])('a hitch error of %d° gives "%s"', (hitchError, expected) => {
+  expect(createHitchStep(hitchError, TRAILER, OPTIONS).title).toBe(expected);
+});
+
+test('guides a trailer without dimensions to its hitch height in degrees', () => {
+  expect(createHitchStep(-1.2, { ...TRAILER, wheelbaseCm: null }, OPTIONS).title).toBe('Raise tongue 1.2°');
+});
+
+test.each([
+  [0.3, 'in', '0 in'],
+  [1.3, 'in', '½ in'],
+  [7.4, 'in', '3 in'],
+  [8.3, 'in', '3¼ in'],
+  [5.19, 'cm', '5 cm'],
+  [5.3, 'cm', '5.5 cm'],
+])('formats %d cm in the unit %s as "%s"', (liftCm, unit, expected) => {
+  expect(formatLift(liftCm, unit, formatter)).toBe(expected);
+});
+
+test.each([
+  [1, 2.54, 'No block'],
+  [5.19, 2.54, '2 blocks high'],
+  [5.19, 3.81, '1 block high'],
+])('describes %d cm on blocks of %d cm as "%s"', (liftCm, blockHeightCm, expected) => {
+  expect(describeLayers(liftCm, blockHeightCm, formatter)).toBe(expected);
+});
