@@ -1,14 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../store/rootReducer';
 import { createSingletonSelector } from '../../store/tableSelectors';
-import { selectDistanceUnit } from '../settings/settingsSelectors';
 import { isTrailer } from '../vehicles/vehicle';
 import { selectActiveVehicles } from '../vehicles/vehiclesSelectors';
 import { calculateHitchError, hasDimensions, HITCH_TOLERANCE } from './levelingSteps';
 import { DEFAULT_LEVEL_SETTINGS, type LevelSettings } from './levelSettings';
 import { selectIsRecallingHitch, selectLevelReading, selectToneAxis } from './levelSlice';
 import { hitchPositionTable, levelCalibrationTable, levelSettingsTable } from './levelTables';
-import type { LengthUnit } from './lift';
 import { LEVEL_TOLERANCE, type Tilt } from './tilt';
 import type { ToneTarget } from './tones';
 
@@ -18,10 +16,6 @@ const selectStoredSettings = createSingletonSelector(levelSettingsTable);
 
 export function selectLevelSettings(state: RootState): LevelSettings {
   return selectStoredSettings(state) ?? DEFAULT_LEVEL_SETTINGS;
-}
-
-export function selectLengthUnit(state: RootState): LengthUnit {
-  return selectDistanceUnit(state) === 'mi' ? 'in' : 'cm';
 }
 
 export const selectOffset = createSelector([selectCalibration], (calibration): Tilt => ({

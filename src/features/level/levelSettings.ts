@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, makeOptional, singletonIdSchema } from '../../lib/fieldSchemas';
-import { CM_PER_LENGTH_UNIT } from './lift';
+import { CM_PER_LENGTH_UNIT } from '../../lib/length';
 
 /** The inch range lies within the centimeter range, which is the stored one. */
 export const BLOCK_HEIGHT_LIMITS = { in: { minimum: 0.25, maximum: 10 }, cm: { minimum: 0.5, maximum: 30 } };

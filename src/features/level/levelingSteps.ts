@@ -1,4 +1,5 @@
 import type { Formatter } from '../../lib/formatter';
+import type { LengthUnit } from '../../lib/length';
 import { roundToDecimals } from '../../lib/numbers';
 import { isTrailer, type Vehicle } from '../vehicles/vehicle';
 import {
@@ -7,7 +8,6 @@ import {
   describeLayers,
   formatLift,
   WHEELS,
-  type LengthUnit,
   type RigDimensions,
   type Wheel,
 } from './lift';

@@ -1,11 +1,9 @@
 import { toRadians } from '../../lib/angles';
 import type { Formatter } from '../../lib/formatter';
+import { CM_PER_LENGTH_UNIT, type LengthUnit } from '../../lib/length';
 import type { Tilt } from './tilt';
 
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
-
-export type LengthUnit = 'in' | 'cm';
-export const CM_PER_LENGTH_UNIT: Record<LengthUnit, number> = { in: 2.54, cm: 1 };
 
 export const WHEELS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const;
 export type Wheel = (typeof WHEELS)[number];

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { createNumberFieldSchema } from '../../../lib/formSchemas';
+import { CM_PER_LENGTH_UNIT } from '../../../lib/length';
 import { roundToDecimals } from '../../../lib/numbers';
 import { useAppDispatch } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { TextEntrySheet } from '../../../ui/forms/TextEntrySheet';
 import { updateLevelSettings } from '../levelCommands';
 import { BLOCK_HEIGHT_LIMITS } from '../levelSettings';
-import { CM_PER_LENGTH_UNIT } from '../lift';
 import { useStepOptions } from '../useStepOptions';
 
 export function BlockHeightSheet({ onClose }: { onClose: () => void }): ReactNode {

@@ -2,6 +2,7 @@ import Caravan from 'lucide-react-native/icons/caravan';
 import Layers from 'lucide-react-native/icons/layers';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
+import { CM_PER_LENGTH_UNIT } from '../../../lib/length';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { RowCard } from '../../../ui/Card';
@@ -9,7 +10,6 @@ import { ListRow } from '../../../ui/ListRow';
 import { isTrailer, type Vehicle } from '../../vehicles/vehicle';
 import { hasDimensions } from '../levelingSteps';
 import { selectHitchPosition, selectLevelVehicles } from '../levelSelectors';
-import { CM_PER_LENGTH_UNIT } from '../lift';
 import { useStepOptions } from '../useStepOptions';
 
 interface LevelSetupProps {
