@@ -16,7 +16,7 @@ export const SCHEDULE_LABELS: Record<LoadValues['schedule'], string> = {
   night: 'At night',
 };
 
-const VERDICT_LABELS: Record<Verdict, string> = {
+export const VERDICT_LABELS: Record<Verdict, string> = {
   noLoad: 'No load',
   sustainable: 'Sustainable',
   deficit: 'Deficit',

@@ -14,7 +14,7 @@ async function editAndSelectProfile(page) {
 
 export const SOLAR_SCENARIOS = [
   { name: 'solar-empty', query: EMPTY, text: 'Will your battery last?' },
-  { name: 'solar-deficit', text: 'First runs out on night 3' },
+  { name: 'solar-deficit', text: 'About 1 h before sunrise' },
   { name: 'solar-extreme', query: EXTREME, text: 'Full-time winter' },
   {
     name: 'solar-sustainable',

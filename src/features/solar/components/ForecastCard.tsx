@@ -45,7 +45,7 @@ export function ForecastCard({ analysis }: { analysis: SolarAnalysis }): ReactNo
         <Text role="heading" variant="section" color="textMuted">
           Usable battery
         </Text>
-        <Text variant="rowTitle" color={depletion ? 'danger' : 'success'}>
+        <Text variant="rowTitle" color={depletion ? 'danger' : 'success'} style={styles.outcome}>
           {depletion
             ? `First runs out on ${describeDepletionPeriod(depletion)}`
             : `Lasts ${FORECAST_NIGHT_COUNT} nights or more`}
@@ -72,4 +72,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 2,
   },
+  outcome: { maxWidth: '100%' },
 });

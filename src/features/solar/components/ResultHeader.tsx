@@ -9,11 +9,19 @@ import { joinDetails } from '../../../lib/text';
 import { useAppSelector } from '../../../store/hooks';
 import { Badge } from '../../../ui/Badge';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useIsKeyboardVisible } from '../../../ui/useIsKeyboardVisible';
 import type { EnergyBalance } from '../energyBalance';
 import type { SolarAnalysis } from '../solarAnalysis';
 import { selectSolarAnalysis } from '../solarSelectors';
-import { describeDepletionPeriod, describeVerdict, formatEnergy, formatRuntime } from '../solarText';
+import {
+  describeDepletionPeriod,
+  describeVerdict,
+  formatEnergy,
+  formatRuntime,
+  VERDICT_LABELS,
+} from '../solarText';
 
 const VERDICT_BADGES = {
   noLoad: { tone: 'primary', icon: PlugZap },
@@ -24,6 +32,8 @@ const VERDICT_BADGES = {
 /** In the `hero` variant, a longer runtime text or a narrower screen leaves no room for its captions. */
 const MAX_HERO_LENGTH = 8;
 const MIN_HERO_SCREEN_WIDTH = 375;
+/** Below this height, the keyboard leaves room for one line of results above the focused field. */
+const MIN_TWO_LINE_SCREEN_HEIGHT = 700;
 
 function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
   return <Badge label={describeVerdict(balance, useFormatter())} {...VERDICT_BADGES[balance.verdict]} />;
@@ -66,6 +76,20 @@ interface CompactResultHeaderProps {
 export function CompactResultHeader({ analysis, hasErrors }: CompactResultHeaderProps): ReactNode {
   const formatter = useFormatter();
   const { balance, forecast } = useAppSelector((state) => analysis ?? selectSolarAnalysis(state));
+  const { hasLargeText } = useTheme();
+  const isShort = useSafeAreaFrame().height < MIN_TWO_LINE_SCREEN_HEIGHT;
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  if (isKeyboardVisible && (isShort || hasLargeText)) {
+    return (
+      <Text variant="rowTitle" color="onHeader" numberOfLines={1}>
+        {hasErrors
+          ? 'No result'
+          : joinDetails([formatRuntime(balance, formatter), VERDICT_LABELS[balance.verdict]])}
+      </Text>
+    );
+  }
+
   const totals = joinDetails([
     `${formatEnergy(balance.generationWh, formatter)} in`,
     `${formatEnergy(balance.loadWh, formatter)} out`,

@@ -7,7 +7,6 @@ import { roundToDecimals } from '../../../lib/numbers';
 import { useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Chip, ChipGroup } from '../../../ui/Chip';
-import { FieldRow } from '../../../ui/fields/Field';
 import { FormChoiceField, FormDateField, FormTextField } from '../../../ui/forms/FormFields';
 import { useZodForm } from '../../../ui/forms/useZodForm';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -81,20 +80,20 @@ export function SunHoursSheet({ onEstimate, onClose }: SunHoursSheetProps): Reac
           <Chip icon={MapPin} label="Saved site" onPress={() => setPendingSource('campsite')} />
         </ChipGroup>
         {pendingSource === 'position' && <PositionRequest onLatitude={setLatitude} />}
-        <FieldRow>
-          <FormTextField
-            form={form}
-            name="latitude"
-            label="Latitude"
-            hint="South is negative."
-            // The decimal pad of iOS has no minus key.
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
-            // Typing cancels a pending request, whose fix would replace the text.
-            onFocus={() => setPendingSource(undefined)}
-          />
-          <FormDateField form={form} name="date" label="Date" />
-        </FieldRow>
+
+        <FormTextField
+          form={form}
+          name="latitude"
+          label="Latitude"
+          hint="South is negative."
+          // The decimal pad of iOS has no minus key.
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          // Typing cancels a pending request, whose fix would replace the text.
+          onFocus={() => setPendingSource(undefined)}
+        />
+        <FormDateField form={form} name="date" label="Date" />
+
         <FormChoiceField form={form} name="skyCondition" label="Sky" options={SKY_OPTIONS} />
       </Sheet>
       {pendingSource === 'campsite' && (

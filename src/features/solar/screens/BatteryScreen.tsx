@@ -30,7 +30,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
   return (
     <Screen
       title="Battery"
-      subtitle={isFirstSetup && 'Step 1 of 3 · typical values to edit'}
+      subtitle={isFirstSetup && 'Step 1 of 3 · typical values'}
       headerContent={<CompactResultHeader hasErrors={hasErrors} />}
       footer={isFirstSetup && <Button label="Next: panels" onPress={openPanels} />}
     >

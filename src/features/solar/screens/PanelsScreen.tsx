@@ -43,7 +43,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
   return (
     <Screen
       title="Panels"
-      subtitle={isFirstSetup && 'Step 2 of 3 · typical values to edit'}
+      subtitle={isFirstSetup && 'Step 2 of 3 · typical values'}
       headerContent={<CompactResultHeader hasErrors={hasErrors} />}
       footer={isFirstSetup && <Button label="Next: loads" onPress={openLoads} />}
     >

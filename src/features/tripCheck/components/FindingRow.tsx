@@ -53,7 +53,7 @@ export function FindingRow({ finding, trip }: { finding: Finding; trip: Trip }):
     const outcome = await dispatch(dismissFindings(getFindingKeys(finding)));
     if (outcome.isCommitted)
       showToast({
-        message: `Dismissed for this trip: ${title}`,
+        message: `Dismissed: ${title}`,
         onUndo: () => dispatch(undoDismissals(outcome.result)),
       });
   }

@@ -8,13 +8,13 @@ import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { CardRow } from '../../../ui/Card';
 import { List } from '../../../ui/List';
+import { Notice } from '../../../ui/Notice';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { Trip } from '../trip';
 import { clearDismissals } from '../tripCheckCommands';
 import type { ReportEntry, TripReport } from '../tripReport';
 import { FindingRow } from './FindingRow';
-import { MapIllustration } from './MapIllustration';
 import { SectionStatusRow } from './SectionStatusRow';
 
 const SECTION_HEADERS = {
@@ -31,7 +31,7 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
     switch (entry.type) {
       case 'header':
         return (
-          <View style={styles.sectionHeader}>
+          <View style={styles.spacing}>
             <SectionHeader
               {...SECTION_HEADERS[entry.section]}
               detail={entry.findingCount > 0 ? formatNumber(entry.findingCount) : undefined}
@@ -53,17 +53,19 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
     }
   }
 
+  const isReady = report.findingCount === 0 && report.uncheckedSectionCount === 0;
+  const header = (
+    <View style={styles.spacing}>
+      <Notice
+        tone="success"
+        title="Have a good trip"
+        message="If anything comes up before you return, it will show here."
+      />
+    </View>
+  );
   const footer = (
-    <View style={styles.footer}>
-      {report.hasDismissedFindings && (
-        <Button
-          label="Show dismissed"
-          variant="text"
-          icon={Eye}
-          onPress={() => dispatch(clearDismissals())}
-        />
-      )}
-      {report.findingCount === 0 && <MapIllustration />}
+    <View style={styles.spacing}>
+      <Button label="Show dismissed" variant="text" icon={Eye} onPress={() => dispatch(clearDismissals())} />
     </View>
   );
   return (
@@ -72,12 +74,10 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
-      ListFooterComponent={footer}
+      ListHeaderComponent={isReady ? header : null}
+      ListFooterComponent={report.hasDismissedFindings ? footer : null}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: 8, paddingBottom: 8 },
-  footer: { alignItems: 'center', gap: 4, paddingTop: 12 },
-});
+const styles = StyleSheet.create({ spacing: { paddingVertical: 8 } });

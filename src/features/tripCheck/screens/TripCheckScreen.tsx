@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
@@ -19,6 +20,9 @@ import type { Trip } from '../trip';
 import { selectCurrentTrip, selectDestination, selectTripReport } from '../tripCheckSelectors';
 import type { TripReport } from '../tripReport';
 import { describeReport, describeTrip } from '../tripText';
+
+/** Below this width, the count does not fit one line in the `title` variant. */
+const MIN_TITLE_SCREEN_WIDTH = 360;
 
 function NoTripScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -48,10 +52,11 @@ const ReportScreen = memo(function ReportScreen({
   const formatter = useFormatter();
   const distanceUnit = useAppSelector(selectDistanceUnit);
   const destination = useAppSelector(selectDestination);
+  const isNarrow = useSafeAreaFrame().width < MIN_TITLE_SCREEN_WIDTH;
   const summary = (
     <View style={styles.summary}>
       <View style={styles.summaryText}>
-        <Text variant="title" color="onHeader">
+        <Text variant={isNarrow ? 'heading' : 'title'} color="onHeader">
           {describeReport(report, formatter)}
         </Text>
         <Text variant="detail" color="onHeaderMuted" numberOfLines={3}>
