@@ -56,19 +56,19 @@ export function describeInterval(task: TaskValues, distanceUnit: DistanceUnit, f
   return `Every ${dayText}${meterText}`;
 }
 
-export function formatSpareQuantity(quantity: number, item: Item, { formatNumber }: Formatter): string {
-  return `${formatNumber(quantity)} ${item.unit}`.trim();
+function formatStock(item: Item, { formatNumber }: Formatter): string {
+  return `${formatNumber(item.quantity)} ${item.unit}`.trim();
 }
 
 /** `Oil filter: none left, bin C2`. */
 export function describeSpareStock(item: Item, formatter: Formatter): string {
-  const stockText = item.quantity === 0 ? 'none' : formatSpareQuantity(item.quantity, item, formatter);
+  const stockText = item.quantity === 0 ? 'none' : formatStock(item, formatter);
   return `${item.name}: ${stockText} left${item.binId === null ? '' : `, bin ${item.binId}`}`;
 }
 
 /** What a completion takes from stock. */
 export function describeDeduction(item: Item, requiredQuantity: number, formatter: Formatter): string {
-  if (item.quantity === 0) return `${item.name}: none in stock to take`;
+  if (item.quantity === 0) return `${item.name}: none in stock`;
   const quantity = Math.min(item.quantity, requiredQuantity);
-  return `${item.name}: takes ${formatSpareQuantity(quantity, item, formatter)} from stock`;
+  return `${item.name}: takes ${formatter.formatNumber(quantity)} of the ${formatter.formatNumber(item.quantity)} in stock`;
 }

@@ -59,6 +59,7 @@ function CompletionForm({ summary, onClose }: { summary: TaskSummary; onClose: (
     >
       {spares.length > 0 && (
         <Notice
+          tone={spares.some(({ item, quantity }) => item.quantity < quantity) ? 'warning' : 'primary'}
           icon={Package}
           message={spares
             .map(({ item, quantity }) => describeDeduction(item, quantity, formatter))

@@ -19,7 +19,7 @@ import type { Vehicle } from '../../vehicles/vehicle';
 import { selectRequiredSpares } from '../maintenanceSelectors';
 import { selectCurrentMeter } from '../meterSelectors';
 import type { TaskSummary } from '../taskSummary';
-import { describeSpareStock, formatSpareQuantity } from '../taskText';
+import { describeSpareStock } from '../taskText';
 import { ScheduleCard } from './ScheduleCard';
 
 function MeterSection({ summary, vehicle }: { summary: TaskSummary; vehicle: Vehicle }): ReactNode {
@@ -82,7 +82,7 @@ function SparesSection({ taskId }: { taskId: string }): ReactNode {
               tone={isShort ? 'danger' : 'primary'}
               title={describeSpareStock(item, formatter)}
               detail={joinDetails([
-                `Uses ${formatSpareQuantity(quantity, item, formatter)}`,
+                `Uses ${formatter.formatNumber(quantity)}`,
                 isShort && 'not enough in stock',
               ])}
               onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })}

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { Button, ButtonRow } from '../../../ui/Button';
-import { EmptyState, NoMatches } from '../../../ui/EmptyState';
+import { EmptyState } from '../../../ui/EmptyState';
 import { FloatingButton } from '../../../ui/FloatingButton';
+import { SignpostIllustration } from '../../../ui/illustrations/SignpostIllustration';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useTheme } from '../../../ui/theme';
@@ -16,7 +17,7 @@ import { TaskList } from '../components/TaskList';
 import { ToolboxIllustration } from '../components/ToolboxIllustration';
 import { selectTaskSummaries } from '../maintenanceSelectors';
 import { countByStatus, createStatusSections } from '../taskList';
-import type { TaskStatus } from '../taskStatus';
+import { TASK_STATUS_LABELS, type TaskStatus } from '../taskStatus';
 
 function EmptyDashboard(): ReactNode {
   const navigation = useAppNavigation();
@@ -52,7 +53,8 @@ function Dashboard(): ReactNode {
   const [status, setStatus] = useState<TaskStatus | null>(null);
   const [selectedVehicleId, setSelectedVehicleId] = useState<string>();
   // The selected vehicle can be archived or deleted on another screen.
-  const vehicleId = vehicles.find(({ id }) => id === selectedVehicleId)?.id;
+  const vehicle = vehicles.find(({ id }) => id === selectedVehicleId);
+  const vehicleId = vehicle?.id;
 
   const vehicleSummaries = useMemo(
     () => summaries.filter(({ task }) => vehicleId === undefined || task.vehicleId === vehicleId),
@@ -81,6 +83,16 @@ function Dashboard(): ReactNode {
       <DashboardChips vehicleId={vehicleId} onSelectVehicle={setSelectedVehicleId} />
     </View>
   );
+  const statusText = status === null ? '' : ` that are ${TASK_STATUS_LABELS[status]}`;
+  const emptyState = (
+    <EmptyState
+      illustration={<SignpostIllustration />}
+      title="No matches"
+      message={`${vehicle ? `${vehicle.name} has` : 'You have'} no tasks${statusText}.`}
+    >
+      <Button label="Clear filters" variant="secondary" onPress={clearFilters} />
+    </EmptyState>
+  );
   return (
     <Screen
       title="Maintenance"
@@ -90,7 +102,7 @@ function Dashboard(): ReactNode {
       <TaskList
         entries={entries}
         header={listHeader}
-        emptyState={<NoMatches onClearFilters={clearFilters} />}
+        emptyState={emptyState}
         scrollResetKey={`${status}:${vehicleId}`}
       />
       <FloatingButton

@@ -14,6 +14,7 @@ import { List } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
 import { useConfirm } from '../../../ui/overlays/ConfirmProvider';
 import { Screen } from '../../../ui/Screen';
+import { ScrollArea } from '../../../ui/ScrollArea';
 import { useFormatter } from '../../../ui/useFormatter';
 import { selectDistanceUnit } from '../../settings/settingsSelectors';
 import { MeterSheet } from '../../vehicles/components/MeterSheet';
@@ -117,18 +118,17 @@ export function MeterLogScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
         )
       }
     >
-      <List
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={getEntryKey}
-        ListEmptyComponent={
+      {entries.length > 0 ? (
+        <List data={entries} renderItem={renderEntry} keyExtractor={getEntryKey} />
+      ) : (
+        <ScrollArea>
           <EmptyState
             illustration={<TruckIllustration />}
             title="No readings yet"
             message="Enter what the meter shows, or add each trip, and tasks can come due by use."
           />
-        }
-      />
+        </ScrollArea>
+      )}
       {openSheet && renderSheet(openSheet)}
     </Screen>
   );

@@ -7,14 +7,15 @@ import { selectCurrentDate } from '../../../store/sessionSlice';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
+import { EmptyState } from '../../../ui/EmptyState';
 import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { Section } from '../../../ui/SectionHeader';
-import { Text } from '../../../ui/Text';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { useFormatter } from '../../../ui/useFormatter';
+import { BellIllustration } from '../components/BellIllustration';
 import { EmptyCard } from '../components/EmptyCard';
 import { setRemindersEnabled } from '../maintenanceCommands';
 import { planReminders, REMINDER_HOUR, type ReminderInputs } from '../reminders';
@@ -78,10 +79,13 @@ export function RemindersScreen(): ReactNode {
             <Button label="Open phone settings" variant="secondary" onPress={system.openAppSettings} />
           </Notice>
         )}
-        <Text variant="detail" color="textMuted">
-          You get a notification when a task becomes Due Soon, and again on the day it is due. A task that is
-          due by meter is announced the morning after you update the meter. Reminders need no connection.
-        </Text>
+        {inputs === null && (
+          <EmptyState
+            illustration={<BellIllustration />}
+            title="Hear about it in time"
+            message="Get a notification when a task becomes Due Soon, and again on the day it is due. It needs no connection."
+          />
+        )}
         {inputs && hasPermission && <UpcomingReminders inputs={inputs} />}
       </ScrollArea>
     </Screen>
