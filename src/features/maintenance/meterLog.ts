@@ -1,7 +1,7 @@
 import { toLocalDate, type LocalDate } from '../../lib/localDate';
 import { compareStrings } from '../../lib/text';
 import { compareByCreation, type MeterEntry, type MeterReading } from '../vehicles/meter';
-import { getOdometer, type ServiceRecord } from './serviceRecord';
+import type { ServiceRecord } from './serviceRecord';
 import { getInitialOdometer, type MaintenanceTask } from './task';
 
 /** A reading that was entered with `task` itself, or with one of its service records. */
@@ -31,10 +31,9 @@ export function listServiceMeterEntries(
     entries.push({ ...initialOdometer, kind: 'lowerBound', id, createdAt, date, task, record: null });
   }
   for (const record of records) {
-    const odometer = getOdometer(record);
-    if (!odometer) continue;
-    const { id, createdAt, doneAt: date } = record;
-    entries.push({ ...odometer, kind: 'lowerBound', id, createdAt: createdAt ?? '', date, task, record });
+    const { id, odometer: value, odometerUnit: unit, createdAt, doneAt: date } = record;
+    if (value !== null)
+      entries.push({ kind: 'lowerBound', id, value, unit, createdAt: createdAt ?? '', date, task, record });
   }
   return entries;
 }

@@ -78,10 +78,21 @@ export function compareByCreation(
   return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
 }
 
+/** The newest absolute reading and the entries after it, oldest first. Earlier entries have no effect. */
+function listEffectiveEntries(entries: readonly MeterEntry[]): MeterEntry[] {
+  const newestReading = entries
+    .filter(({ kind }) => kind === 'absolute')
+    .sort(compareByCreation)
+    .pop();
+  return entries
+    .filter(({ createdAt }) => createdAt >= (newestReading?.createdAt ?? ''))
+    .sort(compareByCreation);
+}
+
 /** Applies `entries` in the order of their creation. The result is unrounded, or null without entries. */
 export function calculateCurrentMeter(entries: readonly MeterEntry[], unit: MeterUnit): MeterValue | null {
   let currentValue: number | null = null;
-  for (const entry of [...entries].sort(compareByCreation)) {
+  for (const entry of listEffectiveEntries(entries)) {
     const value = convertMeterValue(entry, unit);
     if (value === null) continue;
     if (entry.kind === 'absolute' || currentValue === null) currentValue = value;

@@ -32,7 +32,7 @@ function DueLine({ dueText, remainingText, progress, status }: DueLineProps): Re
       <View style={styles.texts}>
         <Text variant="quantity">{dueText}</Text>
         {remainingText !== undefined && (
-          <Text variant="label" color={tone}>
+          <Text variant="label" color={tone} style={styles.text}>
             {remainingText}
           </Text>
         )}
@@ -66,10 +66,10 @@ export function ScheduleCard({ summary }: { summary: TaskSummary }): ReactNode {
         />
       )}
       <View style={styles.texts}>
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" style={styles.text}>
           {describeInterval(task, distanceUnit, formatter)}
         </Text>
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" style={styles.text}>
           {describeLastDone(summary.lastDoneAt, currentDate, formatter)}
         </Text>
       </View>
@@ -79,6 +79,7 @@ export function ScheduleCard({ summary }: { summary: TaskSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { gap: 6, paddingBottom: 4 },
+  text: { flexShrink: 1 },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,7 +15,7 @@ import { ScrollArea } from '../../../ui/ScrollArea';
 import { Section } from '../../../ui/SectionHeader';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { useFormatter } from '../../../ui/useFormatter';
-import { BellIllustration } from '../components/BellIllustration';
+import { AlarmClockIllustration } from '../components/AlarmClockIllustration';
 import { EmptyCard } from '../components/EmptyCard';
 import { setRemindersEnabled } from '../maintenanceCommands';
 import { planReminders, REMINDER_HOUR, type ReminderInputs } from '../reminders';
@@ -81,7 +81,7 @@ export function RemindersScreen(): ReactNode {
         )}
         {inputs === null && (
           <EmptyState
-            illustration={<BellIllustration />}
+            illustration={<AlarmClockIllustration />}
             title="Hear about it in time"
             message="Get a notification when a task becomes Due Soon, and again on the day it is due. It needs no connection."
           />

@@ -1,16 +1,13 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Sheet from 'lucide-react-native/icons/sheet';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { TextFile } from '../../../platform/FileTransfer';
 import { useAppSelector } from '../../../store/hooks';
-import { useDependencies } from '../../../store/useDependencies';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
-import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { Text } from '../../../ui/Text';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useSaveFile } from '../../../ui/useSaveFile';
 import type { Vehicle } from '../../vehicles/vehicle';
 import { HeaderAnswer } from '../components/HeaderAnswer';
 import { RecordList } from '../components/RecordList';
@@ -20,25 +17,13 @@ import { calculateTotalCost, createHistoryCsv, createHistoryHtml } from '../serv
 import { selectServiceHistory } from '../taskSelectors';
 
 export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const { fileTransfer } = useDependencies();
   const formatter = useFormatter();
-  const showToast = useToast();
+  const saveFile = useSaveFile();
   const { currentDate, distanceUnit } = useAppSelector(selectStatusContext);
   const entries = useAppSelector((state) => selectServiceHistory(state, vehicle.id));
-  const isSavingRef = useRef(false);
   const history = { vehicle, entries, distanceUnit, currentDate };
 
-  async function saveFile(file: TextFile): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    try {
-      if ((await fileTransfer.saveFile(file)) === 'saved') showToast({ message: `Saved ${file.fileName}` });
-    } catch {
-      showToast({ message: 'The file could not be saved. Check the free space, or pick another folder.' });
-    } finally {
-      isSavingRef.current = false;
-    }
-  }
+  const saveHistory = (file: TextFile): Promise<void> => saveFile(file, `Saved ${file.fileName}`);
 
   if (entries.length === 0) {
     return (
@@ -63,17 +48,8 @@ export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNo
   );
   const footer = (
     <ButtonRow>
-      <Button
-        label="Save CSV"
-        variant="secondary"
-        icon={Sheet}
-        onPress={() => saveFile(createHistoryCsv(history))}
-      />
-      <Button
-        label="Save to print"
-        icon={Printer}
-        onPress={() => saveFile(createHistoryHtml(history, formatter))}
-      />
+      <Button label="Save CSV" variant="secondary" onPress={() => saveHistory(createHistoryCsv(history))} />
+      <Button label="Save to print" onPress={() => saveHistory(createHistoryHtml(history, formatter))} />
     </ButtonRow>
   );
   return (
