@@ -38,6 +38,16 @@ body {
   background: black;
 }
 
+/*
+ * On a phone a covered screen keeps its layout and is not drawn. The navigators' browser versions either
+ * remove the layout, so that a list measures its rows as empty and mounts all of them, or keep drawing.
+ */
+#phone [aria-hidden='true'][style*='display: none'],
+#phone [style*='z-index: -1'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* The browser's own focus ring and selection are not red. */
 #phone :focus-visible {
   outline: 2px solid #a80000;
