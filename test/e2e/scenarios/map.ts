@@ -35,7 +35,7 @@ const SCENARIOS = [
     },
   },
   { name: 'full', run: expandMap, text: 'Salt Lake City' },
-  { name: 'large', query: { dataset: 'large' }, run: expandMap },
+  { name: 'many-sites', query: { dataset: 'usual' }, run: expandMap },
   { name: 'antimeridian', query: { dataset: 'extreme', location: 'denied' }, run: expandMap },
   {
     name: 'position',

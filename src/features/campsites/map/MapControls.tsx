@@ -1,8 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import Scan from 'lucide-react-native/icons/scan';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
@@ -36,7 +37,7 @@ export function CardControls({ onExpand, onReset }: CardControlsProps): ReactNod
       </View>
       {onReset && (
         <View style={[styles.group, styles.right]}>
-          <IconButton icon={Scan} label="Show all sites" onPress={onReset} />
+          <IconButton icon={ZoomOut} label="Show all sites" onPress={onReset} />
         </View>
       )}
     </>
@@ -62,7 +63,7 @@ export const FullScreenControls = memo(function FullScreenControls({
   return (
     <>
       <View style={[styles.group, styles.left]}>
-        <IconButton icon={Scan} label="Show all sites" onPress={onReset} />
+        <IconButton icon={MapPinned} label="Show all sites" onPress={onReset} />
         {onLocate && <IconButton icon={LocateFixed} label="Center on my position" onPress={onLocate} />}
       </View>
       <View style={[styles.group, styles.right]}>

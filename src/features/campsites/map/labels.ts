@@ -4,7 +4,7 @@ import { projectLatLon, unprojectPoint, type Point } from './mercator';
 import type { StateLabel } from './tiles';
 import { getFrameBounds, toFramePoint, type Bounds, type Frame } from './viewport';
 
-export type LabelKind = 'campsite' | 'state' | 'town';
+type LabelKind = 'campsite' | 'state' | 'town';
 
 /** `x` and `y` are the labelled point, in dp from the frame's top left corner. */
 export interface LabelCandidate extends Point {
