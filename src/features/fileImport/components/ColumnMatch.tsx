@@ -35,6 +35,7 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
 
   function renderColumn({ item: column, index }: { item: Column; index: number }): ReactElement {
     const label = fieldOptions.find(({ value }) => value === column.field)?.label ?? IGNORED_LABEL;
+    const matchText = column.field ? `Imported as ${label}` : label;
     const badge = (
       <View style={styles.badge}>
         <Badge label={label} isSolid={column.field !== null} />
@@ -43,8 +44,8 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
     return (
       <CardRow isFirst={index === 0} isLast={index === columns.length - 1}>
         <ListRow
-          title={hasLargeText ? `${column.title}: ${label}` : column.title}
-          detail={column.sample}
+          title={column.title}
+          detail={hasLargeText ? `${matchText}\n${column.sample}` : column.sample}
           trailing={hasLargeText ? undefined : badge}
           onPress={() => setEditedColumn(column)}
         />

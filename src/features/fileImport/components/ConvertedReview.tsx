@@ -75,7 +75,7 @@ export function ConvertedReview<Values extends NamedValues>({
       {table.fileType === 'csv' && (
         <ListRow
           title="Columns"
-          detail={`${fields.filter(Boolean).length} of ${fields.length} imported`}
+          detail={`${fields.filter(Boolean).length} of ${fields.length} matched`}
           icon={Columns3}
           onPress={onEditColumns}
         />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme';
+import { useIsCompact } from './useIsCompact';
 
 interface ReviewFrameProps {
   fileName: string;
@@ -12,16 +11,14 @@ interface ReviewFrameProps {
   children: ReactNode;
 }
 
-const MIN_HEIGHT_FOR_ANSWER = 700;
-
 export function ReviewFrame({ fileName, answer, footer, children }: ReviewFrameProps): ReactNode {
-  const { hasLargeText } = useTheme();
-  const hasRoom = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ANSWER && !hasLargeText;
-  const headerContent = answer && hasRoom && (
-    <Text variant="answer" color="onHeader">
-      {answer}
-    </Text>
-  );
+  const isCompact = useIsCompact();
+  const headerContent =
+    answer && !isCompact ? (
+      <Text variant="answer" color="onHeader">
+        {answer}
+      </Text>
+    ) : null;
   return (
     <Screen title="Review import" subtitle={fileName} headerContent={headerContent} footer={footer}>
       {children}

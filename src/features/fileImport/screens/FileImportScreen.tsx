@@ -2,13 +2,12 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactNode } from 'react';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { ExportSection } from '../components/ExportSection';
 import { FileRefusal } from '../components/FileRefusal';
 import { FileReview } from '../components/FileReview';
-import { FileIllustration } from '../components/illustrations';
+import { ImportIntroduction } from '../components/ImportIntroduction';
 import { ITEM_TARGET, SITE_TARGET, type ImportTarget, type NamedValues } from '../components/importTargets';
 import { ImportError, MAX_FILE_BYTE_COUNT } from '../importError';
 import type { ImportKind } from '../importFormat';
@@ -60,11 +59,7 @@ function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarg
       }
     >
       <ScrollArea>
-        <EmptyState
-          illustration={<FileIllustration kind={target.format.kind} />}
-          title={target.heading}
-          message={`${target.sourcesText} You review it first, and nothing is replaced.`}
-        />
+        <ImportIntroduction target={target} />
         <ExportSection target={target} />
       </ScrollArea>
     </Screen>
