@@ -1,4 +1,4 @@
-import { fillFields, pressButton, pressControl } from '../support/preview';
+import { fillFields, getControl, pressButton, pressControl } from '../support/preview';
 
 const pressSaveHere = (page) => pressButton(page, 'Save here');
 
@@ -67,6 +67,7 @@ const SCENARIOS = [
     },
     text: 'Left on',
   },
+  { name: 'save-pending', query: { location: 'pending' }, run: pressSaveHere, text: 'Finding your position' },
   { name: 'save-denied', query: { location: 'denied' }, run: pressSaveHere, text: 'permission is off' },
   { name: 'save-switched-off', query: { location: 'unavailable' }, run: pressSaveHere, text: 'switched off' },
   {
@@ -140,8 +141,9 @@ const SCENARIOS = [
     async run(page) {
       await openCampsite(page, 'Willow Springs');
       await pressButton(page, 'Expand map');
+      await getControl(page, 'button', 'Zoom in').waitFor();
     },
-    text: 'Moab',
+    text: '108 mi away',
   },
   {
     name: 'stay-sheet',

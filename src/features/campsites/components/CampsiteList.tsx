@@ -8,6 +8,7 @@ import { List } from '../../../ui/List';
 import type { Campsite } from '../campsite';
 import { selectOpenVisitStatuses } from '../campsitesSelectors';
 import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
+import { useTownData } from '../towns/useTownData';
 import { useFilteredCampsites } from '../useFilteredCampsites';
 import { useSortedCampsites } from '../useSortedCampsites';
 import { CampsiteListControls } from './CampsiteListControls';
@@ -63,9 +64,12 @@ const RowList = memo(function RowList({ campsites, query }: RowListProps): React
     ({ item: campsite }) => <CampsiteRow campsite={campsite} onOpen={openCampsite} />,
     [openCampsite],
   );
+  // The locality can add a line to a row, so the list must measure again in the commit that shows it.
+  const townData = useTownData();
   return (
     <List
       data={campsites}
+      extraData={townData}
       renderItem={renderRow}
       keyExtractor={getCampsiteKey}
       scrollResetKey={query}

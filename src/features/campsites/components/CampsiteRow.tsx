@@ -19,12 +19,18 @@ import { AMENITY_ICONS } from './amenityIcons';
 import { Stars } from './Stars';
 
 function LocationText({ campsite }: { campsite: Campsite }): ReactNode {
-  // A no-break space keeps the pair on one line when the text wraps.
-  const coordinates = formatCoordinates(campsite, 4).replace(' ', '\u00a0');
+  const localityText = useLocalityText(campsite);
   return (
-    <Text variant="detail" color="textMuted">
-      {joinDetails([useLocalityText(campsite), coordinates])}
-    </Text>
+    <View style={styles.location}>
+      {localityText !== undefined && (
+        <Text variant="detail" color="textMuted">
+          {localityText}
+        </Text>
+      )}
+      <Text variant="detail" color="textMuted">
+        {formatCoordinates(campsite, 4)}
+      </Text>
+    </View>
   );
 }
 
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
   card: { gap: 3, paddingHorizontal: 14, paddingVertical: 12 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   name: { flex: 1 },
+  location: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
   distance: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   summaryRow: {
     minHeight: 28,
