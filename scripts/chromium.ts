@@ -16,5 +16,8 @@ function findChromium(): string {
 
 export function getChromiumLaunchOptions(): LaunchOptions {
   // Subpixel text antialiasing would add green and blue to night screenshots.
-  return { executablePath: findChromium(), args: ['--disable-lcd-text', '--force-color-profile=srgb'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-lcd-text', '--disable-gpu', '--force-color-profile=srgb'],
+  };
 }

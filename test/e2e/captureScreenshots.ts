@@ -1,9 +1,6 @@
-import { test } from '@playwright/test';
 import { SCENARIOS } from './scenarios/scenarios';
 import { openScenario } from './support/openScenario';
-
-const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+import { REGULAR_VIEWPORT, SMALL_VIEWPORT, test } from './support/scenarioTest';
 
 const VARIANTS = [
   { name: 'day', viewport: REGULAR_VIEWPORT },

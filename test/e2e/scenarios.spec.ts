@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { SCENARIOS } from './scenarios/scenarios';
 import { collectProblems, countNonRedPixels, listAxeViolations, listSmallControls } from './support/audits';
 import { openScenario } from './support/openScenario';
+import { REGULAR_VIEWPORT, SMALL_VIEWPORT, test } from './support/scenarioTest';
 
 // Each test audits one state once, because reaching the state is most of its time.
 for (const scenario of SCENARIOS) {
@@ -9,7 +10,7 @@ for (const scenario of SCENARIOS) {
     test(`${scenario.name} passes the ${isNight ? 'night' : 'day'} audit`, async ({ page, baseURL }) => {
       const problems = collectProblems(page, baseURL);
       // One theme runs on the smallest phone, so that the target sizes are checked at both widths.
-      if (isNight) await page.setViewportSize({ width: 320, height: 568 });
+      await page.setViewportSize(isNight ? SMALL_VIEWPORT : REGULAR_VIEWPORT);
 
       await openScenario(page, scenario, { isNight });
 

@@ -55,11 +55,9 @@ export function collectProblems(page, baseURL) {
     (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text()),
   );
   page.on('pageerror', (error) => problems.push(String(error)));
-  page
-    .context()
-    .on(
-      'request',
-      (request) => new URL(request.url()).origin !== baseURL && problems.push(`Request to ${request.url()}`),
-    );
+  page.on(
+    'request',
+    (request) => new URL(request.url()).origin !== baseURL && problems.push(`Request to ${request.url()}`),
+  );
   return problems;
 }
