@@ -1,10 +1,8 @@
-/** Reads the schema, its version and every row directly from SQLite, bypassing the app. */
+/** Reads the schema version and every row of every table directly from SQLite, bypassing the app. */
 export function dumpDatabase({ query }) {
-  const schema = query('SELECT type, name, sql FROM sqlite_schema');
-  const tableNames = schema.filter(({ type }) => type === 'table').map(({ name }) => name);
+  const tables = query("SELECT name FROM sqlite_schema WHERE type = 'table'");
   return JSON.stringify({
-    schema,
     version: query('PRAGMA user_version'),
-    rows: tableNames.map((name) => query(`SELECT * FROM ${name} ORDER BY id`)),
+    tables: tables.map(({ name }) => [name, query(`SELECT * FROM ${name} ORDER BY id`)]),
   });
 }
