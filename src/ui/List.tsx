@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { SCROLL_PROPS } from './ScrollArea';
 import { SCREEN_MARGIN } from './theme';
+import { useCommittedValue } from './useCommittedValue';
 
 // The default keeps the first visible row in view, which hides rows that a sort or filter puts above it.
 const POSITION_OPTIONS = { disabled: true };
@@ -14,7 +15,8 @@ interface ListProps<Entry> extends FlashListProps<Entry> {
 }
 
 /** A virtualized list with the screen margins and room for the floating button. Rows are recycled. */
-export function List<Entry>({ scrollResetKey, ...props }: ListProps<Entry>): ReactNode {
+export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
+  const { scrollResetKey, ...props } = useCommittedValue(latestProps);
   const listRef = useRef<FlashListRef<Entry>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -11,7 +11,8 @@ export const CREDITS_BY_SECTION: Record<string, Credit[]> = {
     },
     {
       title: 'Towns: GeoNames',
-      detail: 'A selection, with rounded coordinates. Creative Commons Attribution 4.0. geonames.org',
+      detail:
+        'A selection, with rounded coordinates. From geonames.org, under creativecommons.org/licenses/by/4.0',
     },
     {
       title: 'True north: World Magnetic Model 2025',

@@ -121,6 +121,6 @@ const styles = StyleSheet.create({
     paddingTop: 4,
   },
   titles: { flex: 1 },
-  content: { paddingTop: 8 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  content: { paddingTop: 8, paddingBottom: 12 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
 });
