@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { joinDetails } from '../../../lib/text';
@@ -18,7 +18,6 @@ import { MapIllustration } from '../components/MapIllustration';
 import { ReportList } from '../components/ReportList';
 import type { Trip } from '../trip';
 import { selectCurrentTrip, selectDestination, selectTripReport } from '../tripCheckSelectors';
-import type { TripReport } from '../tripReport';
 import { describeReport, describeTrip } from '../tripText';
 
 /** Below this width, the count does not fit one line in the `title` variant. */
@@ -41,16 +40,11 @@ function NoTripScreen(): ReactNode {
   );
 }
 
-const ReportScreen = memo(function ReportScreen({
-  trip,
-  report,
-}: {
-  trip: Trip;
-  report: TripReport;
-}): ReactNode {
+function ReportScreen({ trip }: { trip: Trip }): ReactNode {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const distanceUnit = useAppSelector(selectDistanceUnit);
+  const report = useAppSelector(selectTripReport);
   const destination = useAppSelector(selectDestination);
   const isNarrow = useSafeAreaFrame().width < MIN_TITLE_SCREEN_WIDTH;
   const summary = (
@@ -80,17 +74,11 @@ const ReportScreen = memo(function ReportScreen({
       <ReportList trip={trip} report={report} />
     </Screen>
   );
-});
-
-function CurrentTripScreen({ trip }: { trip: Trip }): ReactNode {
-  // Deferred, because this screen stays mounted while the user resolves its findings on other screens.
-  const report = useDeferredValue(useAppSelector(selectTripReport));
-  return <ReportScreen trip={trip} report={report} />;
 }
 
 export function TripCheckScreen(): ReactNode {
   const trip = useAppSelector(selectCurrentTrip);
-  return trip ? <CurrentTripScreen trip={trip} /> : <NoTripScreen />;
+  return trip ? <ReportScreen trip={trip} /> : <NoTripScreen />;
 }
 
 const styles = StyleSheet.create({
