@@ -8,18 +8,18 @@ import { describeNorth, type Declination } from '../declination';
 import { formatBearing } from '../heading';
 
 export function HeadingReadout({ declination }: { declination: Declination | undefined }): ReactNode {
-  const text = useAppSelector((state) => {
+  const headingText = useAppSelector((state) => {
     const heading = selectMagneticHeading(state);
-    if (heading !== null) return formatBearing(heading + (declination?.degrees ?? 0));
-    return selectIsCompassStarting(state) ? '–' : 'No reading';
+    return heading === null ? null : formatBearing(heading + (declination?.degrees ?? 0));
   });
+  const hasNoReading = !useAppSelector(selectIsCompassStarting) && headingText === null;
   return (
     <View accessible>
       <Text variant="hero" isCentered numberOfLines={1} adjustsFontSizeToFit>
-        {text}
+        {hasNoReading ? 'No reading' : (headingText ?? '–')}
       </Text>
       <Text variant="detail" color="textMuted" isCentered>
-        {describeNorth(declination)}
+        {hasNoReading ? 'Hold the phone flat, away from magnets' : describeNorth(declination)}
       </Text>
     </View>
   );

@@ -25,6 +25,8 @@ import { useCompassPosition } from '../useCompassPosition';
 
 /** The height in dp of everything except the dial that should show without scrolling. */
 const RESERVED_HEIGHT = 470;
+/** Below this the bearings on the rose are illegible. */
+const MIN_DIAL_SIZE = 210;
 
 interface CompassProps {
   declination: Declination | undefined;
@@ -32,7 +34,7 @@ interface CompassProps {
 }
 
 function Compass({ declination, targetBearing }: CompassProps): ReactNode {
-  const dialSize = useDialSize(RESERVED_HEIGHT);
+  const dialSize = Math.max(useDialSize(RESERVED_HEIGHT), MIN_DIAL_SIZE);
   useKeepAwake();
   useActiveSubscription(subscribeToHeading);
   return (

@@ -57,7 +57,7 @@ export function TrailerSteps({ steps, children }: TrailerStepsProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  column: { gap: 12 },
+  column: { flexDirection: 'column-reverse', gap: 12 },
   picture: { alignItems: 'center' },
   steps: { gap: 6 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },

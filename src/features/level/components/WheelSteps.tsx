@@ -29,7 +29,6 @@ export function WheelSteps({ steps }: { steps: readonly WheelStep[] }): ReactNod
   const rightSteps = steps.filter((_, index) => index % 2 === 1);
   return (
     <>
-      {hasLargeText && <View style={styles.picture}>{picture}</View>}
       <View style={styles.row}>
         <View style={styles.side}>
           {leftSteps.map((step) => (
@@ -43,6 +42,7 @@ export function WheelSteps({ steps }: { steps: readonly WheelStep[] }): ReactNod
           ))}
         </View>
       </View>
+      {hasLargeText && <View style={styles.picture}>{picture}</View>}
     </>
   );
 }

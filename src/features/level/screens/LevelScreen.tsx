@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useActiveSubscription } from '../../../navigation/useActiveSubscription';
 import { useKeepAwake } from '../../../navigation/useKeepAwake';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -8,6 +9,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { WarningIllustration } from '../../../ui/illustrations/WarningIllustration';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
+import { useTheme } from '../../../ui/theme';
 import { AngleReadouts } from '../components/AngleReadouts';
 import { BlockHeightSheet } from '../components/BlockHeightSheet';
 import { CalibrationSheet } from '../components/CalibrationSheet';
@@ -34,6 +36,8 @@ const SHEETS = {
 /** The height in dp of everything except the dial that should show without scrolling. */
 const RESERVED_HEIGHT = 548;
 const MAX_DIAL_SIZE = 236;
+const COMPACT_DIAL_SIZE = 132;
+const MIN_REGULAR_HEIGHT = 700;
 
 function Level(): ReactNode {
   const dispatch = useAppDispatch();
@@ -42,7 +46,11 @@ function Level(): ReactNode {
   const isRecallingHitch = useAppSelector(selectHitchPitch) !== null;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS>();
   const OpenSheet = sheetName && SHEETS[sheetName];
-  const dialSize = Math.min(useDialSize(RESERVED_HEIGHT), MAX_DIAL_SIZE);
+  const { hasLargeText } = useTheme();
+  // The phone lies on the floor, so where space is short the steps take priority over the dial and buttons.
+  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT || hasLargeText;
+  const dialSize = Math.min(useDialSize(RESERVED_HEIGHT), isCompact ? COMPACT_DIAL_SIZE : MAX_DIAL_SIZE);
+  const actions = <LevelActions onCalibrate={() => setSheetName('calibration')} />;
 
   useKeepAwake();
   useActiveSubscription(subscribeToTilt);
@@ -51,7 +59,7 @@ function Level(): ReactNode {
   useEffect(() => () => void dispatch(hitchRecallChanged(false)), [dispatch]);
 
   return (
-    <Screen title="Level" footer={<LevelActions onCalibrate={() => setSheetName('calibration')} />}>
+    <Screen title="Level" footer={!isCompact && actions}>
       <ScrollArea>
         <LevelDial size={dialSize} />
         <AngleReadouts />
@@ -60,6 +68,7 @@ function Level(): ReactNode {
         ) : (
           <DimensionsInvitation vehicle={vehicle} />
         )}
+        {isCompact && actions}
         {vehicle && !isRecallingHitch && <LevelSetup vehicle={vehicle} onOpenSheet={setSheetName} />}
       </ScrollArea>
       {OpenSheet ? <OpenSheet onClose={() => setSheetName(undefined)} /> : <LevelAnnouncer />}
