@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { NoMatches } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
-import { useCommittedValue } from '../../../ui/useCommittedValue';
 import type { Campsite } from '../campsite';
 import { selectOpenVisitStatuses } from '../campsitesSelectors';
 import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
@@ -83,7 +82,7 @@ const RowList = memo(function RowList({ campsites, query }: RowListProps): React
 export function CampsiteList(): ReactNode {
   const campsites = useFilteredCampsites(useSortedCampsites(useAppSelector(selectSortOrder)));
   const query = useDeferredValue(useAppSelector((state) => selectCampsiteFilters(state).query));
-  return <RowList campsites={useCommittedValue(campsites)} query={query} />;
+  return <RowList campsites={campsites} query={query} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,6 @@ import { List } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { SCREEN_MARGIN } from '../../../ui/theme';
-import { useCommittedValue } from '../../../ui/useCommittedValue';
 import type { Campsite } from '../campsite';
 import { filterCampsites } from '../campsiteFilters';
 import { formatCoordinates } from '../campsiteLocation';
@@ -48,11 +47,10 @@ function CampsiteOptions(props: CampsiteOptionsProps): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const campsites = useSortedCampsites('distance');
   const visitsByCampsiteId = useAppSelector(selectVisitsByCampsiteId);
-  const deferredMatches = useMemo(
+  const matches = useMemo(
     () => filterCampsites(campsites, visitsByCampsiteId, { query: deferredQuery, amenities: [] }),
     [campsites, visitsByCampsiteId, deferredQuery],
   );
-  const matches = useCommittedValue(deferredMatches);
 
   return (
     <>
