@@ -31,8 +31,14 @@ function MeterSection({ summary, vehicle }: { summary: TaskSummary; vehicle: Veh
     return (
       <Notice
         title="Going by days only"
-        message="This task has no meter reading to count from. Add a starting reading under Edit, or enter one when you mark it done."
-      />
+        message="This task has no meter reading to count from. Add one now, or when you mark it done."
+      >
+        <Button
+          label="Add a starting reading"
+          variant="secondary"
+          onPress={() => navigation.navigate('TaskEdit', { taskId: summary.task.id })}
+        />
+      </Notice>
     );
   }
 
