@@ -3,7 +3,7 @@ import { interpolateVectors, type Vector } from './vector';
 
 export const READING_INTERVAL_MS = 100;
 /** A sensor that delivers no usable sample for this long has stopped. */
-export const SAMPLE_TIMEOUT_MS = 1500;
+const SAMPLE_TIMEOUT_MS = 1500;
 /** Before this, the filter has averaged too few samples to suppress the noise. */
 const WARM_UP_MS = 300;
 

@@ -7,7 +7,7 @@ interface Coordinates {
   longitude: number;
 }
 
-export interface SunEvent {
+interface SunEvent {
   /** Milliseconds since the Unix epoch, rounded to the minute as in almanacs; a time format truncates. */
   timestamp: number;
   /** Degrees clockwise from true north. */

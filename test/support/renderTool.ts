@@ -23,5 +23,5 @@ export async function listRenderedTexts(action) {
   return screen
     .getAllByText(/./)
     .filter((element) => !previousProps.has(element.props))
-    .map((element) => element.children.join(''));
+    .map((element) => element.children.join('').replace(/\s/g, ' '));
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import { rootReducer } from '../../store/rootReducer';
 
-export type ScreenLightColor = 'white' | 'red';
+type ScreenLightColor = 'white' | 'red';
 
 const slice = createSlice({
   name: 'flashlight',
