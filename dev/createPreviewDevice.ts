@@ -60,7 +60,11 @@ async function createStorage(
   }
   if (dataset && reset) {
     await databaseFile.deleteFile();
-    await seedDatabase(databaseFile, createDataset(dataset, toLocalDate(clock.getNow())));
+    const rows = createDataset(dataset, toLocalDate(clock.getNow()));
+    const start = performance.now();
+    await seedDatabase(databaseFile, rows);
+    // The restore benchmark compares itself with these plain inserts.
+    performance.measure('seed', { start });
   }
   return { databaseFile: createFaultyDatabaseFile(databaseFile, database), snapshotDirectory };
 }

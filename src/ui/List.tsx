@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ListCell, RowCountContext } from './ListCell';
 import { SCROLL_PROPS } from './ScrollArea';
 import { SCREEN_MARGIN } from './theme';
 import { useCommittedValue } from './useCommittedValue';
@@ -18,19 +19,27 @@ interface ListProps<Entry> extends FlashListProps<Entry> {
 export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
   const { scrollResetKey, ...props } = useCommittedValue(latestProps);
   const listRef = useRef<FlashListRef<Entry>>(null);
+  const rowCountRef = useRef(0);
+  useLayoutEffect(() => {
+    rowCountRef.current = props.data?.length ?? 0;
+  });
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      {...SCROLL_PROPS}
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <RowCountContext value={rowCountRef}>
+      {' '}
+      <FlashList
+        CellRendererComponent={ListCell}
+        ref={listRef}
+        {...SCROLL_PROPS}
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </RowCountContext>
   );
 }
 
