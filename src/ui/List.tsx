@@ -29,7 +29,6 @@ export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
 
   return (
     <RowCountContext value={rowCountRef}>
-      {' '}
       <FlashList
         CellRendererComponent={ListCell}
         ref={listRef}
