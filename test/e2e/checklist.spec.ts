@@ -1,10 +1,11 @@
+import { createSteps } from './support/createSteps';
 import { expect, test } from '@playwright/test';
-import { openPreview, openTab, pressButtons } from './support/preview';
+import { openPreview, openTab } from './support/preview';
 
 test('dragging a handle reorders the checklist', async ({ page }) => {
   await openPreview(page, { dataset: 'empty' });
   await openTab(page, 'Tools');
-  await pressButtons(page, /^Departure checklist/, 'Edit list');
+  await createSteps(/^Departure checklist/, 'Edit list')(page);
   const { x, y } = await page.getByTestId('drag-handle-gas-off').boundingBox();
 
   await page.mouse.move(x + 20, y + 20);

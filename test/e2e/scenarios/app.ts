@@ -1,4 +1,5 @@
-import { pressButton, pressButtons } from '../support/preview';
+import { createSteps } from '../support/createSteps';
+import { pressButton } from '../support/preview';
 
 export const APP_SCENARIOS = [
   {
@@ -17,15 +18,15 @@ export const APP_SCENARIOS = [
   { name: 'settings', run: (page) => pressButton(page, 'Settings'), text: 'Distance unit' },
   {
     name: 'settings-unit',
-    run: (page) => pressButtons(page, 'Settings', /^Distance unit/),
+    run: createSteps('Settings', /^Distance unit/),
     text: 'Kilometers',
   },
   {
     name: 'settings-due-soon',
-    run: (page) => pressButtons(page, 'Settings', /^Due Soon window/),
+    run: createSteps('Settings', /^Due Soon window/),
     text: /^Days before/,
   },
-  { name: 'settings-about', run: (page) => pressButtons(page, 'Settings', /^About/), text: 'GeoNames' },
+  { name: 'settings-about', run: createSteps('Settings', /^About/), text: 'GeoNames' },
   { name: 'tools-filled', tab: 'Tools', text: 'My rig' },
   { name: 'tools-empty', query: { dataset: 'empty' }, tab: 'Tools', text: 'My rig' },
 ];

@@ -1,4 +1,5 @@
-import { getControl, pressButtons, pressControl } from '../support/preview';
+import { createSteps } from '../support/createSteps';
+import { getControl, pressControl } from '../support/preview';
 
 const SAMPLE_LABELS = [
   'Gas off',
@@ -11,7 +12,7 @@ const SAMPLE_LABELS = [
 ];
 
 function openChecklist(page, ...buttonNames) {
-  return pressButtons(page, /^Departure checklist/, ...buttonNames);
+  return createSteps(/^Departure checklist/, ...buttonNames)(page);
 }
 
 async function checkItems(page, labels) {
@@ -23,7 +24,7 @@ async function editArrivalList(page, ...buttonNames) {
   await openChecklist(page);
   await pressControl(page, 'radio', 'Arrival');
   await getControl(page, 'heading', 'Arrival').waitFor();
-  await pressButtons(page, 'Edit list', ...buttonNames);
+  await createSteps('Edit list', ...buttonNames)(page);
 }
 
 export const CHECKLISTS_SCENARIOS = [

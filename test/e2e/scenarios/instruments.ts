@@ -1,3 +1,4 @@
+import { createSteps } from '../support/createSteps';
 import { fillFields, pressButton, pressControl } from '../support/preview';
 
 /** Returns scenarios that open the tool's tile on the Tools tab and then run their own steps. */
@@ -13,12 +14,6 @@ function createToolScenarios(tileName, scenarios) {
   }));
 }
 
-function pressButtons(...names) {
-  return async (page) => {
-    for (const name of names) await pressButton(page, name);
-  };
-}
-
 const LEVEL_SCENARIOS = createToolScenarios('Level', [
   { name: 'trailer', text: 'Raise left 2 in' },
   { name: 'reached', query: { pitch: 0.2, roll: -0.1 }, text: 'Sides are level' },
@@ -29,29 +24,29 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   { name: 'not-flat', query: { pitch: 70 }, text: 'Lay the phone flat' },
   { name: 'no-reading', query: { sensors: 'silent' }, text: 'No reading' },
   { name: 'unsupported', query: { sensors: 'none' }, text: 'Level not supported' },
-  { name: 'sound', run: pressButtons('Sound off'), text: 'Sound on' },
-  { name: 'calibrate', run: pressButtons('Calibrate'), text: 'Two-position calibration' },
-  { name: 'calibrate-first', run: pressButtons('Calibrate', /^Two-position/), text: 'Step 1 of 2' },
+  { name: 'sound', run: createSteps('Sound off'), text: 'Sound on' },
+  { name: 'calibrate', run: createSteps('Calibrate'), text: 'Two-position calibration' },
+  { name: 'calibrate-first', run: createSteps('Calibrate', /^Two-position/), text: 'Step 1 of 2' },
   {
     name: 'calibrate-second',
-    run: pressButtons('Calibrate', /^Two-position/, 'Measure'),
+    run: createSteps('Calibrate', /^Two-position/, 'Measure'),
     text: 'Step 2 of 2',
   },
   {
     name: 'calibrate-error',
     query: { pitch: 70 },
-    run: pressButtons('Calibrate', /^Two-position/, 'Measure'),
+    run: createSteps('Calibrate', /^Two-position/, 'Measure'),
     text: 'The phone is not flat',
   },
   {
     name: 'calibrate-zero',
-    run: pressButtons('Calibrate', /^Set current/),
+    run: createSteps('Calibrate', /^Set current/),
     text: 'The rig must already be level',
   },
-  { name: 'hitch-save', run: pressButtons(/^Hitch height/), text: 'Save this height' },
+  { name: 'hitch-save', run: createSteps(/^Hitch height/), text: 'Save this height' },
   {
     name: 'hitch-recall',
-    run: pressButtons(/^Hitch height/, 'Save this height', /^Hitch height/, 'Guide me back'),
+    run: createSteps(/^Hitch height/, 'Save this height', /^Hitch height/, 'Guide me back'),
     text: 'At hitch height',
   },
   {
@@ -71,7 +66,7 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
   {
     name: 'denied',
     query: { dataset: 'empty', location: 'denied' },
-    run: pressButtons(/^Use my position/),
+    run: createSteps(/^Use my position/),
     text: 'Location permission is off',
   },
   { name: 'low-accuracy', query: { sensors: 'inaccurate' }, text: 'The compass needs calibrating' },

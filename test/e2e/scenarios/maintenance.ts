@@ -1,4 +1,4 @@
-import { pressButtons } from '../support/pressButtons';
+import { createSteps } from '../support/createSteps';
 import { fillFields, pressButton, pressControl } from '../support/preview';
 
 const EMPTY = { dataset: 'empty' };
@@ -21,7 +21,7 @@ export const MAINTENANCE_SCENARIOS = [
     },
     text: 'No matches',
   },
-  { name: 'maintenance-mark-done', run: pressButtons('Mark Oil change done'), text: 'or at 53,210 mi' },
+  { name: 'maintenance-mark-done', run: createSteps('Mark Oil change done'), text: 'or at 53,210 mi' },
   {
     name: 'maintenance-mark-done-errors',
     async run(page) {
@@ -31,24 +31,24 @@ export const MAINTENANCE_SCENARIOS = [
     },
     text: 'Enter a whole number',
   },
-  { name: 'maintenance-done-toast', run: pressButtons('Mark Oil change done', 'Mark done'), text: 'Undo' },
-  { name: 'maintenance-detail', run: pressButtons(/^Oil change/), text: '48,900 mi' },
-  { name: 'maintenance-detail-days', run: pressButtons(/^Tire check/), text: 'Every 30 days' },
-  { name: 'maintenance-detail-extreme', query: EXTREME, run: pressButtons(/^Inspect/), text: 'Next due' },
+  { name: 'maintenance-done-toast', run: createSteps('Mark Oil change done', 'Mark done'), text: 'Undo' },
+  { name: 'maintenance-detail', run: createSteps(/^Oil change/), text: '48,900 mi' },
+  { name: 'maintenance-detail-days', run: createSteps(/^Tire check/), text: 'Every 30 days' },
+  { name: 'maintenance-detail-extreme', query: EXTREME, run: createSteps(/^Inspect/), text: 'Next due' },
   {
     name: 'maintenance-detail-no-baseline',
     query: EXTREME,
-    run: pressButtons(/^Brake check/),
+    run: createSteps(/^Brake check/),
     text: 'Going by days only',
   },
   {
     name: 'maintenance-record-edit',
-    run: pressButtons(/^Tire check/, /^Apr 19/),
+    run: createSteps(/^Tire check/, /^Apr 19/),
     text: 'Edit service record',
   },
   {
     name: 'maintenance-record-delete',
-    run: pressButtons(/^Tire check/, /^Delete Tire check on Apr 19/),
+    run: createSteps(/^Tire check/, /^Delete Tire check on Apr 19/),
     text: 'Delete this record?',
   },
   {
@@ -57,23 +57,23 @@ export const MAINTENANCE_SCENARIOS = [
     async run(page) {
       await pressButton(page, 'Add task');
       await fillFields(page, { 'Interval in days': '4000' });
-      await pressButtons('More', 'Save')(page);
+      await createSteps('More', 'Save')(page);
     },
     text: 'Enter 3,650 or less',
   },
-  { name: 'maintenance-task-edit', run: pressButtons(/^Oil change/, 'Edit'), text: 'Edit task' },
+  { name: 'maintenance-task-edit', run: createSteps(/^Oil change/, 'Edit'), text: 'Edit task' },
   {
     name: 'maintenance-task-spares',
     async run(page) {
-      await pressButtons(/^Oil change/, 'Edit', 'Add spare')(page);
+      await createSteps(/^Oil change/, 'Edit', 'Add spare')(page);
       await pressControl(page, 'radio', /^15 A fuses/);
     },
     text: 'Spares it uses',
   },
-  { name: 'maintenance-spare-picker', run: pressButtons('Add task', 'Add spare'), text: '15 A fuses' },
+  { name: 'maintenance-spare-picker', run: createSteps('Add task', 'Add spare'), text: '15 A fuses' },
   {
     name: 'maintenance-task-delete',
-    run: pressButtons(/^Oil change/, 'Edit', 'Delete task'),
+    run: createSteps(/^Oil change/, 'Edit', 'Delete task'),
     text: 'and its 3 service records',
   },
   {
@@ -84,8 +84,8 @@ export const MAINTENANCE_SCENARIOS = [
     },
     text: 'Add 1 task',
   },
-  { name: 'maintenance-templates-no-vehicle', query: EMPTY, run: pressButtons('Templates'), text: 'any rig' },
-  { name: 'maintenance-reminders-off', run: pressButtons('Reminders'), text: 'Remind me' },
+  { name: 'maintenance-templates-no-vehicle', query: EMPTY, run: createSteps('Templates'), text: 'any rig' },
+  { name: 'maintenance-reminders-off', run: createSteps('Reminders'), text: 'Remind me' },
   { name: 'maintenance-reminders-on', run: enableReminders, text: 'Coming up' },
   {
     name: 'maintenance-reminders-denied',

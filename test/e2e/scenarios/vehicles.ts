@@ -1,4 +1,4 @@
-import { pressButtons } from '../support/pressButtons';
+import { createSteps } from '../support/createSteps';
 import { fillFields, pressButton, pressControl } from '../support/preview';
 
 const EMPTY = { dataset: 'empty' };
@@ -6,62 +6,62 @@ const EXTREME = { dataset: 'extreme' };
 
 function createVan(...buttonNames) {
   return async (page) => {
-    await pressButtons('My rig', 'Add vehicle')(page);
+    await createSteps('My rig', 'Add vehicle')(page);
     await fillFields(page, { Name: 'Sprinter' });
     await pressControl(page, 'radio', 'Van');
-    await pressButtons('Save', /^Sprinter/, ...buttonNames)(page);
+    await createSteps('Save', /^Sprinter/, ...buttonNames)(page);
   };
 }
 
 export const VEHICLES_SCENARIOS = [
-  { name: 'vehicles-empty', query: EMPTY, run: pressButtons('My rig'), text: 'No vehicles yet' },
-  { name: 'vehicles-filled', run: pressButtons('My rig'), text: 'Tow vehicle · 48,210 mi' },
-  { name: 'vehicles-extreme', query: EXTREME, run: pressButtons('My rig'), text: 'Sold trailer' },
+  { name: 'vehicles-empty', query: EMPTY, run: createSteps('My rig'), text: 'No vehicles yet' },
+  { name: 'vehicles-filled', run: createSteps('My rig'), text: 'Tow vehicle · 48,210 mi' },
+  { name: 'vehicles-extreme', query: EXTREME, run: createSteps('My rig'), text: 'Sold trailer' },
   {
     name: 'vehicles-new-errors',
     async run(page) {
-      await pressButtons('My rig', 'Add vehicle')(page);
+      await createSteps('My rig', 'Add vehicle')(page);
       await fillFields(page, { 'Track width': '6.5' });
       await pressButton(page, 'Save');
     },
     text: 'Enter 30 or more',
   },
-  { name: 'vehicles-edit', run: pressButtons('My rig', /^Trailer/, 'Edit'), text: 'Axle to coupler' },
+  { name: 'vehicles-edit', run: createSteps('My rig', /^Trailer/, 'Edit'), text: 'Axle to coupler' },
   {
     name: 'vehicles-trip-sheet',
-    run: pressButtons('My rig', 'Update meter of Trailer'),
+    run: createSteps('My rig', 'Update meter of Trailer'),
     text: 'Now at 9,260 mi',
   },
   {
     name: 'vehicles-lower-reading',
     async run(page) {
-      await pressButtons('My rig', 'Update meter of Truck')(page);
+      await createSteps('My rig', 'Update meter of Truck')(page);
       await fillFields(page, { Odometer: '4,830' });
       await pressButton(page, 'Save');
     },
     text: 'Lower than before',
   },
-  { name: 'vehicles-detail', run: pressButtons('My rig', /^Truck/), text: 'Service history' },
+  { name: 'vehicles-detail', run: createSteps('My rig', /^Truck/), text: 'Service history' },
   { name: 'vehicles-detail-empty', query: EMPTY, run: createVan(), text: 'No reading yet' },
   {
     name: 'vehicles-detail-archived',
     query: EXTREME,
-    run: pressButtons('My rig', /^Sold/),
+    run: createSteps('My rig', /^Sold/),
     text: 'Unarchive',
   },
   {
     name: 'vehicles-archive',
-    run: pressButtons('My rig', /^Truck/, 'Sold it? Archive'),
+    run: createSteps('My rig', /^Truck/, 'Sold it? Archive'),
     text: 'Archive Truck?',
   },
   {
     name: 'vehicles-delete',
-    run: pressButtons('My rig', /^Truck/, 'Delete vehicle'),
+    run: createSteps('My rig', /^Truck/, 'Delete vehicle'),
     text: '5 service records',
   },
   {
     name: 'vehicles-history',
-    run: pressButtons('My rig', /^Truck/, /^Service history/),
+    run: createSteps('My rig', /^Truck/, /^Service history/),
     text: 'in 5 records',
   },
   {
@@ -73,10 +73,10 @@ export const VEHICLES_SCENARIOS = [
   {
     name: 'vehicles-history-extreme',
     query: EXTREME,
-    run: pressButtons('My rig', /^The forty/, /^Service history/),
+    run: createSteps('My rig', /^The forty/, /^Service history/),
     text: 'in 2 records',
   },
-  { name: 'vehicles-readings', run: pressButtons('My rig', /^Trailer/, /^Meter readings/), text: '+240 mi' },
+  { name: 'vehicles-readings', run: createSteps('My rig', /^Trailer/, /^Meter readings/), text: '+240 mi' },
   {
     name: 'vehicles-readings-empty',
     query: EMPTY,
@@ -85,7 +85,7 @@ export const VEHICLES_SCENARIOS = [
   },
   {
     name: 'vehicles-reading-edit',
-    run: pressButtons('My rig', /^Trailer/, /^Meter readings/, /^\+240/),
+    run: createSteps('My rig', /^Trailer/, /^Meter readings/, /^\+240/),
     text: 'Correct entry',
   },
 ].map((scenario) => ({ tab: 'Maintenance', ...scenario }));

@@ -19,10 +19,6 @@ export function pressButton(page, name) {
   return pressControl(page, 'button', name);
 }
 
-export async function pressButtons(page, ...names) {
-  for (const name of names) await pressButton(page, name);
-}
-
 /** `label` can be followed by a badge count in the accessible name. */
 export function openTab(page, label) {
   return pressControl(page, 'tab', new RegExp(`^${label}`));
