@@ -3,7 +3,7 @@ import { ITEM_CATEGORIES, MAX_QUANTITY, type Item } from '../../src/features/inv
 import { addDays, toLocalDateTime, type LocalDate } from '../../src/lib/localDate';
 import type { DatasetSource } from './dataset';
 
-export const USUAL_ITEM_COUNT = 300;
+const USUAL_ITEM_COUNT = 300;
 
 type SampleItem = [
   name: string,

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalDate } from '../lib/localDate';
 
-export interface SessionState {
+interface SessionState {
   currentDate: LocalDate;
   isNightMode: boolean;
   failedCommandCount: number;

@@ -10,7 +10,7 @@ export interface CommitEvent extends UnknownAction {
   committedChanges: TableChanges[];
 }
 
-export function isCommitEvent(action: UnknownAction): action is CommitEvent {
+function isCommitEvent(action: UnknownAction): action is CommitEvent {
   return 'committedChanges' in action;
 }
 

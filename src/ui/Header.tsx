@@ -21,7 +21,7 @@ export interface HeaderProps {
   headerContent?: ReactNode;
 }
 
-export function NightModeToggle(): ReactNode {
+function NightModeToggle(): ReactNode {
   const dispatch = useAppDispatch();
   const { isNight } = useTheme();
   return (
