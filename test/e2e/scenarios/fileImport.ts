@@ -114,11 +114,16 @@ export const FILE_IMPORT_SCENARIOS = [
     async run(page) {
       await openFileImport(page, 'sites');
       // The reader yields through a zero-delay timer, so dropping those timers holds it in this state.
-      await page.evaluate(() => {
-        const startTimer = window.setTimeout;
+      const setTimeoutHandle = await page.evaluateHandle(() => window.setTimeout);
+      await setTimeoutHandle.evaluate((startTimer) => {
         window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
       });
       await chooseFile(page, 'Choose a file to import', 'iOverlander Utah.csv', SITES_CSV);
+      await page.getByText('Reading the file').first().waitFor();
+      // The audits need zero-delay timers.
+      await setTimeoutHandle.evaluate((startTimer) => {
+        window.setTimeout = startTimer;
+      });
     },
     text: 'Reading the file',
   },
