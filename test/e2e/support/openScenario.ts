@@ -18,9 +18,17 @@ export async function openScenario(page, scenario, { isNight = false, fontScale 
   if (scenario.tab) await openTab(page, scenario.tab);
   await scenario.run?.(page);
   if (scenario.text) await page.getByText(scenario.text).filter({ visible: true }).first().waitFor();
-  // Deferred renders and list measurements finish within a few frames of the last step.
-  await page.evaluate(
+  await waitForIdle(page);
+}
+
+/** Deferred renders and list measurements finish within a few frames of a change. */
+export function waitForIdle(page) {
+  return page.evaluate(
     () =>
-      new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve), { timeout: 500 })),
+      new Promise((resolve) =>
+        requestAnimationFrame(() =>
+          requestIdleCallback(() => requestAnimationFrame(resolve), { timeout: 500 }),
+        ),
+      ),
   );
 }
