@@ -72,7 +72,7 @@ export function CampsiteListControls(): ReactNode {
           ))}
         </ChipRow>
       </View>
-      {isLocationNeeded && <SortLocationRequest />}
+      {isLocationNeeded && sortOrder === 'distance' && <SortLocationRequest />}
     </>
   );
 }

@@ -44,7 +44,10 @@ function CampsiteEditor({ campsite, onDeleteStart }: CampsiteEditorProps): React
 
   function saveCampsite(): Promise<void> {
     return submitForm(async (output) => {
-      const changes = pickEditedValues(output, form.getValues(), initialInput);
+      const changes = pickEditedValues(output, form.getValues(), {
+        ...initialInput,
+        rating: campsite.rating,
+      });
       const { isCommitted } = await dispatch(updateCampsite({ campsiteId: campsite.id, changes }));
       if (isCommitted) leaveScreen();
       return isCommitted;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { buildVisit } from '../../../../test/builders/buildVisit';
@@ -144,6 +144,19 @@ describe('list', () => {
     expect(listRowNames(/^Camp [ABC]$/)).toEqual(['Camp B', 'Camp A']);
   });
 
+  test('does not prompt for location when "Recent" is pressed during the permission check', async () => {
+    const { location } = await openCampLog({ campsites: [buildCampsite()], lastFix: [LAST_FIX] });
+    let resolvePermission;
+    await screen.findByText('Calf Creek');
+    jest
+      .spyOn(location, 'hasPermission')
+      .mockReturnValueOnce(new Promise((resolve) => (resolvePermission = resolve)));
+    await act(() => screen.getByRole('radio', { name: 'Nearest' }).props.onClick({ nativeEvent: {} }));
+    await pressControl('radio', 'Recent');
+    await act(() => resolvePermission(false));
+    expect(location.hasPrompted).toBe(false);
+  });
+
   test('shows the age of a fix older than 10 minutes', async () => {
     await openCampLog({ campsites: [buildCampsite()], lastFix: [LAST_FIX] });
     expect(await screen.findByText('Measured from where you were 3 h ago')).toBeOnTheScreen();
@@ -235,6 +248,19 @@ describe('campsite page', () => {
     await pressButton('Save stay');
     await screen.findByRole('button', { name: 'May 14, 2027' });
     expect(screen.getByRole('radio', { name: '5 stars' })).toBeChecked();
+  });
+
+  test('saves the initial rating when it is selected again after a visit changed it', async () => {
+    const { query } = await openCampsitePage(buildCampsite({ rating: 2 }));
+    await pressButton('Edit site');
+    await pressButton('Add stay');
+    await pressControl('radio', '5 stars');
+    await pressButton('Save stay');
+    await screen.findByRole('button', { name: 'May 14, 2027' });
+    await pressControl('radio', '2 stars');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Open in Maps' });
+    expect(query('SELECT rating FROM campsites')).toEqual([{ rating: 2 }]);
   });
 
   test('keeps unrounded coordinates when only the name is edited', async () => {
