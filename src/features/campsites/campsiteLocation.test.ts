@@ -3,7 +3,7 @@ import { calculateDistanceM, findNearbyCampsite, formatCoordinates, isInaccurate
 
 const FIX = { latitude: 38, longitude: -109 };
 
-test('calculateDistanceM takes the short way across the antimeridian', () => {
+test('calculateDistanceM uses the shorter arc across the antimeridian', () => {
   expect(calculateDistanceM({ latitude: 0, longitude: 179.5 }, { lat: 0, lon: -179.5 })).toBe(111319);
 });
 

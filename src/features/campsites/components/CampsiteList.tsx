@@ -35,7 +35,7 @@ const Overview = memo(function Overview(): ReactNode {
 });
 
 function ListHeader(): ReactNode {
-  // During a search the results need the room above the keyboard.
+  // During a search, the overview would push the results under the keyboard.
   const hasQuery = useDeferredValue(useAppSelector((state) => selectCampsiteFilters(state).query !== ''));
   return (
     <View style={styles.header}>

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme, type ColorToken } from '../../../ui/theme';
-import { placeTiles, type TileLayer, type TileLevel } from './tiles';
+import { layoutTiles, type TileLayer, type TileLevel } from './tiles';
 import { toFramePoint, type Frame } from './viewport';
 
 interface DrawingPass {
@@ -31,7 +31,7 @@ interface BasemapProps {
 export const Basemap = memo(function Basemap({ levels, frame }: BasemapProps): ReactNode {
   const { colors } = useTheme();
   const { width, height } = frame;
-  const placedTiles = placeTiles(levels, frame);
+  const tileLayouts = layoutTiles(levels, frame);
   // The projection ends at 85° S, and Antarctica continues to the bottom of the frame.
   const worldBottom = toFramePoint({ x: 0, y: 1 }, frame).y - 2;
 
@@ -39,7 +39,7 @@ export const Basemap = memo(function Basemap({ levels, frame }: BasemapProps): R
     <Svg width={width} height={height} fillRule="evenodd" strokeLinejoin="round" aria-hidden>
       <Rect width={width} height={height} fill={colors.mapWater} />
       {DRAWING_PASSES.map(({ layer, color, strokeWidth }) =>
-        placedTiles.map(
+        tileLayouts.map(
           ({ key, tile, left, top, scale }) =>
             tile[layer] && (
               <Path

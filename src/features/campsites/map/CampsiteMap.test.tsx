@@ -37,7 +37,7 @@ test('a cluster separates into its campsites when pressed', async () => {
   expect(await screen.findByRole('button', { name: 'Map marker: Devils Garden' })).toBeOnTheScreen();
 });
 
-test('campsites at the same spot open from a list', async () => {
+test('campsites at the same coordinates open from a list', async () => {
   await renderMapCard([MOAB_SITE, { ...MOAB_SITE, id: 'overflow', name: 'Overflow' }]);
 
   await pressButton('Map marker: 2 sites');

@@ -10,10 +10,10 @@ import {
   listCampsiteCandidates,
   listStateCandidates,
   listTownCandidates,
-  placeLabels,
+  layoutLabels,
 } from './labels';
 import { MapLabel } from './MapLabel';
-import { DOT_DIAMETER, placeMarker } from './markerLayout';
+import { DOT_DIAMETER, layoutMarker } from './markerLayout';
 import { ClusterMarker, PositionMarker } from './markers';
 import type { Point } from './mercator';
 import type { MapData } from './tiles';
@@ -56,13 +56,13 @@ export const MapDrawing = memo(function MapDrawing({
     bottom: frame.height - overscan,
   };
   const positionCenter = position && toFramePoint(position, frame);
-  const markers = clusters.map((cluster) => placeMarker(cluster, frame, positionCenter));
+  const markers = clusters.map((cluster) => layoutMarker(cluster, frame, positionCenter));
 
   function isVisible(center: Point): boolean {
     return doBoundsOverlap(getSquareBounds(center, 0), visibleBounds);
   }
 
-  const labels = placeLabels(
+  const labels = layoutLabels(
     [
       ...listCampsiteCandidates(markers),
       ...listStateCandidates(mapData.states, frame),

@@ -43,8 +43,8 @@ interface MapViewProps extends CampsiteMapProps {
  */
 const CARD_LAYOUT = { overscan: 0, fitPadding: { x: 76, y: 22 } };
 const FULL_SCREEN_LAYOUT = { overscan: 140, fitPadding: { x: 36, y: 80 } };
-/** A view of one place still shows the towns and borders around it. */
-const PLACE_ZOOM = 7;
+/** A view of one point still shows the towns and borders around it. */
+const SINGLE_POINT_ZOOM = 7;
 /** A press on a cluster zooms in by at least this, even if its members then overflow the map. */
 const MIN_ZOOM_STEP = 0.5;
 
@@ -85,7 +85,7 @@ export function MapView({
         getPointBounds(positionPoint ? [...points, positionPoint] : points),
         size,
         fitPadding,
-        PLACE_ZOOM,
+        SINGLE_POINT_ZOOM,
       ),
     [points, positionPoint, size, fitPadding],
   );
@@ -131,7 +131,10 @@ export function MapView({
   const centerOnPosition = useCallback(
     () =>
       moveViewport((current) =>
-        clampViewport({ ...current, ...positionPoint, zoom: Math.max(current.zoom, PLACE_ZOOM) }, size),
+        clampViewport(
+          { ...current, ...positionPoint, zoom: Math.max(current.zoom, SINGLE_POINT_ZOOM) },
+          size,
+        ),
       ),
     [moveViewport, positionPoint, size],
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { clusterPoints, isClusterSeparable, projectCampsites } from './clusters';
-import { placeMarker } from './markerLayout';
+import { layoutMarker } from './markerLayout';
 import { getWorldSize } from './mercator';
 
 function createFrame(zoom, x = 0.5) {
@@ -113,9 +113,9 @@ test.each([
 test.each([
   [1, 200],
   [2, 222],
-])('places the marker of %d campsites at the position at x = %d', (campsiteCount, expectedX) => {
+])('centers the marker of %d campsites at the position at x = %d', (campsiteCount, expectedX) => {
   const frame = createFrame(5);
   const [cluster] = clusterCoordinates(Array(campsiteCount).fill([0, 0]), frame);
 
-  expect(placeMarker(cluster, frame, { x: 200, y: 200 }).x).toBe(expectedX);
+  expect(layoutMarker(cluster, frame, { x: 200, y: 200 }).x).toBe(expectedX);
 });

@@ -1,5 +1,5 @@
 import townData from '../towns/towns.generated.json';
-import { listTownCandidates, placeLabels } from './labels';
+import { listTownCandidates, layoutLabels } from './labels';
 import { projectLatLon } from './mercator';
 
 const AREA = { left: 0, top: 0, right: 300, bottom: 300 };
@@ -16,12 +16,12 @@ function listTownNames(lat, lon, zoom) {
 test.each([
   [100, 'right'],
   [290, 'left'],
-])('puts the label of a town at x = %d on its %s', (x, expectedSide) => {
-  expect(placeLabels([buildTown('Moab', x, 100)], [], AREA, 1)[0].side).toBe(expectedSide);
+])('lays out the label of a town at x = %d on its %s', (x, expectedSide) => {
+  expect(layoutLabels([buildTown('Moab', x, 100)], [], AREA, 1)[0].side).toBe(expectedSide);
 });
 
 test('omits the later of two labels that collide', () => {
-  const labels = placeLabels([buildTown('Denver', 100, 100), buildTown('Aurora', 115, 102)], [], AREA, 1);
+  const labels = layoutLabels([buildTown('Denver', 100, 100), buildTown('Aurora', 115, 102)], [], AREA, 1);
 
   expect(labels.map(({ text }) => text)).toEqual(['Denver']);
 });
@@ -29,7 +29,7 @@ test('omits the later of two labels that collide', () => {
 test('omits a town that is under a marker', () => {
   const markerBounds = { left: 90, top: 90, right: 110, bottom: 110 };
 
-  expect(placeLabels([buildTown('Moab', 100, 100)], [markerBounds], AREA, 1)).toEqual([]);
+  expect(layoutLabels([buildTown('Moab', 100, 100)], [markerBounds], AREA, 1)).toEqual([]);
 });
 
 test.each([

@@ -47,7 +47,7 @@ export function listCampsiteCandidates(markers: readonly Marker[]): LabelCandida
 export function listStateCandidates(states: readonly StateLabel[], frame: Frame): LabelCandidate[] {
   const { zoom } = frame.viewport;
   if (zoom < STATE_ZOOM_RANGE.min || zoom > STATE_ZOOM_RANGE.max) return [];
-  return states.map((state) => createPlaceCandidate(state, 'state', frame));
+  return states.map((state) => createGeoCandidate(state, 'state', frame));
 }
 
 /** In descending order of importance. */
@@ -59,12 +59,12 @@ export function listTownCandidates({ mainTowns, allTowns }: TownData, frame: Fra
   return listTownsNear(zoom <= MAIN_TOWN_MAX_ZOOM ? mainTowns : allTowns, { south, north, west, east })
     .filter(({ minZoom }) => minZoom <= zoom)
     .sort((first, second) => first.minZoom - second.minZoom)
-    .map((town) => createPlaceCandidate(town, 'town', frame));
+    .map((town) => createGeoCandidate(town, 'town', frame));
 }
 
-function createPlaceCandidate(place: Town | StateLabel, kind: LabelKind, frame: Frame): LabelCandidate {
-  const { x, y } = toFramePoint(projectLatLon(place), frame);
-  return { x, y, key: `${kind},${place.lat},${place.lon}`, kind, text: place.name };
+function createGeoCandidate(feature: Town | StateLabel, kind: LabelKind, frame: Frame): LabelCandidate {
+  const { x, y } = toFramePoint(projectLatLon(feature), frame);
+  return { x, y, key: `${kind},${feature.lat},${feature.lon}`, kind, text: feature.name };
 }
 
 export function getSquareBounds({ x, y }: Point, size: number): Bounds {
@@ -90,7 +90,7 @@ export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
 }
 
 /** Gives each candidate in turn the first side on which it is within `area` and covers nothing. */
-export function placeLabels(
+export function layoutLabels(
   candidates: readonly LabelCandidate[],
   obstacles: readonly Bounds[],
   area: Bounds,

@@ -16,7 +16,7 @@ function getDiameter({ members }: Cluster): number {
 }
 
 /** A cluster has no exact location, so it moves aside if it would hide the position's dot. */
-export function placeMarker(cluster: Cluster, frame: Frame, positionCenter: Point | undefined): Marker {
+export function layoutMarker(cluster: Cluster, frame: Frame, positionCenter: Point | undefined): Marker {
   const { x, y } = toFramePoint(cluster, frame);
   const marker = { x, y, cluster, diameter: getDiameter(cluster) };
   if (!positionCenter || cluster.members.length === 1) return marker;

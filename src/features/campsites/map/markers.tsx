@@ -54,7 +54,7 @@ export function ClusterMarker({ marker, onPress }: ClusterMarkerProps): ReactNod
   );
 }
 
-/** The halo shows around a campsite at the same spot. At night, its outline tells the two apart. */
+/** The halo shows around a campsite at the same coordinates. At night, its outline tells the two apart. */
 export function PositionMarker({ center }: { center: Point }): ReactNode {
   const { colors, isNight } = useTheme();
   const dotColors = { backgroundColor: colors.accent, borderColor: colors.surface };

@@ -1,6 +1,6 @@
 import mapData from './map.generated.json';
 import { projectLatLon } from './mercator';
-import { placeTiles } from './tiles';
+import { layoutTiles } from './tiles';
 
 /** Reads the generator's `Mx yl dx dy ... z` subpaths into absolute points. */
 function parseRings(pathData = '') {
@@ -32,7 +32,7 @@ function isPointFilled(pathData, x, y) {
 
 function getSurface(lat, lon, zoom) {
   const frame = { viewport: { ...projectLatLon({ lat, lon }), zoom }, width: 0.01, height: 0.01 };
-  const [{ tile, left, top, scale }] = placeTiles(mapData.levels, frame);
+  const [{ tile, left, top, scale }] = layoutTiles(mapData.levels, frame);
   if (isPointFilled(tile.lakes, -left / scale, -top / scale)) return 'lake';
   return isPointFilled(tile.land, -left / scale, -top / scale) ? 'land' : 'sea';
 }
@@ -56,8 +56,8 @@ describe.each([0.5, 2, 4, 8])('at zoom %d', (zoom) => {
   });
 });
 
-test('places the tiles on both sides of the antimeridian edge to edge', () => {
+test('lays out the tiles on both sides of the antimeridian edge to edge', () => {
   const frame = { viewport: { x: 1, y: 0.53, zoom: 5 }, width: 400, height: 100 };
 
-  expect(placeTiles(mapData.levels, frame).map(({ left }) => left)).toEqual([-312, 200]);
+  expect(layoutTiles(mapData.levels, frame).map(({ left }) => left)).toEqual([-312, 200]);
 });

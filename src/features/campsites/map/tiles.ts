@@ -26,7 +26,7 @@ export interface MapData {
   states: StateLabel[];
 }
 
-export interface PlacedTile {
+export interface TileLayout {
   key: string;
   tile: Tile;
   /** The position of the tile's top left corner in the frame, in dp. */
@@ -37,18 +37,18 @@ export interface PlacedTile {
 }
 
 /** Lists the tiles that cover `frame`. Columns repeat beyond the antimeridian. */
-export function placeTiles(levels: readonly TileLevel[], frame: Frame): PlacedTile[] {
+export function layoutTiles(levels: readonly TileLevel[], frame: Frame): TileLayout[] {
   const { zoom } = frame.viewport;
   const { gridSize, extent, tiles } = levels.filter(({ minZoom }) => minZoom <= zoom).at(-1) ?? levels[0]!;
   const bounds = getFrameBounds(frame);
   const worldSize = getWorldSize(zoom);
   const endRow = Math.min(1, bounds.bottom) * gridSize;
 
-  const placedTiles: PlacedTile[] = [];
+  const tileLayouts: TileLayout[] = [];
   for (let row = Math.floor(Math.max(0, bounds.top) * gridSize); row < endRow; row += 1) {
     for (let column = Math.floor(bounds.left * gridSize); column < bounds.right * gridSize; column += 1) {
       const wrappedColumn = ((column % gridSize) + gridSize) % gridSize;
-      placedTiles.push({
+      tileLayouts.push({
         key: `${row},${column}`,
         tile: tiles[row * gridSize + wrappedColumn]!,
         left: (column / gridSize - bounds.left) * worldSize,
@@ -57,5 +57,5 @@ export function placeTiles(levels: readonly TileLevel[], frame: Frame): PlacedTi
       });
     }
   }
-  return placedTiles;
+  return tileLayouts;
 }

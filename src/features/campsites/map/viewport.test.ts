@@ -18,7 +18,7 @@ test('fits the points to the width of the map', () => {
   ).toEqual({ x: 0.625, y: 0.5, zoom: 3 });
 });
 
-test('fits points on both sides of the antimeridian the short way round', () => {
+test('fits points on both sides of the antimeridian by the shorter arc', () => {
   expect(
     fitCoordinates([
       [0, 135],

@@ -96,7 +96,7 @@ function findWidestGapX(points: readonly Point[]): number {
   let gapX = 0;
   let maxRunLength = 0;
   let runLength = 0;
-  // The second lap completes a run of empty bins that crosses the antimeridian.
+  // The second pass completes a run of empty bins that crosses the antimeridian.
   for (let index = 0; index < 2 * LONGITUDE_BIN_COUNT; index += 1) {
     runLength = isBinOccupied[index % LONGITUDE_BIN_COUNT] ? 0 : runLength + 1;
     if (runLength > maxRunLength) {

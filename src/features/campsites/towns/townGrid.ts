@@ -5,7 +5,7 @@ export interface Town extends LatLon {
   name: string;
   /** The index into `TownData.regionNames`. */
   regionIndex: number;
-  /** The lowest map zoom at which the town has room for a label. */
+  /** The lowest map zoom at which the label of the town overlaps no larger town. */
   minZoom: number;
 }
 
