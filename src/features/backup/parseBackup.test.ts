@@ -19,6 +19,14 @@ test('stores lastDoneAt as initialDoneAt when that is absent', () => {
   expect(parseDocument(buildBackup()).records.maintenanceTasks[0].initialDoneAt).toBe('2027-03-01');
 });
 
+test('ignores a lastDoneAt that is the date of a service record', () => {
+  const [{ doneAt }] = buildBackup().serviceRecords;
+
+  const { records } = parseChangedRecord('maintenanceTasks', { lastDoneAt: doneAt });
+
+  expect(records.maintenanceTasks[0].initialDoneAt).toBeNull();
+});
+
 test('ignores lastDoneAt when initialDoneAt is null', () => {
   const { records } = parseChangedRecord('maintenanceTasks', { initialDoneAt: null });
 

@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 import type { Row, Table } from '../../database/table';
+import { groupBy } from '../../lib/collections';
 import { timestampSchema } from '../../lib/fieldSchemas';
 import {
   BACKUP_SCHEMA_VERSION,
@@ -66,13 +67,19 @@ function parseRecords(document: JsonObject, tables: readonly Table[]): BackupRec
   if (missingKey) throw new InvalidBackupError(`This backup is incomplete: “${missingKey}” is missing.`);
 
   const distanceUnit = isJsonObject(document.settings) ? document.settings.distanceUnit : undefined;
+  const serviceRecords = Array.isArray(document.serviceRecords) ? document.serviceRecords : [];
+  const serviceRecordsByTaskId = groupBy(serviceRecords.filter(isJsonObject), ({ taskId }) => taskId);
   const records: Record<string, Row[]> = {};
   for (const table of getRestoredTables(tables)) {
     const references = findReferences(table, tables).map((reference) => ({
       ...reference,
       parentIds: new Set(records[reference.parentKey]?.map((row) => row.id)),
     }));
-    records[table.key] = parseEntity(table, document[table.key], { references, distanceUnit });
+    records[table.key] = parseEntity(table, document[table.key], {
+      references,
+      distanceUnit,
+      serviceRecordsByTaskId,
+    });
   }
   return records;
 }

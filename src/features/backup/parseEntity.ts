@@ -9,6 +9,8 @@ interface EntityContext {
   references: readonly (Reference & { parentIds: ReadonlySet<string> })[];
   /** The file's `settings.distanceUnit`. */
   distanceUnit: unknown;
+  /** The file's service records, not yet validated. */
+  serviceRecordsByTaskId: ReadonlyMap<unknown, readonly JsonObject[]>;
 }
 
 export function isJsonObject(value: unknown): value is JsonObject {
@@ -22,12 +24,18 @@ function listRecords(table: Table, entity: unknown): unknown[] {
   throw new InvalidBackupError(`“${table.key}” is ${quoteValue(entity)}, but must be a list of records.`);
 }
 
+/** A `lastDoneAt` that comes from a service record must not remain after that record is deleted. */
+function deriveInitialDoneAt({ id, lastDoneAt }: JsonObject, context: EntityContext): unknown {
+  const isRecordDate = context.serviceRecordsByTaskId.get(id)?.some(({ doneAt }) => doneAt === lastDoneAt);
+  return isRecordDate ? null : lastDoneAt;
+}
+
 /** Derives the optional fields whose schema default would change the meaning of `record`. */
-function deriveMissingFields(table: Table, record: JsonObject, { distanceUnit }: EntityContext): JsonObject {
+function deriveMissingFields(table: Table, record: JsonObject, context: EntityContext): JsonObject {
   if (table.key === 'maintenanceTasks' && record.initialDoneAt === undefined)
-    return { ...record, initialDoneAt: record.lastDoneAt };
+    return { ...record, initialDoneAt: deriveInitialDoneAt(record, context) };
   if (table.key === 'serviceRecords' && record.odometerUnit === undefined)
-    return { ...record, odometerUnit: distanceUnit };
+    return { ...record, odometerUnit: context.distanceUnit };
   return record;
 }
 
