@@ -138,7 +138,7 @@ test('keeps the oldest snapshot when it is the one being restored', async () => 
   expect(await getSequenceNumbers(app)).toEqual([4, 3, 2, 1]);
 });
 
-test('does not displace a snapshot with data by empty ones', async () => {
+test('does not evict a snapshot with data for empty ones', async () => {
   const app = await createApp();
   await saveImportSnapshots(app, 1);
   await app.store.dispatch(deleteItem('item-Rice'));
@@ -148,7 +148,7 @@ test('does not displace a snapshot with data by empty ones', async () => {
   expect(await getSequenceNumbers(app)).toEqual([5, 4, 3, 1]);
 });
 
-test('does not displace the last snapshot before a recovery by daily ones', async () => {
+test('does not evict the last snapshot before a recovery for daily ones', async () => {
   const app = await createApp();
   await saveDailySnapshots(app, 1);
   await retainRecoverySnapshot(app.dependencies.snapshotDirectory);

@@ -42,7 +42,7 @@ export function isEmptySnapshot({ itemCount, taskCount, campsiteCount }: Snapsho
   return itemCount + taskCount + campsiteCount === 0;
 }
 
-/** `snapshots` is ordered newest first. An empty snapshot never displaces one that has data. */
+/** `snapshots` is ordered newest first. An empty snapshot never evicts one that has data. */
 export function findExpiredSnapshots(snapshots: readonly Snapshot[]): Snapshot[] {
   return snapshots.filter((snapshot, index) => {
     const replacements = snapshots

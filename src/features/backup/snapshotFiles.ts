@@ -61,7 +61,7 @@ export async function pruneSnapshots(directory: FileDirectory, protectedSnapshot
   }
 }
 
-/** Changes the newest snapshot with data to kind `recovery`, which those of a new database do not displace. */
+/** Changes the newest snapshot with data to kind `recovery`, which those of a new database do not evict. */
 export async function retainRecoverySnapshot(directory: FileDirectory): Promise<void> {
   const snapshot = (await listSnapshots(directory)).find((candidate) => !isEmptySnapshot(candidate));
   if (!snapshot || snapshot.kind === 'recovery') return;

@@ -1,7 +1,7 @@
 import { useAppDispatch } from '../../store/hooks';
 import { useToast } from '../../ui/overlays/ToastProvider';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { exportBackup } from './backupThunks';
-import { useExclusiveTask } from './useExclusiveTask';
 
 const OUTCOME_MESSAGES = {
   saved: 'Backup saved. Keep a copy off this phone.',

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useIsInForeground } from '../../../store/useIsInForeground';
 import { useToast } from '../../../ui/overlays/ToastProvider';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { selectBackupStatus, selectIsDailySnapshotDue } from '../backupSelectors';
 import { saveDailySnapshotIfDue } from '../backupThunks';
-import { useExclusiveTask } from '../useExclusiveTask';
 
 /** Serializing blocks the JavaScript thread, so it waits for a pause in the user's changes. */
 const IDLE_TIMEOUT_MS = 30_000;

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useAppDispatch } from '../../../store/hooks';
 import { useToast } from '../../../ui/overlays/ToastProvider';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import type { Backup } from '../backupFormat';
 import { loadSnapshot, pickBackup, restoreBackup } from '../backupThunks';
 import type { ParseBackupResult } from '../parseBackup';
 import type { Snapshot } from '../snapshot';
-import { useExclusiveTask } from '../useExclusiveTask';
 import { RestoreErrorDialog } from './RestoreErrorDialog';
 import { RestoreSheet } from './RestoreSheet';
 
