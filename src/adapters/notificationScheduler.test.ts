@@ -6,6 +6,7 @@ function createScheduler(os, authorizationStatus = 1) {
   const pending = [];
   const notifyKit = {
     AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1 },
+    AndroidStyle: { BIGTEXT: 1 },
     AuthorizationStatus: { AUTHORIZED: 1 },
     TriggerType: { TIMESTAMP: 0 },
     default: {
@@ -76,4 +77,12 @@ test.each([
   await scheduler.replaceSchedule([buildNotification(1, 'Tires <b>50 psi & lugs')]);
 
   expect(pending[0].body).toBe(expectedBody);
+});
+
+test('expands a body of several lines on Android', async () => {
+  const { pending, scheduler } = createScheduler('android');
+
+  await scheduler.replaceSchedule([buildNotification(1, 'Oil change: due\nRoof seals: due')]);
+
+  expect(pending[0].android.style).toEqual({ type: 1, text: 'Oil change: due<br>Roof seals: due' });
 });

@@ -13,7 +13,7 @@ function toNotificationText(text: string, os: PhoneOs): string {
 }
 
 export function createNotificationScheduler(notifyKit: typeof NotifyKit, os: PhoneOs): NotificationScheduler {
-  const { default: notifee, AlarmType, AuthorizationStatus, TriggerType } = notifyKit;
+  const { default: notifee, AlarmType, AndroidStyle, AuthorizationStatus, TriggerType } = notifyKit;
   let queueTail: Promise<unknown> = Promise.resolve();
 
   // The library requires a handler. A tap opens the app without one.
@@ -31,12 +31,19 @@ export function createNotificationScheduler(notifyKit: typeof NotifyKit, os: Pho
     for (const { id, title, body, timestamp } of soonest) {
       // The library throws on a time that has passed since the caller computed it.
       if (timestamp <= Date.now()) continue;
+      const bodyText = toNotificationText(body, os);
       await notifee.createTriggerNotification(
         {
           id,
           title: toNotificationText(title, os),
-          body: toNotificationText(body, os),
-          android: { channelId: CHANNEL.id, smallIcon: 'ic_notification', color: '#24513A' },
+          body: bodyText,
+          android: {
+            channelId: CHANNEL.id,
+            smallIcon: 'ic_notification',
+            color: '#24513A',
+            // The default style truncates a body of several lines.
+            style: { type: AndroidStyle.BIGTEXT, text: bodyText },
+          },
         },
         // The default type is an exact alarm, which needs a permission that the manifest removes.
         {
