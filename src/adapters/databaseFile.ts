@@ -20,9 +20,9 @@ export function createDatabaseFile(openDatabase: typeof open, fileSystem: FileSy
     async archive(suffix) {
       const path = `${await prepareDataDirectory(fileSystem, DIRECTORY_NAME)}/${FILE_NAME}`;
       // SQLite finds a journal by the name of its database plus "-journal".
-      for (const ending of ['', '-journal']) {
-        if (await fileSystem.exists(path + ending))
-          await fileSystem.moveFile(path + ending, path + suffix + ending);
+      for (const journalSuffix of ['', '-journal']) {
+        if (await fileSystem.exists(path + journalSuffix))
+          await fileSystem.moveFile(path + journalSuffix, path + suffix + journalSuffix);
       }
     },
   };
