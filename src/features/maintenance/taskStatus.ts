@@ -1,6 +1,6 @@
 import { addDays, toLocalDate, type LocalDate } from '../../lib/localDate';
 import { roundToDecimals } from '../../lib/numbers';
-import type { MeterValue } from '../vehicles/meter';
+import { convertMeterValue, type MeterUnit, type MeterValue } from '../vehicles/meter';
 import { getOdometer, type ServiceRecord } from './serviceRecord';
 import { getInitialOdometer, type MaintenanceTask } from './task';
 
@@ -46,15 +46,31 @@ export function calculateNextDueDate(
   return addDays(lastDoneAt ?? toLocalDate(task.createdAt), task.intervalDays);
 }
 
-/** The reading from which the meter interval counts. `records` is sorted newest first. */
+/** The reading from which the meter interval counts. */
+export interface MeterBaseline extends MeterValue {
+  /** The date of its service record, or null for the reading that was entered with the task. */
+  recordDate: LocalDate | null;
+}
+
+/**
+ * The newest record's reading that converts to `unit`. A task that moved between vehicles can have records
+ * in both hours and distances. `records` is sorted newest first.
+ */
+export function findRecordBaseline(records: readonly ServiceRecord[], unit: MeterUnit): MeterBaseline | null {
+  for (const record of records) {
+    const odometer = getOdometer(record);
+    if (odometer && convertMeterValue(odometer, unit) !== null)
+      return { ...odometer, recordDate: record.doneAt };
+  }
+  return null;
+}
+
+/** A record's reading takes precedence over the task's own. `records` is sorted newest first. */
 export function getMeterBaseline(
   task: MaintenanceTask,
   records: readonly ServiceRecord[],
-): MeterValue | null {
+): MeterBaseline | null {
   const initialOdometer = getInitialOdometer(task);
-  const record = records.find(({ odometer }) => odometer !== null);
-  if (!record) return initialOdometer;
-  // A record that is backfilled from an old receipt must not make a freshly serviced task overdue.
-  const isBackfilled = task.initialDoneAt !== null && record.doneAt < task.initialDoneAt;
-  return isBackfilled && initialOdometer ? initialOdometer : getOdometer(record);
+  const initialBaseline = initialOdometer && { ...initialOdometer, recordDate: null };
+  return findRecordBaseline(records, task.meterIntervalUnit) ?? initialBaseline;
 }

@@ -18,6 +18,7 @@ import {
   getMeterBaseline,
   getMeterStatus,
   getTaskStatus,
+  type MeterBaseline,
   type TaskStatus,
 } from './taskStatus';
 
@@ -27,6 +28,8 @@ export interface MeterSchedule {
   /** Negative when the meter is past `dueReading`. */
   remaining: number;
   dueReading: number;
+  /** In its stored unit, unlike the other values. */
+  baseline: MeterBaseline;
   status: TaskStatus;
   /** The used fraction of the interval. Negative when the baseline is above the current meter. */
   progress: number;
@@ -81,6 +84,7 @@ function calculateMeterSchedule(
     unit: dueReading.unit,
     remaining: toDisplayValue({ value: remaining, unit }, distanceUnit).value,
     dueReading: dueReading.value,
+    baseline,
     status: getMeterStatus(remaining, interval.value),
     progress: 1 - remaining / interval.value,
   };

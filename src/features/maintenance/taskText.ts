@@ -4,6 +4,7 @@ import type { LocalDate } from '../../lib/localDate';
 import type { Item } from '../inventory/item';
 import { formatMeterValue, toDisplayValue } from '../vehicles/meter';
 import { getMeterInterval, type TaskValues } from './task';
+import type { MeterBaseline } from './taskStatus';
 import { getLimitingMeter, type MeterSchedule, type TaskSummary } from './taskSummary';
 
 export function describeDaysRemaining(daysRemaining: number, { formatCount }: Formatter): string {
@@ -27,6 +28,18 @@ export function describeRemaining(summary: TaskSummary, formatter: Formatter): s
 
 export function formatDueReading({ dueReading, unit }: MeterSchedule, formatter: Formatter): string {
   return formatMeterValue({ value: dueReading, unit }, formatter);
+}
+
+/** `Counting from 43,900 mi, the service on Nov 5` or `Counting from 43,000 mi, the starting reading`. */
+export function describeBaseline(
+  baseline: MeterBaseline,
+  distanceUnit: DistanceUnit,
+  formatter: Formatter,
+): string {
+  const { recordDate } = baseline;
+  const sourceText =
+    recordDate === null ? 'the starting reading' : `the service on ${formatter.formatDate(recordDate)}`;
+  return `Counting from ${formatMeterValue(toDisplayValue(baseline, distanceUnit), formatter)}, ${sourceText}`;
 }
 
 /** `due May 19`, `was due May 4` or `due at 300 h or Nov 2`. */

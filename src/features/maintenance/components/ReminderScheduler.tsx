@@ -17,15 +17,21 @@ export function ReminderScheduler(): null {
   const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    if (!isInForeground) return;
+    if (!isInForeground) return undefined;
+    let isCanceled = false;
     async function replaceSchedule(): Promise<void> {
       const canNotify = inputs !== null && (await notifications.hasPermission());
+      // An opt-out skips the permission check, so it can finish before an earlier run resumes here.
+      if (isCanceled) return;
       await notifications.replaceSchedule(canNotify ? planReminders(inputs, clock.getNow(), formatter) : []);
     }
     replaceSchedule().catch(() => {
       if (inputs)
         showToast({ message: 'Reminders could not be scheduled. Switch them off and on to try again.' });
     });
+    return () => {
+      isCanceled = true;
+    };
   }, [inputs, isInForeground, clock, notifications, formatter, showToast]);
 
   return null;

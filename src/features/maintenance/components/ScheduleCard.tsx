@@ -9,6 +9,7 @@ import { selectStatusContext } from '../maintenanceSelectors';
 import type { TaskStatus } from '../taskStatus';
 import { calculateDateProgress, type TaskSummary } from '../taskSummary';
 import {
+  describeBaseline,
   describeDaysRemaining,
   describeInterval,
   describeLastDone,
@@ -21,11 +22,12 @@ interface DueLineProps {
   dueText: string;
   /** Omitted when the header shows the same text. */
   remainingText?: string;
+  caption?: string;
   progress: number;
   status: TaskStatus;
 }
 
-function DueLine({ dueText, remainingText, progress, status }: DueLineProps): ReactNode {
+function DueLine({ dueText, remainingText, caption, progress, status }: DueLineProps): ReactNode {
   const { tone, barColor } = STATUS_APPEARANCE[status];
   return (
     <View style={styles.line}>
@@ -38,6 +40,11 @@ function DueLine({ dueText, remainingText, progress, status }: DueLineProps): Re
         )}
       </View>
       <ProgressBar fraction={progress} color={barColor} />
+      {caption !== undefined && (
+        <Text variant="detail" color="textMuted">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
@@ -61,6 +68,7 @@ export function ScheduleCard({ summary }: { summary: TaskSummary }): ReactNode {
         <DueLine
           dueText={formatDueReading(meter, formatter)}
           remainingText={describeMeterRemaining(meter, formatter)}
+          caption={describeBaseline(meter.baseline, distanceUnit, formatter)}
           progress={meter.progress}
           status={meter.status}
         />

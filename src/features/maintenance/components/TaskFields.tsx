@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import type { LocalDate } from '../../../lib/localDate';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentDate } from '../../../store/sessionSlice';
 import { Disclosure } from '../../../ui/Disclosure';
@@ -10,14 +9,27 @@ import { FormDateField, FormNumberField, FormTextField } from '../../../ui/forms
 import type { Form } from '../../../ui/forms/useZodForm';
 import { Text } from '../../../ui/Text';
 import { useFormatter } from '../../../ui/useFormatter';
+import type { ServiceRecord } from '../serviceRecord';
 import { getFormMeterUnit, type TaskFormContext, type TaskFormInput, type TaskFormOutput } from '../taskForm';
+import { findRecordBaseline } from '../taskStatus';
+import { describeBaseline } from '../taskText';
 import { SpareFields } from './SpareFields';
 
-type TaskForm = Form<TaskFormInput, TaskFormOutput>;
+interface TaskFieldsProps {
+  form: Form<TaskFormInput, TaskFormOutput>;
+  context: TaskFormContext;
+  /** Sorted newest first. */
+  records: readonly ServiceRecord[];
+}
 
-function VehicleFields({ form, context }: { form: TaskForm; context: TaskFormContext }): ReactNode {
+function MeterFields({ form, context, records }: TaskFieldsProps): ReactNode {
+  const formatter = useFormatter();
   const { field } = useController({ control: form.control, name: 'vehicleId' });
   const unit = getFormMeterUnit(field.value, context);
+  const baseline = unit && findRecordBaseline(records, unit);
+  const baselineText = baseline
+    ? `${describeBaseline(baseline, context.distanceUnit, formatter)}. The starting reading counts only while no service record has a reading.`
+    : 'The starting reading is the meter when it was last completed.';
   const options = [
     { value: null, label: 'None' },
     ...context.vehicles.map(({ id, name }) => ({ value: id, label: name })),
@@ -47,8 +59,7 @@ function VehicleFields({ form, context }: { form: TaskForm; context: TaskFormCon
             <FormNumberField form={form} name="initialOdometer" label="Starting reading" suffix={unit} />
           </FieldRow>
           <Text variant="detail" color="textMuted">
-            Optional. The task is due by days or by meter, whichever comes first. The starting reading is the
-            meter when it was last completed.
+            Optional. The task is due by days or by meter, whichever comes first. {baselineText}
           </Text>
         </>
       )}
@@ -56,15 +67,10 @@ function VehicleFields({ form, context }: { form: TaskForm; context: TaskFormCon
   );
 }
 
-interface TaskFieldsProps {
-  form: TaskForm;
-  context: TaskFormContext;
-  newestRecordDate?: LocalDate;
-}
-
-export function TaskFields({ form, context, newestRecordDate }: TaskFieldsProps): ReactNode {
+export function TaskFields({ form, context, records }: TaskFieldsProps): ReactNode {
   const { formatFullDate } = useFormatter();
   const currentDate = useAppSelector(selectCurrentDate);
+  const newestRecordDate = records[0]?.doneAt;
   const hasVehicles = context.vehicles.length > 0;
   return (
     <>
@@ -86,7 +92,7 @@ export function TaskFields({ form, context, newestRecordDate }: TaskFieldsProps)
       <FormTextField form={form} name="notes" label="Notes" multiline />
       <Disclosure isInitiallyExpanded={hasVehicles || context.spares.length > 0}>
         {hasVehicles ? (
-          <VehicleFields form={form} context={context} />
+          <MeterFields form={form} context={context} records={records} />
         ) : (
           <Text variant="detail" color="textMuted">
             To service by distance or hours as well, add a vehicle under My rig.

@@ -82,7 +82,7 @@ function TaskForm({ taskId, vehicleId }: TaskEditScreenProps): ReactNode {
       footer={<Button label="Save" onPress={saveTask} />}
     >
       <ScrollArea>
-        <TaskFields form={form} context={context} newestRecordDate={records[0]?.doneAt} />
+        <TaskFields form={form} context={context} records={records} />
         {taskId !== undefined && (
           <Button
             label="Delete task"

@@ -42,6 +42,14 @@ test('a new task stores its meter interval and spare', async () => {
   expect(await screen.findByText('Oil filter: 1 left, bin C2')).toBeOnTheScreen();
 });
 
+test('the task detail names the record that the meter interval counts from', async () => {
+  await openMaintenance({ ...RIG, serviceRecords: [buildServiceRecord({ odometer: 44_000 })] });
+
+  await pressButton(/^Oil change/);
+
+  expect(await screen.findByText('Counting from 44,000 mi, the service on May 1')).toBeOnTheScreen();
+});
+
 test('two taps record a completion at the current reading', async () => {
   const { databaseFile } = await openMaintenance(RIG);
 
@@ -167,6 +175,21 @@ describe('reminders', () => {
     await pressControl('switch', /^Remind me/);
 
     await waitFor(() => expect(notifications.schedule).toEqual([]));
+  });
+
+  test('stay canceled when a permission check resolves after the opt-out', async () => {
+    let resolvePermission;
+    const permission = new Promise((resolve) => (resolvePermission = resolve));
+    const { notifications } = await openMaintenance(ENABLED, (dependencies) => {
+      dependencies.notifications.hasPermission = () => permission;
+    });
+    await pressButton('Reminders');
+    await pressControl('switch', /^Remind me/);
+    await screen.findByText('Hear about it in time');
+
+    await act(async () => resolvePermission(true));
+
+    expect(notifications.schedule).toEqual([]);
   });
 
   test('start when a refused permission is granted in the system settings', async () => {
