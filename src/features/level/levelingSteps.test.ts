@@ -33,6 +33,14 @@ test.each([
   },
 );
 
+test('a wheel whose lift rounds to 0 in needs no action', () => {
+  const van = { ...MOTORHOME, trackWidthCm: 170 };
+
+  const steps = createWheelSteps({ pitch: 1, roll: 0.1 }, van, OPTIONS);
+
+  expect(steps.map((step) => step.part)).toEqual([null, null, 'rearLeft', 'rearRight']);
+});
+
 test.each([
   [1, 'Lower tongue 4¼ in'],
   [-0.2, 'Raise tongue ¾ in'],

@@ -7,8 +7,9 @@ import {
   calculateWheelLifts,
   describeLayers,
   formatLift,
+  roundLift,
   WHEELS,
-  type RigDimensions,
+  type VehicleDimensions,
   type Wheel,
 } from './lift';
 import { formatAngle, isWithinLimit, LEVEL_TOLERANCE, type Tilt } from './tilt';
@@ -18,7 +19,7 @@ export const MAX_CORRECTABLE_ANGLE = 10;
 /** A coupler must return closer to its height than a floor to level. */
 export const HITCH_TOLERANCE = 0.1;
 
-export type MeasuredVehicle = Vehicle & RigDimensions;
+export type MeasuredVehicle = Vehicle & VehicleDimensions;
 
 export interface StepOptions {
   blockHeightCm: number;
@@ -26,14 +27,14 @@ export interface StepOptions {
   formatter: Formatter;
 }
 
-/** A part of the rig's top view. */
-export type RigPart = Wheel | 'left' | 'right' | 'tongue';
+/** A part of the vehicle's top view. */
+export type VehiclePart = Wheel | 'left' | 'right' | 'tongue';
 
 export interface LevelingStep {
   title: string;
   detail: string;
   /** Null when the step needs no action. */
-  part: RigPart | null;
+  part: VehiclePart | null;
 }
 
 export interface WheelStep extends LevelingStep {
@@ -92,7 +93,7 @@ export function createTrailerSteps(
   return [createSideStep(tilt.roll, vehicle, options), createTongueStep(tilt.pitch, vehicle, options)];
 }
 
-/** One step for each of `WHEELS`, in that order. A rig within the tolerance needs no lift. */
+/** One step for each of `WHEELS`, in that order. A vehicle within the tolerance needs no lift. */
 export function createWheelSteps(tilt: Tilt, vehicle: MeasuredVehicle, options: StepOptions): WheelStep[] {
   const lifts = calculateWheelLifts(tilt, vehicle);
   return WHEELS.map((wheel) => {
@@ -101,7 +102,7 @@ export function createWheelSteps(tilt: Tilt, vehicle: MeasuredVehicle, options: 
       wheelLabel: WHEEL_LABELS[wheel],
       title: formatLift(liftCm, options.lengthUnit, options.formatter),
       detail: describeLayers(liftCm, options.blockHeightCm, options.formatter),
-      part: liftCm > 0 ? wheel : null,
+      part: roundLift(liftCm, options.lengthUnit) > 0 ? wheel : null,
     };
   });
 }

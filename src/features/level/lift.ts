@@ -3,12 +3,13 @@ import type { Formatter } from '../../lib/formatter';
 import { CM_PER_LENGTH_UNIT, type LengthUnit } from '../../lib/length';
 import type { Tilt } from './tilt';
 
+const LIFT_RESOLUTIONS: Record<LengthUnit, number> = { in: 0.25, cm: 0.5 };
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 
 export const WHEELS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const;
 export type Wheel = (typeof WHEELS)[number];
 
-export interface RigDimensions {
+export interface VehicleDimensions {
   trackWidthCm: number;
   /** For a trailer, the distance from the axle to the coupler. */
   wheelbaseCm: number;
@@ -20,7 +21,7 @@ export function calculateRise(spanCm: number, angle: number): number {
 }
 
 /** Returns the lift in cm that brings each wheel to the height of the highest one. */
-export function calculateWheelLifts(tilt: Tilt, dimensions: RigDimensions): Record<Wheel, number> {
+export function calculateWheelLifts(tilt: Tilt, dimensions: VehicleDimensions): Record<Wheel, number> {
   const frontRise = calculateRise(dimensions.wheelbaseCm, tilt.pitch);
   const rightRise = calculateRise(dimensions.trackWidthCm, tilt.roll);
   const front = Math.max(0, -frontRise);
@@ -35,12 +36,18 @@ export function calculateWheelLifts(tilt: Tilt, dimensions: RigDimensions): Reco
   };
 }
 
-/** To the nearest ¼ in or 0.5 cm: `3¼ in`, `8.5 cm`. `liftCm` must not be negative. */
+/** Converts `liftCm` to `unit`, to the nearest ¼ in or 0.5 cm. */
+export function roundLift(liftCm: number, unit: LengthUnit): number {
+  const resolution = LIFT_RESOLUTIONS[unit];
+  return Math.round(liftCm / CM_PER_LENGTH_UNIT[unit] / resolution) * resolution;
+}
+
+/** `3¼ in` or `8.5 cm`. `liftCm` must not be negative. */
 export function formatLift(liftCm: number, unit: LengthUnit, { formatNumber }: Formatter): string {
-  if (unit === 'cm') return `${formatNumber(Math.round(liftCm * 2) / 2)} cm`;
-  const quarterCount = Math.round((liftCm / CM_PER_LENGTH_UNIT.in) * 4);
-  const wholeInches = Math.floor(quarterCount / 4);
-  const fraction = QUARTER_GLYPHS[quarterCount % 4];
+  const lift = roundLift(liftCm, unit);
+  if (unit === 'cm') return `${formatNumber(lift)} cm`;
+  const wholeInches = Math.floor(lift);
+  const fraction = QUARTER_GLYPHS[(lift - wholeInches) * 4];
   return wholeInches === 0 && fraction ? `${fraction} in` : `${formatNumber(wholeInches)}${fraction} in`;
 }
 

@@ -8,7 +8,7 @@ import { isWithinLimit, type Tilt } from '../tilt';
 import { useStepOptions } from '../useStepOptions';
 
 const SETTLE_DURATION_MS = 1500;
-/** New amounts are spoken only after the rig has moved by more than this many degrees. */
+/** New amounts are spoken only after the vehicle has moved by more than this many degrees. */
 const MIN_SPOKEN_CHANGE = 0.25;
 
 /** Has a screen reader speak the result once it has settled, and again only after a real change. */

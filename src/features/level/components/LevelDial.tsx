@@ -54,7 +54,7 @@ function StatusLabel({ label, tone }: { label: string; tone: 'success' | 'warnin
 export function LevelDial({ size }: { size: number }): ReactNode {
   const reading = useAppSelector(selectLevelReading);
   const problem = describeProblem(reading, useAppSelector(selectHasTimedOut));
-  const isRigLevel = reading !== null && isLevel(reading);
+  const isVehicleLevel = reading !== null && isLevel(reading);
   return (
     <View style={styles.container}>
       <View
@@ -69,10 +69,10 @@ export function LevelDial({ size }: { size: number }): ReactNode {
         </Text>
       </View>
       <View>
-        <LevelVial size={size} isLevel={isRigLevel} />
+        <LevelVial size={size} isLevel={isVehicleLevel} />
         {reading?.isFlat && <Bubble size={size} reading={reading} />}
       </View>
-      {isRigLevel && <StatusLabel label="Level" tone="success" />}
+      {isVehicleLevel && <StatusLabel label="Level" tone="success" />}
       {problem && <StatusLabel label={problem} tone="warning" />}
     </View>
   );

@@ -19,7 +19,7 @@ import { selectHitchPitch } from '../levelSelectors';
 import { selectLevelReading } from '../levelSlice';
 import { FRIDGE_LIMIT, isWithinLimit } from '../tilt';
 import { useStepOptions } from '../useStepOptions';
-import { RigTopView } from './RigTopView';
+import { VehicleTopView } from './VehicleTopView';
 import { TrailerSteps } from './TrailerSteps';
 import { WheelSteps } from './WheelSteps';
 
@@ -40,7 +40,7 @@ export function FridgeBadge(): ReactNode {
 function GuideMessage({ vehicle, message }: { vehicle: Vehicle; message: string }): ReactNode {
   return (
     <View style={styles.messageRow}>
-      <RigTopView isTrailer={isTrailer(vehicle.type)} highlightedParts={[]} />
+      <VehicleTopView isTrailer={isTrailer(vehicle.type)} highlightedParts={[]} />
       <View style={styles.message}>
         <Text color="textMuted">{message}</Text>
         <FridgeBadge />

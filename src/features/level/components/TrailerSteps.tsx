@@ -6,7 +6,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, useTheme } from '../../../ui/theme';
 import type { LevelingStep } from '../levelingSteps';
-import { RigTopView } from './RigTopView';
+import { VehicleTopView } from './VehicleTopView';
 
 /** Makes the last space non-breaking, so that a line break never separates an amount from its unit. */
 function joinLastWords(text: string): string {
@@ -47,8 +47,8 @@ export function TrailerSteps({ steps, children }: TrailerStepsProps): ReactNode 
   const { hasLargeText } = useTheme();
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
-      <View style={styles.picture}>
-        <RigTopView isTrailer highlightedParts={steps.map((step) => step.part)} />
+      <View style={styles.topView}>
+        <VehicleTopView isTrailer highlightedParts={steps.map((step) => step.part)} />
       </View>
       <View style={[styles.steps, !hasLargeText && styles.fill]}>
         {steps.map((step, index) => (
@@ -63,7 +63,7 @@ export function TrailerSteps({ steps, children }: TrailerStepsProps): ReactNode 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   column: { flexDirection: 'column-reverse', gap: 12 },
-  picture: { alignItems: 'center' },
+  topView: { alignItems: 'center' },
   steps: { gap: 6 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   number: {

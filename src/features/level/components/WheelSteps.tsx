@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import type { WheelStep } from '../levelingSteps';
-import { RigTopView } from './RigTopView';
+import { VehicleTopView } from './VehicleTopView';
 
 function WheelLift({ step, isEndAligned }: { step: WheelStep; isEndAligned?: boolean }): ReactNode {
   return (
@@ -24,7 +24,7 @@ function WheelLift({ step, isEndAligned }: { step: WheelStep; isEndAligned?: boo
 /** Shows each wheel's lift beside that wheel. `steps` are in the order of `WHEELS`. */
 export function WheelSteps({ steps }: { steps: readonly WheelStep[] }): ReactNode {
   const { hasLargeText } = useTheme();
-  const picture = <RigTopView isTrailer={false} highlightedParts={steps.map((step) => step.part)} />;
+  const topView = <VehicleTopView isTrailer={false} highlightedParts={steps.map((step) => step.part)} />;
   const leftSteps = steps.filter((_, index) => index % 2 === 0);
   const rightSteps = steps.filter((_, index) => index % 2 === 1);
   return (
@@ -35,14 +35,14 @@ export function WheelSteps({ steps }: { steps: readonly WheelStep[] }): ReactNod
             <WheelLift key={step.wheelLabel} step={step} isEndAligned={!hasLargeText} />
           ))}
         </View>
-        {!hasLargeText && picture}
+        {!hasLargeText && topView}
         <View style={styles.side}>
           {rightSteps.map((step) => (
             <WheelLift key={step.wheelLabel} step={step} />
           ))}
         </View>
       </View>
-      {hasLargeText && <View style={styles.picture}>{picture}</View>}
+      {hasLargeText && <View style={styles.topView}>{topView}</View>}
     </>
   );
 }
@@ -50,6 +50,6 @@ export function WheelSteps({ steps }: { steps: readonly WheelStep[] }): ReactNod
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   side: { flex: 1, gap: 8 },
-  picture: { alignItems: 'center' },
+  topView: { alignItems: 'center' },
   endAligned: { alignItems: 'flex-end' },
 });

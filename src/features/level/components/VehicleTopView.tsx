@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 import { useTheme } from '../../../ui/theme';
-import type { RigPart } from '../levelingSteps';
+import type { VehiclePart } from '../levelingSteps';
 
 const WHEEL_POSITIONS = {
   trailer: [
@@ -17,14 +17,14 @@ const WHEEL_POSITIONS = {
   ],
 } as const;
 
-interface RigTopViewProps {
+interface VehicleTopViewProps {
   isTrailer: boolean;
-  highlightedParts: readonly (RigPart | null)[];
+  highlightedParts: readonly (VehiclePart | null)[];
 }
 
-function TopView({ isTrailer, highlightedParts }: RigTopViewProps): ReactNode {
+function TopView({ isTrailer, highlightedParts }: VehicleTopViewProps): ReactNode {
   const { colors } = useTheme();
-  const getPartFill = (part: RigPart): string =>
+  const getPartFill = (part: VehiclePart): string =>
     highlightedParts.includes(part) ? colors.accent : colors.surface;
   return (
     <Svg width={80} height={122} viewBox="0 0 84 128" aria-hidden>
@@ -52,8 +52,8 @@ function TopView({ isTrailer, highlightedParts }: RigTopViewProps): ReactNode {
   );
 }
 
-/** The rig from above, front at the top. It renders again only when a highlight changes. */
-export const RigTopView = memo(
+/** The vehicle from above, front at the top. It renders again only when a highlight changes. */
+export const VehicleTopView = memo(
   TopView,
   (previous, next) =>
     previous.isTrailer === next.isTrailer && shallowEqual(previous.highlightedParts, next.highlightedParts),
