@@ -153,7 +153,7 @@ function createGeneratedSeeds(taskCount: number): TaskSeed[] {
   });
 }
 
-function createRig(currentDate: LocalDate, seeds: TaskSeed[]): Dataset {
+function createVehicleDataset(currentDate: LocalDate, seeds: TaskSeed[]): Dataset {
   return {
     vehicles: SAMPLE_VEHICLES,
     meterReadings: createSampleReadings(currentDate),
@@ -194,8 +194,8 @@ function createExtreme(currentDate: LocalDate): Dataset {
 }
 
 export const maintenanceDatasetSource: DatasetSource = {
-  createSample: (currentDate) => createRig(currentDate, SAMPLE_TASKS),
+  createSample: (currentDate) => createVehicleDataset(currentDate, SAMPLE_TASKS),
   createGenerated: (currentDate, scale) =>
-    createRig(currentDate, createGeneratedSeeds(USUAL_TASK_COUNT * scale)),
+    createVehicleDataset(currentDate, createGeneratedSeeds(USUAL_TASK_COUNT * scale)),
   createExtreme,
 };

@@ -68,7 +68,7 @@ function getTemplateInterval(
   };
 }
 
-/** Typical tasks for `vehicle`, or those that suit any rig when it is null. */
+/** Typical tasks for `vehicle`, or those that suit any vehicle when it is null. */
 export function listTemplateTasks(vehicle: Vehicle | null, distanceUnit: DistanceUnit): TaskValues[] {
   return (vehicle ? TEMPLATES_BY_TYPE[vehicle.type] : LIVING_UNIT).map((template) => {
     const interval = vehicle && getTemplateInterval(template, vehicle, distanceUnit);

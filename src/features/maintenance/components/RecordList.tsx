@@ -46,7 +46,7 @@ export function RecordList({ entries, titleField, header, emptyState }: RecordLi
     const { task, record } = entry;
     const dateText = formatter.formatFullDate(record.doneAt);
     const odometer = getDisplayOdometer(record, distanceUnit);
-    const figures = joinDetails([
+    const detailText = joinDetails([
       titleField === 'task' && dateText,
       odometer && formatMeterValue(odometer, formatter),
       record.cost !== null && formatter.formatCurrency(record.cost),
@@ -55,7 +55,7 @@ export function RecordList({ entries, titleField, header, emptyState }: RecordLi
       <CardRow isFirst={index === 0} isLast={index === entries.length - 1}>
         <ListRow
           title={titleField === 'task' ? task.name : dateText}
-          detail={[figures, record.note].filter(Boolean).join('\n')}
+          detail={[detailText, record.note].filter(Boolean).join('\n')}
           onPress={() => setEditedEntry(entry)}
           action={
             <IconButton

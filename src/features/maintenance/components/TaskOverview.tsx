@@ -80,16 +80,16 @@ function SparesSection({ taskId }: { taskId: string }): ReactNode {
     <Section title="Spares">
       <RowCard>
         {spares.map(({ item, quantity }) => {
-          const isShort = item.quantity < quantity;
+          const hasShortage = item.quantity < quantity;
           return (
             <ListRow
               key={item.id}
-              icon={isShort ? TriangleAlert : Package}
-              tone={isShort ? 'danger' : 'primary'}
+              icon={hasShortage ? TriangleAlert : Package}
+              tone={hasShortage ? 'danger' : 'primary'}
               title={describeSpareStock(item, formatter)}
               detail={joinDetails([
                 `Uses ${formatter.formatNumber(quantity)}`,
-                isShort && 'not enough in stock',
+                hasShortage && 'not enough in stock',
               ])}
               onPress={() => navigation.navigate('ItemEdit', { itemId: item.id })}
             />

@@ -13,7 +13,8 @@ import { HeaderAnswer } from '../components/HeaderAnswer';
 import { RecordList } from '../components/RecordList';
 import { ToolboxIllustration } from '../components/ToolboxIllustration';
 import { selectStatusContext } from '../maintenanceSelectors';
-import { calculateTotalCost, createHistoryCsv, createHistoryHtml } from '../serviceHistory';
+import { calculateTotalCost, createHistoryCsv } from '../serviceHistory';
+import { createHistoryHtml } from '../serviceHistoryPage';
 import { selectServiceHistory } from '../taskSelectors';
 
 export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {

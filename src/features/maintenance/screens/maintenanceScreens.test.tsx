@@ -16,7 +16,11 @@ const OIL_CHANGE = buildTask({
   initialDoneAt: '2027-05-01',
   initialOdometer: 43_000,
 });
-const RIG = { ...TRUCK, maintenanceTasks: [OIL_CHANGE], taskSpares: [buildTaskSpare({ quantity: 2 })] };
+const TRUCK_WITH_TASK = {
+  ...TRUCK,
+  maintenanceTasks: [OIL_CHANGE],
+  taskSpares: [buildTaskSpare({ quantity: 2 })],
+};
 
 async function openMaintenance(dataset, configure) {
   const { dependencies } = await renderApp(dataset, configure);
@@ -43,7 +47,7 @@ test('a new task stores its meter interval and spare', async () => {
 });
 
 test('the task detail names the record that the meter interval counts from', async () => {
-  await openMaintenance({ ...RIG, serviceRecords: [buildServiceRecord({ odometer: 44_000 })] });
+  await openMaintenance({ ...TRUCK_WITH_TASK, serviceRecords: [buildServiceRecord({ odometer: 44_000 })] });
 
   await pressButton(/^Oil change/);
 
@@ -51,7 +55,7 @@ test('the task detail names the record that the meter interval counts from', asy
 });
 
 test('two taps record a completion at the current reading', async () => {
-  const { databaseFile } = await openMaintenance(RIG);
+  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
 
   await pressButton('Mark Oil change done');
   await pressButton('Mark done');
@@ -63,7 +67,7 @@ test('two taps record a completion at the current reading', async () => {
 });
 
 test('Undo in the toast restores the status and the stock', async () => {
-  const { databaseFile } = await openMaintenance(RIG);
+  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
   await pressButton('Mark Oil change done');
   await pressButton('Mark done');
 
@@ -74,7 +78,7 @@ test('Undo in the toast restores the status and the stock', async () => {
 });
 
 test('Mark done asks before it saves a reading below the meter', async () => {
-  const { databaseFile } = await openMaintenance(RIG);
+  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
   await pressButton('Mark Oil change done');
 
   await fillFields({ Odometer: '4,760' });
@@ -86,7 +90,7 @@ test('Mark done asks before it saves a reading below the meter', async () => {
 });
 
 test('a confirmed lower reading becomes the meter', async () => {
-  await openMaintenance(RIG);
+  await openMaintenance(TRUCK_WITH_TASK);
   await pressButton('My rig');
   await pressButton('Update meter of Truck');
 
@@ -98,7 +102,7 @@ test('a confirmed lower reading becomes the meter', async () => {
 });
 
 test('deleting a task returns to the dashboard', async () => {
-  await openMaintenance({ ...RIG, serviceRecords: [buildServiceRecord()] });
+  await openMaintenance({ ...TRUCK_WITH_TASK, serviceRecords: [buildServiceRecord()] });
   await pressButton(/^Oil change/);
   await pressButton('Edit');
 
@@ -124,7 +128,7 @@ test('only the checked templates are added', async () => {
 
 test("the saved history holds only that vehicle's records", async () => {
   const { fileTransfer } = await openMaintenance({
-    ...RIG,
+    ...TRUCK_WITH_TASK,
     maintenanceTasks: [OIL_CHANGE, buildTask({ name: 'Seals' })],
     serviceRecords: [
       buildServiceRecord(),
@@ -144,10 +148,10 @@ test("the saved history holds only that vehicle's records", async () => {
 
 describe('reminders', () => {
   const getScheduledIds = ({ schedule }) => schedule.map(({ id }) => id);
-  const ENABLED = { ...RIG, reminderSettings: [{ id: 'singleton', isEnabled: true }] };
+  const ENABLED = { ...TRUCK_WITH_TASK, reminderSettings: [{ id: 'singleton', isEnabled: true }] };
 
   test('are scheduled only after the opt-in', async () => {
-    const { notifications } = await openMaintenance(RIG);
+    const { notifications } = await openMaintenance(TRUCK_WITH_TASK);
     expect(notifications.schedule).toEqual([]);
 
     await enableReminders();
@@ -193,7 +197,7 @@ describe('reminders', () => {
   });
 
   test('start when a refused permission is granted in the system settings', async () => {
-    const { notifications, appLifecycle } = await openMaintenance(RIG, (dependencies) => {
+    const { notifications, appLifecycle } = await openMaintenance(TRUCK_WITH_TASK, (dependencies) => {
       dependencies.notifications.isPermitted = false;
     });
     await enableReminders();
