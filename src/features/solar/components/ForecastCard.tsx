@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../lib/text';
+import { usePosition } from '../../../navigation/usePosition';
+import { useStaleFixAge } from '../../../navigation/useStaleFixAge';
 import { useAppSelector } from '../../../store/hooks';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { useFormatter } from '../../../ui/useFormatter';
-import { useStaleFixAge } from '../../campsites/useStaleFixAge';
 import { FORECAST_NIGHT_COUNT, type SolarAnalysis } from '../solarAnalysis';
 import { selectForecastDate, selectForecastLatitude } from '../solarSelectors';
 import type { SolarInputs } from '../solarSetup';
@@ -21,7 +22,7 @@ function ForecastAssumptions({ inputs }: { inputs: SolarInputs }): ReactNode {
   const formatter = useFormatter();
   const latitude = useAppSelector(selectForecastLatitude);
   const date = useAppSelector(selectForecastDate);
-  const staleFixAge = useStaleFixAge();
+  const staleFixAge = useStaleFixAge(usePosition());
   return (
     <Text variant="caption" color="textMuted">
       {joinDetails([
