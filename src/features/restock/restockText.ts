@@ -1,10 +1,10 @@
+import { formatNameList } from '../../lib/formatNameList';
 import type { Formatter } from '../../lib/formatter';
 import { joinDetails } from '../../lib/text';
+import { formatQuantity } from '../inventory/itemText';
 import type { RestockNeed } from './restockNeed';
 
-export function formatQuantity(quantity: number, unit: string, { formatNumber }: Formatter): string {
-  return `${formatNumber(quantity)} ${unit}`.trim();
-}
+const MAX_TASK_NAME_COUNT = 2;
 
 export function describeNeed(
   { item, isLow, isExpired, taskNames }: RestockNeed,
@@ -15,8 +15,7 @@ export function describeNeed(
   return joinDetails([
     isExpired && item.quantity > 0 ? `Replaces ${formatter.formatNumber(item.quantity)} expired` : stockText,
     isLow && !isExpired && item.quantity > 0 && 'Low',
-    taskNames.length > 0 &&
-      `For ${taskNames.slice(0, 2).join(', ')}${taskNames.length > 2 ? ' and more' : ''}`,
+    taskNames.length > 0 && `For ${formatNameList(taskNames, MAX_TASK_NAME_COUNT, formatter)}`,
   ]);
 }
 

@@ -1,9 +1,9 @@
 import type { DistanceUnit } from '../../lib/distance';
+import { formatNameList } from '../../lib/formatNameList';
 import type { Formatter } from '../../lib/formatter';
 import { countDaysBetween, type LocalDate } from '../../lib/localDate';
 import { joinDetails } from '../../lib/text';
-import type { Item } from '../inventory/item';
-import { formatQuantity } from '../restock/restockText';
+import { formatQuantity } from '../inventory/itemText';
 import { describeDepletionPeriod, describeRemedy } from '../solar/solarText';
 import {
   TRIP_SECTIONS,
@@ -56,12 +56,6 @@ function describeDueReason({ summary, reason }: TaskFinding, trip: Trip, formatt
   return `Due in ${formatter.formatNumber(remaining)} ${unit}, during the trip`;
 }
 
-function listItemNames(items: readonly Item[], { formatNumber }: Formatter): string {
-  const names = items.slice(0, MAX_LISTED_NAME_COUNT).map((item) => item.name);
-  const omittedCount = items.length - names.length;
-  return names.join(', ') + (omittedCount > 0 ? ` and ${formatNumber(omittedCount)} more` : '');
-}
-
 function describePowerRemedy(
   { remedies: [remedy], estimatedSunHours }: PowerFinding,
   formatter: Formatter,
@@ -91,7 +85,11 @@ export function describeFinding(
     case 'restock':
       return {
         title: `${formatter.formatCount(finding.items.length, 'item')} to restock`,
-        detail: listItemNames(finding.items, formatter),
+        detail: formatNameList(
+          finding.items.map((item) => item.name),
+          MAX_LISTED_NAME_COUNT,
+          formatter,
+        ),
       };
     case 'spare':
       return {

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { formatNameList } from '../../../lib/formatNameList';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { RowCard } from '../../../ui/Card';
@@ -12,14 +13,14 @@ const MAX_NAME_COUNT = 3;
 /** One row, so that the checklist itself stays in view however many tasks are overdue. */
 export function OverdueTasksNotice(): ReactNode {
   const navigation = useAppNavigation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const tasks = useAppSelector(selectTaskSummaries).flatMap(({ task, status }) =>
     status === 'overdue' ? [task] : [],
   );
   const [firstTask] = tasks;
   if (!firstTask) return null;
 
-  const names = tasks.slice(0, MAX_NAME_COUNT).map((task) => task.name);
+  const names = tasks.map((task) => task.name);
   const rowProps =
     tasks.length === 1
       ? {
@@ -28,8 +29,8 @@ export function OverdueTasksNotice(): ReactNode {
           onPress: () => navigation.navigate('TaskDetail', { taskId: firstTask.id }),
         }
       : {
-          title: `${formatNumber(tasks.length)} tasks overdue`,
-          detail: names.join(', ') + (tasks.length > names.length ? ' and more' : ''),
+          title: `${formatter.formatNumber(tasks.length)} tasks overdue`,
+          detail: formatNameList(names, MAX_NAME_COUNT, formatter),
           onPress: () => navigation.navigate('Maintenance'),
         };
   return (

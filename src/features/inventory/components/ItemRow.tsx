@@ -17,6 +17,7 @@ import { stepItemQuantity } from '../inventoryCommands';
 import { selectItemById } from '../inventorySelectors';
 import { quantityAdjustmentStarted } from '../inventorySlice';
 import { calculateExpiringSoonLimit, isExpired, isLowStock, type Item } from '../item';
+import { formatQuantity } from '../itemText';
 
 interface ItemRowProps {
   itemId: string;
@@ -48,7 +49,7 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const { system } = useDependencies();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { hasLargeText } = useTheme();
   const item = useAppSelector((state) => selectItemById(state, itemId));
   // The list's entries are deferred, so they can name an item that has just been deleted.
@@ -59,7 +60,9 @@ export const ItemRow = memo(function ItemRow({
     const outcome = await dispatch(stepItemQuantity({ itemId, delta }));
     if (!outcome.isCommitted || outcome.result === undefined) return;
     const lowSuffix = isLowStock({ ...item, quantity: outcome.result }) ? ', low' : '';
-    system.announceMessage(`${item.name}: ${formatNumber(outcome.result)} ${item.unit}`.trim() + lowSuffix);
+    system.announceMessage(
+      `${item.name}: ${formatQuantity(outcome.result, item.unit, formatter)}${lowSuffix}`,
+    );
   };
 
   const editQuantity = (): void => {
@@ -68,7 +71,8 @@ export const ItemRow = memo(function ItemRow({
   };
 
   const isLow = isLowStock(item);
-  const isStacked = hasLargeText || formatNumber(item.quantity).length > 7;
+  const quantityText = formatter.formatNumber(item.quantity);
+  const isStacked = hasLargeText || quantityText.length > 7;
   return (
     <CardRow
       isFirst={isFirst}
@@ -94,7 +98,7 @@ export const ItemRow = memo(function ItemRow({
       </Touchable>
       <Stepper
         name={item.name}
-        valueText={formatNumber(item.quantity)}
+        valueText={quantityText}
         unit={item.unit}
         onStep={stepQuantity}
         onEdit={editQuantity}

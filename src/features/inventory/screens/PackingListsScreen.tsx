@@ -17,12 +17,14 @@ import { useFormatter } from '../../../ui/useFormatter';
 import { addItems } from '../inventoryCommands';
 import { selectNormalizedItemNames } from '../inventorySelectors';
 import type { ItemValues } from '../item';
+import { formatQuantity } from '../itemText';
 import { PACKING_LISTS } from '../packingLists';
 
 export function PackingListsScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { formatCount } = useFormatter();
+  const formatter = useFormatter();
+  const { formatCount } = formatter;
   const storedNames = useAppSelector(selectNormalizedItemNames);
   const [packingList, setPackingList] = useState(PACKING_LISTS[0]!);
   const [selectedItems, setSelectedItems] = useState<ItemValues[]>([]);
@@ -54,7 +56,11 @@ export function PackingListsScreen(): ReactNode {
       <CheckboxRow
         key={item.name}
         title={item.name}
-        detail={item.unit === '' && item.quantity === 1 ? undefined : `${item.quantity} ${item.unit}`.trim()}
+        detail={
+          item.unit === '' && item.quantity === 1
+            ? undefined
+            : formatQuantity(item.quantity, item.unit, formatter)
+        }
         isChecked={selectedItems.includes(item)}
         onChange={(isChecked) =>
           setSelectedItems((items) =>

@@ -5,7 +5,8 @@ import { Text } from '../../../ui/Text';
 import { RADIUS, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormatter } from '../../../ui/useFormatter';
-import { describeNeed, formatQuantity } from '../restockText';
+import { formatQuantity } from '../../inventory/itemText';
+import { describeNeed } from '../restockText';
 import type { RestockRow } from '../useRestockRows';
 
 interface RestockRowViewProps {
