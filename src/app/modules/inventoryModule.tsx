@@ -23,7 +23,7 @@ function ItemEditRoute({ route }: RouteProps<'ItemEdit'>): ReactNode {
   const linkedTaskCount = useAppSelector((state) =>
     itemId === undefined ? 0 : selectSpareTaskCount(state, itemId),
   );
-  return <ItemEditScreen itemId={itemId} linkedTaskCount={linkedTaskCount} />;
+  return <ItemEditScreen key={itemId} itemId={itemId} linkedTaskCount={linkedTaskCount} />;
 }
 
 export const inventoryModule: FeatureModule<InventoryRoutes> = {

@@ -4,14 +4,19 @@ import { itemTable } from './inventoryTables';
 import type { ItemValues } from './item';
 import { addToItemQuantity, setItemsBin } from './itemRepository';
 
+/** Its result is the ids of the new items. */
 export const addItems = createCommand(
   'inventory/itemsAdded',
-  ({ transaction, timestamp, createId }, items: readonly ItemValues[]) =>
-    upsertRows(
-      transaction,
-      itemTable,
-      items.map((values) => ({ ...values, id: createId(), createdAt: timestamp, updatedAt: timestamp })),
-    ),
+  async ({ transaction, timestamp, createId }, valuesList: readonly ItemValues[]) => {
+    const items = valuesList.map((values) => ({
+      ...values,
+      id: createId(),
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    }));
+    await upsertRows(transaction, itemTable, items);
+    return items.map((item) => item.id);
+  },
 );
 
 export const updateItem = createCommand(

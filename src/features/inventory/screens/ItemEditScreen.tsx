@@ -2,22 +2,24 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'react-redux';
 import { pickChangedFields } from '../../../lib/collections';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/rootReducer';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button, ButtonRow } from '../../../ui/Button';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
 import { useZodForm } from '../../../ui/forms/useZodForm';
+import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { useConfirm } from '../../../ui/overlays/ConfirmProvider';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useFormatter } from '../../../ui/useFormatter';
 import { ItemFields } from '../components/ItemFields';
-import { addItems, deleteItem, updateItem } from '../inventoryCommands';
+import { deleteItem, updateItem } from '../inventoryCommands';
 import { selectItemById } from '../inventorySelectors';
 import { selectItemFilters } from '../inventorySlice';
+import { addAndListItems } from '../inventoryThunks';
 import type { ItemValues } from '../item';
 import { createItemFormSchema, NEW_ITEM_VALUES, toItemFormInput } from '../itemForm';
 
@@ -51,16 +53,22 @@ export function ItemEditScreen({ itemId, linkedTaskCount }: ItemEditScreenProps)
   const schema = useMemo(() => createItemFormSchema(decimalSeparator), [decimalSeparator]);
   const form = useZodForm(schema, toItemFormInput(initialValues, formatter));
   const submitForm = useFormSubmit(form);
-  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const [hasAddedItem, setHasAddedItem] = useState(false);
+  // An item that is deleted here stays on screen until the back transition ends.
+  const [isDeleting, setIsDeleting] = useState(false);
+  const isMissing = useAppSelector((state) => itemId !== undefined && !selectItemById(state, itemId));
+  const leaveScreen = useUnsavedChangesGuard(isDirty && !isMissing);
+  if (isMissing && !isDeleting) return <MissingRecordScreen recordName="item" />;
 
-  function saveItem(): Promise<void> {
+  async function saveItem(): Promise<void> {
+    // The blank form that follows "Save and add another" has nothing to save.
+    if (hasAddedItem && !isDirty) return leaveScreen();
     return submitForm(async (values) => {
       // Only edited fields are written, because another tab can change the quantity while this form is open.
-      const command =
-        itemId === undefined
-          ? addItems([values])
-          : updateItem({ itemId, changes: pickChangedFields(initialValues, values) });
-      const { isCommitted } = await dispatch(command);
+      const { isCommitted } = await (itemId === undefined
+        ? dispatch(addAndListItems([values]))
+        : dispatch(updateItem({ itemId, changes: pickChangedFields(initialValues, values) })));
       if (isCommitted) leaveScreen();
       return isCommitted;
     });
@@ -68,11 +76,12 @@ export function ItemEditScreen({ itemId, linkedTaskCount }: ItemEditScreenProps)
 
   function saveAndAddAnother(): Promise<void> {
     return submitForm(async (values) => {
-      const { isCommitted } = await dispatch(addItems([values]));
+      const { isCommitted } = await dispatch(addAndListItems([values]));
       if (!isCommitted) return false;
       form.reset(
         toItemFormInput({ ...NEW_ITEM_VALUES, category: values.category, binId: values.binId }, formatter),
       );
+      setHasAddedItem(true);
       showToast({ message: `Added ${values.name}` });
       return true;
     });
@@ -89,7 +98,10 @@ export function ItemEditScreen({ itemId, linkedTaskCount }: ItemEditScreenProps)
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await dispatch(deleteItem(deletedItemId))).isCommitted) leaveScreen();
+    if (!isConfirmed) return;
+    setIsDeleting(true);
+    if ((await dispatch(deleteItem(deletedItemId))).isCommitted) leaveScreen();
+    else setIsDeleting(false);
   }
 
   const footer = (

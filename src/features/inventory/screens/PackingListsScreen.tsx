@@ -14,8 +14,8 @@ import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { useFormatter } from '../../../ui/useFormatter';
-import { addItems } from '../inventoryCommands';
 import { selectNormalizedItemNames } from '../inventorySelectors';
+import { addAndListItems } from '../inventoryThunks';
 import type { ItemValues } from '../item';
 import { formatQuantity } from '../itemText';
 import { PACKING_LISTS } from '../packingLists';
@@ -41,7 +41,7 @@ export function PackingListsScreen(): ReactNode {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     const { isCommitted } = await dispatch(
-      addItems(selectedItems.map((item) => (isShoppingList ? { ...item, quantity: 0 } : item))),
+      addAndListItems(selectedItems.map((item) => (isShoppingList ? { ...item, quantity: 0 } : item))),
     );
     isSavingRef.current = isCommitted;
     if (!isCommitted) return;

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { METRIC_LOCALE } from '../../../../dev/fakes/locales';
 import { buildItem } from '../../../../test/builders/buildItem';
-import { fillFields, pressButton, pressControl } from '../../../../test/support/interactions';
+import { buildTrip } from '../../../../test/builders/buildTrip';
+import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
 function queryItems(dependencies, columns) {
@@ -129,6 +130,31 @@ describe('item form', () => {
     await pressButton('Save and add another');
 
     expect(queryItems(dependencies, 'name')).toEqual([{ name: 'Fuses' }]);
+  });
+
+  test('Save on the blank form after Save and add another returns to the list', async () => {
+    await renderApp();
+    await pressButton('Add item');
+    await fillFields({ Name: 'Fuses' });
+    await pressButton('Save and add another');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Increase Fuses' })).toBeOnTheScreen();
+  });
+
+  test('shows the missing state for an item that is deleted in another tab', async () => {
+    await renderApp({ items: [buildItem({ expiry: '2027-05-21' })], trip: [buildTrip()] });
+    await pressButton(/^Rice/);
+    await openTab('Tools');
+    await pressButton(/^Trip check/);
+    await pressButton(/^Rice/);
+    await pressButton('Delete item');
+    await pressButton('Delete');
+
+    await openTab('Inventory');
+
+    expect(await screen.findByText('This item is gone')).toBeOnTheScreen();
   });
 
   test('shows a notice for a duplicate name', async () => {
