@@ -13,7 +13,7 @@ export const solarModule: FeatureModule<SolarRoutes> = {
     SolarBattery: ({ route }) => <BatteryScreen isFirstSetup={route.params?.isFirstSetup} />,
     SolarPanels: ({ route }) => <PanelsScreen isFirstSetup={route.params?.isFirstSetup} />,
     SolarLoads: ({ route }) => <LoadsScreen isFirstSetup={route.params?.isFirstSetup} />,
-    SolarLoadEdit: ({ route }) => <LoadEditScreen loadId={route.params?.loadId} />,
+    SolarLoadEdit: ({ route }) => <LoadEditScreen key={route.params?.loadId} loadId={route.params?.loadId} />,
     SolarProfiles: ProfilesScreen,
   },
 };

@@ -52,11 +52,16 @@ export function useSolarInputsForm(): SolarInputsForm {
         reset(toInputsFormInput(inputs, formatter));
       }
 
+      let previousName: NumberInputName | undefined;
       return subscribe({
         formState: { values: true },
         callback({ name: changedName, type, values }) {
           if (type !== 'change') return;
           const name = changedName as NumberInputName;
+          // A change of another field starts a new edit, so the earlier edits become the fallback.
+          if (name !== previousName) fallbackInputsRef.current = selectSolarInputs(store.getState());
+          previousName = name;
+
           const { success, data } = fieldSchemas[name].safeParse(values[name]);
           const fallbackInputs = fallbackInputsRef.current;
           const changes: Partial<SolarInputs> = { [name]: success ? data : fallbackInputs[name] };

@@ -37,7 +37,9 @@ export function LoadEditScreen({ loadId }: { loadId?: string }): ReactNode {
     initialLoad ? toLoadFormInput(initialLoad, formatter) : NEW_LOAD_FORM_INPUT,
   );
   const submitForm = useFormSubmit(form);
-  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const [hasAddedLoad, setHasAddedLoad] = useState(false);
+  const leaveScreen = useUnsavedChangesGuard(isDirty);
 
   function saveLoad(onSaved: (name: string) => void): Promise<void> {
     return submitForm(async (values) => {
@@ -53,8 +55,15 @@ export function LoadEditScreen({ loadId }: { loadId?: string }): ReactNode {
     });
   }
 
+  async function saveAndLeave(): Promise<void> {
+    // The blank form that follows "Save and add another" has nothing to save.
+    if (hasAddedLoad && !isDirty) leaveScreen();
+    else await saveLoad(() => leaveScreen());
+  }
+
   function startNextLoad(savedName: string): void {
     form.reset(NEW_LOAD_FORM_INPUT);
+    setHasAddedLoad(true);
     showToast({ message: `Added ${savedName}` });
   }
 
@@ -73,7 +82,7 @@ export function LoadEditScreen({ loadId }: { loadId?: string }): ReactNode {
       {!initialLoad && (
         <Button label="Save and add another" variant="secondary" onPress={() => saveLoad(startNextLoad)} />
       )}
-      <Button label="Save" onPress={() => saveLoad(() => leaveScreen())} />
+      <Button label="Save" onPress={saveAndLeave} />
     </ButtonRow>
   );
   return (

@@ -42,6 +42,17 @@ describe('inputs', () => {
     );
   });
 
+  test('an invalid value restores the value of the previous edit', async () => {
+    const databaseFile = await openSolarRow('Battery');
+    await fillFields({ 'Battery capacity': '200', 'Usable depth of discharge': '80' });
+    await screen.findByText('10.7 days');
+
+    await fillFields({ 'Battery capacity': '' });
+
+    await screen.findByText('No result');
+    expect(databaseFile.query('SELECT battery_ah FROM solar_draft')).toEqual([{ battery_ah: 200 }]);
+  });
+
   test('a battery preset sets the depth of discharge', async () => {
     await openSolarRow('Battery');
 
@@ -88,6 +99,17 @@ describe('sun hours estimate', () => {
 });
 
 describe('loads', () => {
+  test('Save on the blank form after Save and add another returns to the list', async () => {
+    await openSolarRow('Loads');
+    await pressButton('Add load');
+    await fillFields({ 'Device name': 'Radio', Watts: '5', 'Hours per day': '2' });
+    await pressButton('Save and add another');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Edit Radio' })).toBeOnTheScreen();
+  });
+
   test('switching a load off removes it from the result', async () => {
     await openSolarRow('Loads');
 
