@@ -35,16 +35,17 @@ export function getRestockNeed(
   const isLow = isLowStock(item);
   const hasExpired = isExpired(item, currentDate);
   const usableQuantity = hasExpired ? 0 : item.quantity;
-  const isShort = demand !== undefined && demand.quantity > usableQuantity;
+  const isShort = demand !== undefined && roundToDecimals(demand.quantity - usableQuantity, 3) > 0;
   if (!isLow && !hasExpired && !isShort) return null;
 
-  const quantityAboveThreshold = Math.floor(item.lowThreshold - usableQuantity) + 1;
+  const quantityAboveThreshold = Math.floor(roundToDecimals(item.lowThreshold - usableQuantity, 3)) + 1;
   const quantityToTarget = (item.restockQuantity ?? item.quantity) - usableQuantity;
   const quantityForTasks = (demand?.quantity ?? 0) - usableQuantity;
+  const isTargetAboveThreshold = item.restockQuantity !== null && item.restockQuantity > item.lowThreshold;
   const suggestedQuantity = Math.max(
     quantityToTarget,
     quantityForTasks,
-    item.restockQuantity === null || quantityToTarget <= 0 ? quantityAboveThreshold : 0,
+    isTargetAboveThreshold ? 0 : quantityAboveThreshold,
   );
   return {
     item,

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectItemIndex } from '../inventory/inventorySelectors';
 import { recordPurchase, undoPurchase } from './restockCommands';
@@ -18,51 +18,52 @@ interface RestockRows {
   setSuggestedQuantity: (need: RestockNeed, quantity: number) => void;
 }
 
-/** The derived needs, merged with the rows that the user has touched, which keep their position on this screen. */
+/** The derived needs, merged with the rows that the user has checked, which keep their position on this screen. */
 export function useRestockRows(): RestockRows {
   const dispatch = useAppDispatch();
   const index = useAppSelector(selectItemIndex);
   const needs = useAppSelector(selectRestockNeeds);
-  const [touchedRows, setTouchedRows] = useState<ReadonlyMap<string, RestockRow>>(new Map());
+  const [retainedRows, setRetainedRows] = useState<ReadonlyMap<string, RestockRow | undefined>>(new Map());
+  const [editedQuantities, setEditedQuantities] = useState<ReadonlyMap<string, number>>(new Map());
   const pendingItemIdsRef = useRef(new Set<string>());
 
   const rows = useMemo(() => {
     const needsByItemId = new Map(needs.map((need) => [need.item.id, need]));
-    return index
-      .filter(({ id }) => touchedRows.has(id) || needsByItemId.has(id))
-      .map(({ id }) => touchedRows.get(id) ?? { need: needsByItemId.get(id)! });
-  }, [index, needs, touchedRows]);
+    const listedEntries = index.filter(({ id }) => retainedRows.get(id) || needsByItemId.has(id));
+    return listedEntries.map(({ id }): RestockRow => {
+      const retainedRow = retainedRows.get(id);
+      if (retainedRow) return retainedRow;
+      const need = needsByItemId.get(id)!;
+      return { need: { ...need, suggestedQuantity: editedQuantities.get(id) ?? need.suggestedQuantity } };
+    });
+  }, [index, needs, retainedRows, editedQuantities]);
 
-  const setRow = useCallback(
-    (row: RestockRow) => setTouchedRows((previousRows) => new Map(previousRows).set(row.need.item.id, row)),
-    [],
-  );
+  async function togglePurchase({ need, purchase }: RestockRow): Promise<boolean> {
+    const itemId = need.item.id;
+    const setRetainedRow = (row?: RestockRow): void =>
+      setRetainedRows((previousRows) => new Map(previousRows).set(itemId, row));
 
-  const togglePurchase = useCallback(
-    async ({ need, purchase }: RestockRow) => {
-      const itemId = need.item.id;
-      if (pendingItemIdsRef.current.has(itemId)) return false;
-      pendingItemIdsRef.current.add(itemId);
-      try {
-        if (purchase) {
-          if ((await dispatch(undoPurchase(purchase))).isCommitted) setRow({ need });
-          return false;
-        }
-        // Set before the commit removes the need, so that the row is never missing for a frame.
-        setRow({ need });
-        const outcome = await dispatch(recordPurchase({ itemId, quantity: need.suggestedQuantity }));
-        if (outcome.isCommitted) setRow({ need, purchase: outcome.result });
-        return outcome.isCommitted;
-      } finally {
-        pendingItemIdsRef.current.delete(itemId);
+    if (pendingItemIdsRef.current.has(itemId)) return false;
+    pendingItemIdsRef.current.add(itemId);
+    try {
+      if (purchase) {
+        if ((await dispatch(undoPurchase(purchase))).isCommitted) setRetainedRow(undefined);
+        return false;
       }
-    },
-    [dispatch, setRow],
-  );
+      // Set before the commit removes the need, so that the row is never missing for a frame.
+      setRetainedRow({ need });
+      const outcome = await dispatch(recordPurchase({ itemId, quantity: need.suggestedQuantity }));
+      setRetainedRow(outcome.isCommitted ? { need, purchase: outcome.result } : undefined);
+      return outcome.isCommitted;
+    } finally {
+      pendingItemIdsRef.current.delete(itemId);
+    }
+  }
 
   return {
     rows,
     togglePurchase,
-    setSuggestedQuantity: (need, suggestedQuantity) => setRow({ need: { ...need, suggestedQuantity } }),
+    setSuggestedQuantity: (need, quantity) =>
+      setEditedQuantities((quantities) => new Map(quantities).set(need.item.id, quantity)),
   };
 }

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../../test/builders/buildItem';
 import { buildTask } from '../../../../test/builders/buildTask';
-import { fillFields, pressButton, pressControl } from '../../../../test/support/interactions';
+import { buildTrip } from '../../../../test/builders/buildTrip';
+import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const LOW_COFFEE = buildItem({
@@ -47,6 +48,21 @@ test('records an edited quantity', async () => {
   await pressControl('checkbox', /^Coffee/);
 
   expect(queryStock()).toEqual([{ quantity: 6, expiry: null }]);
+});
+
+test('drops a row with an edited quantity when the item is bought in another tab', async () => {
+  await openRestockList({ items: [LOW_COFFEE], trip: [buildTrip()] });
+  await pressButton('Buy 2 bags of Coffee');
+  await fillFields({ 'Quantity to buy': '5' });
+  await pressButton('Save');
+  await openTab('Tools');
+  await pressButton(/^Trip check/);
+  await pressButton(/^1 item to restock/);
+  await pressControl('checkbox', /^Coffee/);
+
+  await openTab('Inventory');
+
+  expect(await screen.findByText('Fully stocked')).toBeOnTheScreen();
 });
 
 async function replaceExpiredMilk() {
