@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../navigation/useNow';
 import type { CommandOutcome } from '../../../store/createCommand';
@@ -45,6 +45,7 @@ export function ChecklistItems({ checklistId, items, onReset, onComplete }: Chec
   const navigation = useAppNavigation();
   const { formatAge } = useFormatter();
   const staleCheckAgeMs = getStaleCheckAgeMs(items, useNow());
+  const pendingItemIdsRef = useRef(new Set<string>());
 
   const handleOutcome = useCallback(
     (outcome: CommandOutcome<Completion | null>) => {
@@ -53,7 +54,13 @@ export function ChecklistItems({ checklistId, items, onReset, onComplete }: Chec
     [onComplete],
   );
   const changeItem = useCallback(
-    (itemId: string, checked: boolean) => dispatch(setItemChecked({ itemId, checked })).then(handleOutcome),
+    async (itemId: string, checked: boolean) => {
+      // The final check clears all checks, so a repeated command would check the item for the next run.
+      if (pendingItemIdsRef.current.has(itemId)) return;
+      pendingItemIdsRef.current.add(itemId);
+      handleOutcome(await dispatch(setItemChecked({ itemId, checked })));
+      pendingItemIdsRef.current.delete(itemId);
+    },
     [dispatch, handleOutcome],
   );
 

@@ -9,6 +9,7 @@ import { CardRow } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
+import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -19,11 +20,12 @@ export function ChecklistHistoryScreen({ route, navigation }: RouteProps<'Checkl
   const { formatCount, formatFullDate, formatTime } = useFormatter();
   const checklist = useAppSelector((state) => selectChecklistById(state, route.params.checklistId));
   const runs = useAppSelector((state) => selectChecklistRuns(state, route.params.checklistId));
+  if (!checklist) return <MissingRecordScreen recordName="list" />;
 
   return (
     <Screen
       title="History"
-      subtitle={joinDetails([checklist?.name, runs.length > 0 && `done ${formatCount(runs.length, 'time')}`])}
+      subtitle={joinDetails([checklist.name, runs.length > 0 && `done ${formatCount(runs.length, 'time')}`])}
     >
       {runs.length === 0 ? (
         <ScrollArea>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { buildTask } from '../../../../test/builders/buildTask';
 import { buildVisit } from '../../../../test/builders/buildVisit';
@@ -28,6 +28,21 @@ test('offers Finish when a delete leaves every item checked', async () => {
   await pressButton('Finish');
 
   expect(await screen.findByText('Ready for departure')).toBeOnTheScreen();
+});
+
+test('a repeated press of the final item during its write leaves no check for the next run', async () => {
+  const { dependencies } = await openChecklist();
+  await checkItems('Gas off', 'Jacks up');
+  const finalItem = screen.getByRole('checkbox', { name: 'Hitch secure' });
+
+  // fireEvent would wait for the first write before the second press.
+  await act(async () => {
+    finalItem.props.onClick();
+    finalItem.props.onClick();
+  });
+
+  await screen.findByText('Ready for departure');
+  expect(dependencies.databaseFile.query('SELECT id FROM checklist_items WHERE checked')).toEqual([]);
 });
 
 test('shows the time of the last run after the screen was left', async () => {
