@@ -7,6 +7,8 @@ const COORDINATE_PATTERNS = [
   /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   /[?&]mlat=([^&#]+).*&mlon=([^&#]+)/,
   /[?&](?:coordinate|destination|daddr)=([^&#(]+)/,
+  // In an Apple link with `ll`, `q` is the label of the marker.
+  /maps\.apple\.com.*[?&]ll=([^&#]+)/,
   /[?&](?:q|query)=(?:loc:)?([^&#(]+)/,
   /\/maps\/(?:place|search)\/([^/?]+)/,
   /\/maps\/dir\/(?:[^/@?]*\/)*([^/@?]+)/,

@@ -48,6 +48,7 @@ test.each([
   'https://www.google.com/maps/dir/40.1,-111.1/38.57,-109.55/@39.3,-110.3,8z',
   'maps.google.com/?q=38.57,+-109.55',
   'Our camp https://maps.apple.com/?ll=38.57,-109.55&q=Dropped%20Pin',
+  'https://maps.apple.com/?q=12/14&ll=38.57,-109.55',
   'https://maps.apple.com/place?coordinate=38.57,-109.55&name=Camp',
   'https://www.openstreetmap.org/#map=15/38.57/-109.55',
   'https://www.openstreetmap.org/?mlat=38.57&mlon=-109.55#map=12/38.1/-109.1',
