@@ -8,13 +8,13 @@ import { parseBackup } from '../src/features/backup/parseBackup';
 import { CONVENTION_OPTIONS } from '../src/features/fileImport/convert/inferConventions';
 import type { ImportFormat } from '../src/features/fileImport/importFormat';
 import { ITEM_FORMAT } from '../src/features/fileImport/itemFormat';
-import { SITE_FORMAT } from '../src/features/fileImport/siteFormat';
+import { CAMPSITE_FORMAT } from '../src/features/fileImport/campsiteFormat';
 import { parseImportFile } from './parseImportFile';
 
 const USAGE = `Usage: npm run -s parse-file -- <sites|items|backup> FILE [--encoding NAME]
   [--coordinate-order latFirst|lonFirst] [--date-order monthFirst|dayFirst] [--decimal-mark point|comma]`;
 
-const FORMATS: Record<'sites' | 'items', ImportFormat> = { sites: SITE_FORMAT, items: ITEM_FORMAT };
+const FORMATS: Record<'sites' | 'items', ImportFormat> = { sites: CAMPSITE_FORMAT, items: ITEM_FORMAT };
 
 const argumentsSchema = z.object({
   positionals: z.tuple([z.enum(['sites', 'items', 'backup']), z.string()]),

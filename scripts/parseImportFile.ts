@@ -4,7 +4,7 @@ import type { Conventions, ImportFormat } from '../src/features/fileImport/impor
 import { readSourceTable } from '../src/features/fileImport/read/readSourceTable';
 import {
   ANSWER_LABELS,
-  describeColumnDoubt,
+  describeColumnWarning,
   describeRowNumber,
   QUESTION_TITLES,
 } from '../src/features/fileImport/reviewMessages';
@@ -28,8 +28,8 @@ export async function parseImportFile<Values>(
 ): Promise<ParseResult<Values>> {
   try {
     const table = await readSourceTable(format, bytes, encoding ?? null, ignoreProgress);
-    const columnDoubt = describeColumnDoubt(format, table);
-    if (columnDoubt) return { errorMessage: `Check the columns. ${columnDoubt}` };
+    const columnWarning = describeColumnWarning(format, table);
+    if (columnWarning) return { errorMessage: `Check the columns. ${columnWarning}` };
 
     const { records, skipped, questions } = await convertTable(format, table, answers, ignoreProgress);
     const question = questions.find(({ name }) => answers[name] === undefined);

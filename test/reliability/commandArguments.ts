@@ -35,7 +35,7 @@ export const ARGUMENT_FACTORIES = {
   },
   'features/backup/restoreCommands': { replaceAllData: () => BACKUP_RECORDS },
   'features/fileImport/fileImportCommands': {
-    importSites: createImportOf('campsites'),
+    importCampsites: createImportOf('campsites'),
     importItems: createImportOf('items'),
   },
   'features/inventory/inventoryCommands': {

@@ -1,10 +1,10 @@
 import { parseImportFile } from '../../scripts/parseImportFile';
 import { ITEM_FORMAT } from '../../src/features/fileImport/itemFormat';
-import { SITE_FORMAT } from '../../src/features/fileImport/siteFormat';
+import { CAMPSITE_FORMAT } from '../../src/features/fileImport/campsiteFormat';
 
 /** `content` is a string, which is encoded as UTF-8, or bytes. */
-export function parseSites(content, options = undefined) {
-  return parseImportFile(SITE_FORMAT, Buffer.from(content), options);
+export function parseCampsites(content, options = undefined) {
+  return parseImportFile(CAMPSITE_FORMAT, Buffer.from(content), options);
 }
 
 export function parseItems(content, options = undefined) {

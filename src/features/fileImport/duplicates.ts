@@ -1,7 +1,7 @@
 import type { ImportFormat } from './importFormat';
 
 /** Returns a predicate that is true for a record that duplicates one of `storedRecords`. */
-export function createDuplicateTest<Values>(
+export function createDuplicatePredicate<Values>(
   format: ImportFormat<Values>,
   storedRecords: readonly Values[],
 ): (record: Values) => boolean {

@@ -2,9 +2,9 @@ import { parseXml } from '@rgrove/parse-xml';
 import fc from 'fast-check';
 import { buildCampsite } from '../../../test/builders/buildCampsite';
 import { buildItem } from '../../../test/builders/buildItem';
-import { parseItems, parseSites } from '../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
 import { ITEM_CATEGORIES } from '../inventory/item';
-import { createItemsCsvFile, createSitesCsvFile, createSitesGpxFile } from './exportFiles';
+import { createItemsCsvFile, createCampsitesCsvFile, createCampsitesGpxFile } from './exportFiles';
 
 const PROPERTY_OPTIONS = { seed: 20270514, numRuns: 200 };
 const EXPORT_DATE = '2027-05-14';
@@ -46,7 +46,7 @@ const line = createText(SYNTAX_FRAGMENTS, 4);
 const notes = fc.option(createText([...SYNTAX_FRAGMENTS, '\n'], 10));
 const quantity = fc.oneof(createDecimal(0, 1_000_000, 0), createDecimal(0, 999, 3));
 
-const site = fc.record(
+const campsite = fc.record(
   {
     name: line,
     lat: createDecimal(-90, 90, 7),
@@ -86,8 +86,8 @@ function serializeUnordered(records) {
 }
 
 test.each([
-  ['sites as GPX', site, createSitesGpxFile, parseSites],
-  ['sites as CSV', site, createSitesCsvFile, parseSites],
+  ['campsites as GPX', campsite, createCampsitesGpxFile, parseCampsites],
+  ['campsites as CSV', campsite, createCampsitesCsvFile, parseCampsites],
   ['items as CSV', item, createItemsCsvFile, parseItems],
 ])('exporting and importing %s returns the same records', async (_title, record, createFile, parse) => {
   const property = fc.asyncProperty(fc.array(record, { minLength: 1 }), async (records) => {
@@ -98,7 +98,7 @@ test.each([
 });
 
 test('writes a formula-like name as text and a negative coordinate as a number', () => {
-  const { text } = createSitesCsvFile(
+  const { text } = createCampsitesCsvFile(
     [buildCampsite({ name: '=SUM(A1)', lat: -33.5, lon: -70.25 })],
     EXPORT_DATE,
   );
@@ -106,7 +106,7 @@ test('writes a formula-like name as text and a negative coordinate as a number',
 });
 
 test('writes well-formed GPX for text with markup and control characters', () => {
-  const { text } = createSitesGpxFile([buildCampsite({ name: '</name>\u0007&' })], EXPORT_DATE);
+  const { text } = createCampsitesGpxFile([buildCampsite({ name: '</name>\u0007&' })], EXPORT_DATE);
   expect(parseXml(text).root.text).toContain('</name>&');
 });
 

@@ -8,7 +8,7 @@ import type { ItemValues } from '../inventory/item';
 import type { ImportField, ImportFormat } from './importFormat';
 import { ITEM_FORMAT } from './itemFormat';
 import { EXTENSION_ELEMENT, EXTENSION_FIELDS } from './read/readWaypoints';
-import { SITE_FORMAT } from './siteFormat';
+import { CAMPSITE_FORMAT } from './campsiteFormat';
 
 type FieldValue = string | number | boolean | null;
 type ExportRecord = { name: string } & Partial<Record<ImportField, FieldValue>>;
@@ -48,8 +48,11 @@ export function createItemsCsvFile(items: readonly ItemValues[], currentDate: Lo
   return createCsvFile(ITEM_FORMAT, items, `inventory-${currentDate}.csv`);
 }
 
-export function createSitesCsvFile(sites: readonly CampsiteValues[], currentDate: LocalDate): TextFile {
-  return createCsvFile(SITE_FORMAT, sites, `campsites-${currentDate}.csv`);
+export function createCampsitesCsvFile(
+  campsites: readonly CampsiteValues[],
+  currentDate: LocalDate,
+): TextFile {
+  return createCsvFile(CAMPSITE_FORMAT, campsites, `campsites-${currentDate}.csv`);
 }
 
 function escapeXml(text: string): string {
@@ -61,24 +64,27 @@ function formatDegrees(degrees: number): string {
   return String(degrees).includes('e') ? degrees.toFixed(20) : String(degrees);
 }
 
-function formatWaypoint(site: CampsiteValues): string {
-  const attributes = EXTENSION_FIELDS.filter((field) => site[field] !== null).map(
-    (field) => `${field}="${site[field]}"`,
+function formatWaypoint(campsite: CampsiteValues): string {
+  const attributes = EXTENSION_FIELDS.filter((field) => campsite[field] !== null).map(
+    (field) => `${field}="${campsite[field]}"`,
   );
   return [
-    `  <wpt lat="${formatDegrees(site.lat)}" lon="${formatDegrees(site.lon)}">`,
-    `    <name>${escapeXml(site.name)}</name>`,
-    ...(site.notes ? [`    <desc>${escapeXml(site.notes)}</desc>`] : []),
+    `  <wpt lat="${formatDegrees(campsite.lat)}" lon="${formatDegrees(campsite.lon)}">`,
+    `    <name>${escapeXml(campsite.name)}</name>`,
+    ...(campsite.notes ? [`    <desc>${escapeXml(campsite.notes)}</desc>`] : []),
     '    <sym>Campground</sym>',
     `    <extensions><app:${EXTENSION_ELEMENT} ${attributes.join(' ')}/></extensions>`,
     '  </wpt>',
   ].join('\n');
 }
 
-export function createSitesGpxFile(sites: readonly CampsiteValues[], currentDate: LocalDate): TextFile {
+export function createCampsitesGpxFile(
+  campsites: readonly CampsiteValues[],
+  currentDate: LocalDate,
+): TextFile {
   return {
     fileName: `campsites-${currentDate}.gpx`,
     mimeType: 'application/gpx+xml',
-    text: [GPX_START, ...sortByName(sites).map(formatWaypoint), '</gpx>\n'].join('\n'),
+    text: [GPX_START, ...sortByName(campsites).map(formatWaypoint), '</gpx>\n'].join('\n'),
   };
 }

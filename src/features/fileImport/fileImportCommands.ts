@@ -4,10 +4,10 @@ import { createCommand, type CommandOutcome } from '../../store/createCommand';
 import type { AppThunk } from '../../store/thunk';
 import { campsiteTable } from '../campsites/campsitesTables';
 import { itemTable } from '../inventory/inventoryTables';
-import { createDuplicateTest } from './duplicates';
+import { createDuplicatePredicate } from './duplicates';
 import type { ImportFormat } from './importFormat';
 import { ITEM_FORMAT } from './itemFormat';
-import { SITE_FORMAT } from './siteFormat';
+import { CAMPSITE_FORMAT } from './campsiteFormat';
 
 const BATCH_SIZE = 500;
 
@@ -30,7 +30,7 @@ function createImportCommand<Values, TableRow extends Row & Values>(
     `fileImport/${format.kind}Imported`,
     async ({ transaction, createId, timestamp }, { records, onProgress }: ImportRequest<Values>) => {
       // The review can be stale: another import may have committed since it was shown.
-      const isDuplicate = createDuplicateTest(format, await findRows(transaction, table));
+      const isDuplicate = createDuplicatePredicate(format, await findRows(transaction, table));
       const newRecords = records.filter((record) => !isDuplicate(record));
       for (let startIndex = 0; startIndex < newRecords.length; startIndex += BATCH_SIZE) {
         const batch = newRecords.slice(startIndex, startIndex + BATCH_SIZE);
@@ -46,11 +46,15 @@ function createImportCommand<Values, TableRow extends Row & Values>(
   );
 }
 
-export const importSites = createImportCommand(SITE_FORMAT, campsiteTable, (values, id, timestamp) => ({
-  ...values,
-  id,
-  createdAt: timestamp,
-}));
+export const importCampsites = createImportCommand(
+  CAMPSITE_FORMAT,
+  campsiteTable,
+  (values, id, timestamp) => ({
+    ...values,
+    id,
+    createdAt: timestamp,
+  }),
+);
 
 export const importItems = createImportCommand(ITEM_FORMAT, itemTable, (values, id, timestamp) => ({
   ...values,

@@ -1,32 +1,32 @@
 import { buildCampsite } from '../../../test/builders/buildCampsite';
 import { buildItem } from '../../../test/builders/buildItem';
 import { createTestStore } from '../../../test/support/createTestStore';
-import { parseItems, parseSites } from '../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
 import { selectCampsites } from '../campsites/campsitesSelectors';
-import { importItems, importSites } from './fileImportCommands';
+import { importItems, importCampsites } from './fileImportCommands';
 import { runImport } from './fileImportThunks';
 
 const LONG_CSV = `Name,Lat,Lon\n${Array.from({ length: 1200 }, (_, index) => `Site ${index},38.5,-109.5`).join('\n')}`;
 
-async function importSitesCsv(store, csv, onProgress = () => {}) {
-  const { records } = await parseSites(csv);
-  return store.dispatch(runImport(importSites, { records, onProgress }));
+async function importCampsitesCsv(store, csv, onProgress = () => {}) {
+  const { records } = await parseCampsites(csv);
+  return store.dispatch(runImport(importCampsites, { records, onProgress }));
 }
 
-test('adds sites beside the stored ones, without visits', async () => {
+test('adds campsites beside the stored ones, without visits', async () => {
   const { store, dependencies } = await createTestStore({ campsites: [buildCampsite({ name: 'Stored' })] });
 
-  await importSitesCsv(store, 'Name,Lat,Lon\nMesa,38.5,-109.5');
+  await importCampsitesCsv(store, 'Name,Lat,Lon\nMesa,38.5,-109.5');
 
-  expect(selectCampsites(store.getState()).map((site) => site.name)).toEqual(['Stored', 'Mesa']);
+  expect(selectCampsites(store.getState()).map((campsite) => campsite.name)).toEqual(['Stored', 'Mesa']);
   expect(dependencies.databaseFile.query('SELECT * FROM visits')).toEqual([]);
 });
 
 test('adds nothing on a second import', async () => {
   const { store } = await createTestStore();
-  await importSitesCsv(store, LONG_CSV);
+  await importCampsitesCsv(store, LONG_CSV);
 
-  expect(await importSitesCsv(store, LONG_CSV)).toEqual({ status: 'imported', recordCount: 0 });
+  expect(await importCampsitesCsv(store, LONG_CSV)).toEqual({ status: 'imported', recordCount: 0 });
 });
 
 test.each([
@@ -38,7 +38,7 @@ test.each([
     campsites: [buildCampsite({ name: 'Mesa', lat: 38.5, lon: -109.5 })],
   });
 
-  expect(await importSitesCsv(store, `Name,Lat,Lon\n${row}`)).toMatchObject({ recordCount });
+  expect(await importCampsitesCsv(store, `Name,Lat,Lon\n${row}`)).toMatchObject({ recordCount });
 });
 
 test.each([
@@ -58,7 +58,7 @@ test('reports progress after each batch', async () => {
   const { store } = await createTestStore();
   const onProgress = jest.fn();
 
-  await importSitesCsv(store, LONG_CSV, onProgress);
+  await importCampsitesCsv(store, LONG_CSV, onProgress);
 
   expect(onProgress.mock.calls).toEqual([[500 / 1200], [1000 / 1200], [1]]);
 });
@@ -70,7 +70,7 @@ test('stores nothing when the last batch fails', async () => {
     if (sql.startsWith('INSERT INTO campsites') && ++insertCount === 3) throw new Error('SQLITE_FULL');
   };
 
-  expect(await importSitesCsv(store, LONG_CSV)).toEqual({ status: 'commitFailed' });
+  expect(await importCampsitesCsv(store, LONG_CSV)).toEqual({ status: 'commitFailed' });
   expect(dependencies.databaseFile.query('SELECT * FROM campsites')).toEqual([]);
 });
 
@@ -78,6 +78,6 @@ test('does not start when the snapshot fails', async () => {
   const { store, dependencies } = await createTestStore();
   dependencies.snapshotDirectory.writeFile = () => Promise.reject(new Error('ENOSPC'));
 
-  expect(await importSitesCsv(store, LONG_CSV)).toEqual({ status: 'snapshotFailed' });
+  expect(await importCampsitesCsv(store, LONG_CSV)).toEqual({ status: 'snapshotFailed' });
   expect(selectCampsites(store.getState())).toEqual([]);
 });

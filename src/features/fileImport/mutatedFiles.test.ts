@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { createTestStore } from '../../../test/support/createTestStore';
-import { parseItems, parseSites } from '../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
 import { campsiteTable } from '../campsites/campsitesTables';
 import { itemTable } from '../inventory/inventoryTables';
-import { importItems, importSites } from './fileImportCommands';
+import { importItems, importCampsites } from './fileImportCommands';
 
 const SEED = 20270514;
 const FILE_COUNT_PER_SAMPLE = 300;
@@ -17,7 +17,7 @@ const KML = `<kml><Document><Placemark><name>Cañon</name><description><![CDATA[
 <Point><coordinates>-109.55,38.57,0</coordinates></Point></Placemark>
 <Placemark><ExtendedData><Data name="Fee"><value>5</value></Data></ExtendedData>
 <Point><coordinates>151.2,-33.9</coordinates></Point></Placemark></Document></kml>`;
-const SITES_CSV = `Name,Latitude,Longitude,Rating,Water,Stay limit,Notes
+const CAMPSITES_CSV = `Name,Latitude,Longitude,Rating,Water,Stay limit,Notes
 Cañon,38.57,-109.55,4,Potable,14,"Quiet, ""level""
 and shaded"
 Mesa,37°30'N,108°15'W,,No,,`;
@@ -27,7 +27,7 @@ const ITEMS_CSV = `Name;Category;Quantity;Unit;Min;Restock to;Bin;Expiry;Notes
 Jalapeños;Food;2,5;lb;1;4;B3;24/05/2027;"Hot; sliced"
 Fuses;Spares;1 200;;10;;C1;Mar 2028;15 A`;
 
-const SITES = { parse: parseSites, command: importSites, table: campsiteTable };
+const CAMPSITES = { parse: parseCampsites, command: importCampsites, table: campsiteTable };
 const ITEMS = { parse: parseItems, command: importItems, table: itemTable };
 
 const INSERTED_TEXTS = [
@@ -79,11 +79,11 @@ function applyMutation(content, { edits, keptPermille }) {
 }
 
 describe.each([
-  ['GPX', GPX, SITES],
-  ['KML', KML, SITES],
-  ['KMZ', zipSync({ 'doc.kml': Buffer.from(KML) }, { mtime: '2027-05-14T12:00:00' }), SITES],
-  ['sites CSV', SITES_CSV, SITES],
-  ['Garmin CSV', GARMIN_CSV, SITES],
+  ['GPX', GPX, CAMPSITES],
+  ['KML', KML, CAMPSITES],
+  ['KMZ', zipSync({ 'doc.kml': Buffer.from(KML) }, { mtime: '2027-05-14T12:00:00' }), CAMPSITES],
+  ['campsites CSV', CAMPSITES_CSV, CAMPSITES],
+  ['Garmin CSV', GARMIN_CSV, CAMPSITES],
   ['items CSV', ITEMS_CSV, ITEMS],
 ])(`${FILE_COUNT_PER_SAMPLE} mutated %s files`, (_title, content, { parse, command, table }) => {
   let results;

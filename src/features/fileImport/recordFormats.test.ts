@@ -1,6 +1,7 @@
-import { parseItems, parseSites } from '../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
 
-const parseSiteCell = (header, cell) => parseSites(`Latitude,Longitude,${header}\n38.5,-109.5,"${cell}"`);
+const parseCampsiteCell = (header, cell) =>
+  parseCampsites(`Latitude,Longitude,${header}\n38.5,-109.5,"${cell}"`);
 const parseItemCell = (header, cell) => parseItems(`Name,${header}\nRice,"${cell}"`);
 
 test.each([
@@ -15,8 +16,8 @@ test.each([
   ['Stars', '★★★★☆', { rating: 4 }],
   ['Rating', '0', { rating: null }],
   ['Stay limit', '14 days', { stayLimitNights: 14 }],
-])('reads a site’s %s of %j', async (header, cell, expected) => {
-  expect((await parseSiteCell(header, cell)).records).toMatchObject([expected]);
+])('reads a campsite’s %s of %j', async (header, cell, expected) => {
+  expect((await parseCampsiteCell(header, cell)).records).toMatchObject([expected]);
 });
 
 test.each([
@@ -24,8 +25,8 @@ test.each([
   ['Rating', '4/10', 'Rating “4/10” is not between 1 and 5'],
   ['Stay limit', '2 weeks', 'Stay limit “2 weeks” is not a whole number of nights'],
   ['Notes', 'a'.repeat(10_001), 'The notes are longer than 10,000 characters'],
-])('skips a site for its %s in case %#', async (header, cell, expected) => {
-  expect((await parseSiteCell(header, cell)).errorMessage).toContain(expected);
+])('skips a campsite for its %s in case %#', async (header, cell, expected) => {
+  expect((await parseCampsiteCell(header, cell)).errorMessage).toContain(expected);
 });
 
 test.each([

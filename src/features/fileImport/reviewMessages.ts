@@ -23,7 +23,7 @@ export function describeRowNumber({ fileType }: SourceTable, rowNumber: number):
 }
 
 /** Says why the user must look at the column match. Null when it needs no attention. */
-export function describeColumnDoubt(format: ImportFormat, { layout }: SourceTable): string | null {
+export function describeColumnWarning(format: ImportFormat, { layout }: SourceTable): string | null {
   if (!format.hasRequiredFields(layout.fields)) {
     return format.kind === 'sites'
       ? 'Choose the columns that hold the latitude and the longitude.'

@@ -11,7 +11,7 @@ import { useTheme } from '../../../ui/theme';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { assignColumn, listColumns, type Column } from '../columns';
 import type { ColumnLayout, ImportField, ImportFormat, SourceTable } from '../importFormat';
-import { describeColumnDoubt } from '../reviewMessages';
+import { describeColumnWarning } from '../reviewMessages';
 
 interface ColumnMatchProps {
   format: ImportFormat;
@@ -27,7 +27,7 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
   const [editedColumn, setEditedColumn] = useState<Column | null>(null);
   const { layout } = table;
   const columns = listColumns(table);
-  const doubt = describeColumnDoubt(format, table);
+  const warning = describeColumnWarning(format, table);
   const fieldOptions: { value: ImportField | null; label: string }[] = [
     { value: null, label: IGNORED_LABEL },
     ...format.fieldDefinitions.map(({ field, label }) => ({ value: field, label })),
@@ -55,7 +55,7 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
 
   const header = (
     <View style={styles.header}>
-      {doubt && <Notice tone="warning" title="Check the columns" message={doubt} />}
+      {warning && <Notice tone="warning" title="Check the columns" message={warning} />}
       <RowCard>
         <ToggleRow
           title="The file has a header row"

@@ -10,7 +10,7 @@ import { ScrollArea } from '../../../ui/ScrollArea';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { Conversion } from '../convert/convertTable';
-import { createDuplicateTest } from '../duplicates';
+import { createDuplicatePredicate } from '../duplicates';
 import { runImport, type ImportOutcome } from '../fileImportThunks';
 import type { SourceTable } from '../importFormat';
 import { ImportedIllustration } from './illustrations';
@@ -58,7 +58,7 @@ export function RecordReview<Values extends NamedValues>({
   const groups = useMemo(() => {
     const recordsByIsDuplicate = groupBy(
       conversion.records,
-      createDuplicateTest(target.format, storedRecords ?? []),
+      createDuplicatePredicate(target.format, storedRecords ?? []),
     );
     return {
       newRecords: recordsByIsDuplicate.get(false) ?? [],

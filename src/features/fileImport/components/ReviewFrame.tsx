@@ -5,7 +5,7 @@ import { useIsCompact } from './useIsCompact';
 
 interface ReviewFrameProps {
   fileName: string;
-  /** The result of the review, in large type where the screen has room for it. */
+  /** The result of the review, in large type unless the layout is compact. */
   answer?: string;
   footer?: ReactNode;
   children: ReactNode;

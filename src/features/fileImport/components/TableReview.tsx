@@ -2,21 +2,21 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import type { Conventions } from '../importFormat';
-import { describeColumnDoubt } from '../reviewMessages';
+import { describeColumnWarning } from '../reviewMessages';
 import { ColumnMatch } from './ColumnMatch';
 import { ConvertedReview, type TableReviewProps } from './ConvertedReview';
 import type { NamedValues } from './importTargets';
 import { ReviewFrame } from './ReviewFrame';
 
-/** Holds the user's column match and answers. A doubtful match is shown before the records. */
+/** Holds the user's column match and answers. An uncertain match is shown before the records. */
 export function TableReview<Values extends NamedValues>(props: TableReviewProps<Values>): ReactNode {
   const { target, fileName, table: sourceTable, onChooseFile } = props;
   const [table, setTable] = useState(sourceTable);
   const [answers, setAnswers] = useState<Partial<Conventions>>({});
-  const hasDoubt = describeColumnDoubt(target.format, table) !== null;
-  const [isEditingColumns, setIsEditingColumns] = useState(hasDoubt);
+  const hasColumnWarning = describeColumnWarning(target.format, table) !== null;
+  const [isEditingColumns, setIsEditingColumns] = useState(hasColumnWarning);
   // Back returns from the columns to the records that the user came from.
-  usePreventRemove(isEditingColumns && !hasDoubt, () => setIsEditingColumns(false));
+  usePreventRemove(isEditingColumns && !hasColumnWarning, () => setIsEditingColumns(false));
 
   function confirmColumns(): void {
     setTable({ ...table, layout: { ...table.layout, isCertain: true } });

@@ -11,24 +11,24 @@ import { formatCoordinates } from '../../campsites/campsiteLocation';
 import { selectCampsites } from '../../campsites/campsitesSelectors';
 import { selectItems } from '../../inventory/inventorySelectors';
 import type { ItemValues } from '../../inventory/item';
-import { createItemsCsvFile, createSitesCsvFile, createSitesGpxFile } from '../exportFiles';
-import { importItems, importSites, type ImportCommand } from '../fileImportCommands';
+import { createItemsCsvFile, createCampsitesCsvFile, createCampsitesGpxFile } from '../exportFiles';
+import { importItems, importCampsites, type ImportCommand } from '../fileImportCommands';
 import type { ImportFormat } from '../importFormat';
 import { ITEM_FORMAT } from '../itemFormat';
-import { SITE_FORMAT } from '../siteFormat';
+import { CAMPSITE_FORMAT } from '../campsiteFormat';
 
 export interface NamedValues {
   name: string;
 }
 
-export interface ExportOption<Values> {
+interface ExportOption<Values> {
   title: string;
   detail: string;
   icon: LucideIcon;
   createFile: (records: readonly Values[], currentDate: LocalDate) => TextFile;
 }
 
-/** Everything that differs between the screens for sites and for items. */
+/** Everything that differs between the screens for campsites and for items. */
 export interface ImportTarget<Values> {
   format: ImportFormat<Values>;
   command: ImportCommand<Values>;
@@ -42,24 +42,24 @@ export interface ImportTarget<Values> {
   duplicateText: string;
 }
 
-export const SITE_TARGET: ImportTarget<CampsiteValues> = {
-  format: SITE_FORMAT,
-  command: importSites,
+export const CAMPSITE_TARGET: ImportTarget<CampsiteValues> = {
+  format: CAMPSITE_FORMAT,
+  command: importCampsites,
   selectStoredRecords: selectCampsites,
-  describeRecord: (site, { formatCount }) =>
+  describeRecord: (campsite, { formatCount }) =>
     joinDetails([
-      formatCoordinates(site),
-      site.rating !== null && formatCount(site.rating, 'star'),
-      ...AMENITIES.map((amenity) => site[amenity] && AMENITY_LABELS[amenity]),
+      formatCoordinates(campsite),
+      campsite.rating !== null && formatCount(campsite.rating, 'star'),
+      ...AMENITIES.map((amenity) => campsite[amenity] && AMENITY_LABELS[amenity]),
     ]),
   exportOptions: [
     {
       title: 'Export as GPX',
       detail: 'For GPS units and map apps',
       icon: MapIcon,
-      createFile: createSitesGpxFile,
+      createFile: createCampsitesGpxFile,
     },
-    { title: 'Export as CSV', detail: 'For spreadsheets', icon: Table, createFile: createSitesCsvFile },
+    { title: 'Export as CSV', detail: 'For spreadsheets', icon: Table, createFile: createCampsitesCsvFile },
   ],
   noun: 'site',
   collectionName: 'Camp Log',

@@ -12,7 +12,7 @@ const EXPONENT_NOTATION = /^[-+]?\d+(?:[.,]\d+e[-+]?|e[-+])\d+$/i;
 const FRACTION = /^(?:(\d+) )?(\d+)\/([1-9]\d*)$/;
 const VULGAR_FRACTION = /(\d?) ?([¼-¾⅓⅔⅛-⅞])/;
 const NUMBER_WITH_UNIT = /^(.*?[\d¼-¾⅓⅔⅛-⅞]) ?([^\d¼-¾⅓⅔⅛-⅞]*)$/;
-/** What people and spreadsheets write in place of an empty cell. */
+/** What people and spreadsheets write instead of an empty cell. */
 const PLACEHOLDER = /^(?:[-–—?]+|#?n\/?a|none|null|never|unknown|tbd)$/i;
 
 /** Throws the reason for skipping a row: `Rating “9” is not between 1 and 5`. */

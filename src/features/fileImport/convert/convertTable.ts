@@ -75,8 +75,8 @@ function listRecordRows(table: SourceTable): readonly SourceRow[] {
   );
 }
 
-/** Headers that name each axis, or the user's own match of them, leave no doubt about the order. */
-function hasOpenCoordinateOrder({ fields, hasPositionalAxes }: ColumnLayout): boolean {
+/** Headers that name each axis, or the user's own match of them, determine the order. */
+function hasUnknownCoordinateOrder({ fields, hasPositionalAxes }: ColumnLayout): boolean {
   return Boolean(hasPositionalAxes) || (fields.includes('coordinates') && !fields.includes('lat'));
 }
 
@@ -86,8 +86,8 @@ function resolveConventions(
   answers: Partial<Conventions>,
 ): { conventions: Conventions; questions: ConventionQuestion[] } {
   if (table.fileType !== 'csv') return { conventions: XML_CONVENTIONS, questions: [] };
-  const hasOpenOrder = hasOpenCoordinateOrder(table.layout);
-  const coordinateOrder = inferConvention('coordinateOrder', hasOpenOrder ? rows : []);
+  const hasUnknownOrder = hasUnknownCoordinateOrder(table.layout);
+  const coordinateOrder = inferConvention('coordinateOrder', hasUnknownOrder ? rows : []);
   const dateOrder = inferConvention('dateOrder', rows);
   const decimalMark = inferConvention('decimalMark', rows);
   // An answer applies only while its question is open, because a changed column match can close it.

@@ -1,16 +1,16 @@
-import { parseItems, parseSites } from '../../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../../test/support/parseImportContent';
 
 test.each([
-  ['coordinates without a header', parseSites, '-82.5,35.5,Lake', 'Which number comes first?'],
+  ['coordinates without a header', parseCampsites, '-82.5,35.5,Lake', 'Which number comes first?'],
   [
     'one column of coordinates',
-    parseSites,
+    parseCampsites,
     'Name,Coordinates\nLake,"47.5, 8.5"',
     'Which number comes first?',
   ],
   [
     'one typo among ambiguous coordinates',
-    parseSites,
+    parseCampsites,
     `95.5,8.5,A\n${'47.5,8.5,B\n'.repeat(9)}`,
     'Which number comes first?',
   ],
@@ -32,8 +32,8 @@ test.each([
 });
 
 test.each([
-  [parseSites, '-82.5,35.5,Lake', { coordinateOrder: 'lonFirst' }, { lat: 35.5, lon: -82.5 }],
-  [parseSites, 'GPS,Name\n"8.5, 47.5",Lake', { coordinateOrder: 'lonFirst' }, { lat: 47.5, lon: 8.5 }],
+  [parseCampsites, '-82.5,35.5,Lake', { coordinateOrder: 'lonFirst' }, { lat: 35.5, lon: -82.5 }],
+  [parseCampsites, 'GPS,Name\n"8.5, 47.5",Lake', { coordinateOrder: 'lonFirst' }, { lat: 47.5, lon: 8.5 }],
   [parseItems, 'Name,Expiry\nRice,3/4/2028', { dateOrder: 'dayFirst' }, { expiry: '2028-04-03' }],
   [parseItems, 'Name;Quantity\nScrews;1,500', { decimalMark: 'point' }, { quantity: 1500 }],
 ])('applies the answer in case %#', async (parse, content, answers, expected) => {
@@ -41,7 +41,7 @@ test.each([
 });
 
 test.each([
-  ['coordinate order', parseSites, '-82.5,35.5,Lake\n-109.5,38.5,Mesa', { lat: 35.5, lon: -82.5 }],
+  ['coordinate order', parseCampsites, '-82.5,35.5,Lake\n-109.5,38.5,Mesa', { lat: 35.5, lon: -82.5 }],
   ['date order', parseItems, 'Name,Expiry\nRice,3/4/2028\nSalt,25/4/2028', { expiry: '2028-04-03' }],
   ['decimal mark', parseItems, 'Name;Quantity\nRice;1,500\nSalt;0,5', { quantity: 1.5 }],
 ])('takes the %s from another row', async (_title, parse, content, expected) => {
@@ -49,7 +49,7 @@ test.each([
 });
 
 test('never exchanges axes that the headers name', async () => {
-  const { errorMessage } = await parseSites('Latitude,Longitude\n-109.5,38.5', {
+  const { errorMessage } = await parseCampsites('Latitude,Longitude\n-109.5,38.5', {
     answers: { coordinateOrder: 'lonFirst' },
   });
   expect(errorMessage).toContain('Latitude “-109.5” is not between −90 and 90');

@@ -1,4 +1,4 @@
-import { parseItems, parseSites } from '../../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../../test/support/parseImportContent';
 
 const CLEAN_CSV = 'Name,Latitude,Longitude\nCañon,38.57,-109.55\nMesa,37.5,-108.25\n';
 const EXPECTED_RECORDS = [
@@ -25,7 +25,7 @@ test.each([
   ['a title and no header', 'Sites\n38,57;-109,55;Cañon\n37,5;-108,25;Mesa'],
   ['exponents and no header', '-1.0955E+02,38.57,Cañon\n-1.0825E+02,37.5,Mesa'],
 ])('gives the clean result for a file with %s', async (_title, content) => {
-  expect(await parseSites(content)).toMatchObject({ records: EXPECTED_RECORDS, skipped: [] });
+  expect(await parseCampsites(content)).toMatchObject({ records: EXPECTED_RECORDS, skipped: [] });
 });
 
 test('keeps a quoted line break in the notes', async () => {
@@ -34,16 +34,18 @@ test('keeps a quoted line break in the notes', async () => {
 });
 
 test('refuses Windows-1252 bytes under the default encoding', async () => {
-  expect((await parseSites(Buffer.from(CLEAN_CSV, 'latin1'))).errorMessage).toContain('not saved as UTF-8');
+  expect((await parseCampsites(Buffer.from(CLEAN_CSV, 'latin1'))).errorMessage).toContain(
+    'not saved as UTF-8',
+  );
 });
 
 test('reads Windows-1252 when that encoding is selected', async () => {
-  const { records } = await parseSites(Buffer.from(CLEAN_CSV, 'latin1'), { encoding: 'windows-1252' });
+  const { records } = await parseCampsites(Buffer.from(CLEAN_CSV, 'latin1'), { encoding: 'windows-1252' });
   expect(records).toMatchObject(EXPECTED_RECORDS);
 });
 
 test('skips a row that stays garbled in the selected encoding', async () => {
-  const result = await parseSites(Buffer.from(CLEAN_CSV, 'latin1'), { encoding: 'utf-8' });
+  const result = await parseCampsites(Buffer.from(CLEAN_CSV, 'latin1'), { encoding: 'utf-8' });
   expect(result).toMatchObject({
     records: [{ name: 'Mesa' }],
     skipped: [{ reason: 'Some letters are damaged in the file' }],

@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { parseItems, parseSites } from '../../../../test/support/parseImportContent';
+import { parseItems, parseCampsites } from '../../../../test/support/parseImportContent';
 
 const WAYPOINT = '<wpt lat="38.57" lon="-109.55"><name>Cañon</name></wpt>';
 const POINT = '<Point><coordinates> -109.55,38.57,0 </coordinates></Point>';
@@ -35,15 +35,15 @@ test.each([
   ['KML', KML],
   ['KMZ', createZip({ 'doc.kml': KML, 'images/pin.png': 'x' })],
   ['KMZ that links to its own entry', createZip({ 'doc.kml': NETWORK_LINK, 'files/a.kml': KML })],
-])('reads the one site of %s', async (_title, content) => {
-  expect(await parseSites(content)).toMatchObject({
+])('reads the one campsite of %s', async (_title, content) => {
+  expect(await parseCampsites(content)).toMatchObject({
     records: [{ name: 'Cañon', lat: 38.57, lon: -109.55 }],
     skipped: [],
   });
 });
 
 test('gives an unnamed waypoint a name without a date', async () => {
-  const { records } = await parseSites('<gpx><wpt lat="1" lon="2"/></gpx>');
+  const { records } = await parseCampsites('<gpx><wpt lat="1" lon="2"/></gpx>');
   expect(records[0].name).toBe('Unnamed site');
 });
 
@@ -52,7 +52,7 @@ test.each([
   ['<LineString><coordinates>1,2 3,4</coordinates></LineString>', 'A line or an area, not a single place'],
   ['<Point><coordinates>38.57,-109.55</coordinates></Point>', 'Latitude “-109.55” is not between −90 and 90'],
 ])('skips a placemark with %s', async (geometry, reason) => {
-  const { skipped } = await parseSites(
+  const { skipped } = await parseCampsites(
     `<kml>${PLACEMARK}<Placemark><name>B</name>${geometry}</Placemark></kml>`,
   );
   expect(skipped).toEqual([{ number: 2, name: 'B', reason }]);
@@ -74,7 +74,7 @@ test.each([
   ['<description>Rigs &lt;20 ft &lt;see map&gt;</description>', 'Rigs <20 ft <see map>'],
   ['<ExtendedData><Data name="Fee"><value>$5</value></Data></ExtendedData>', 'Fee: $5'],
 ])('reads %s as plain notes', async (element, expected) => {
-  const { records } = await parseSites(`<kml><Placemark>${element}${POINT}</Placemark></kml>`);
+  const { records } = await parseCampsites(`<kml><Placemark>${element}${POINT}</Placemark></kml>`);
   expect(records[0].notes).toBe(expected);
 });
 
@@ -104,7 +104,7 @@ test.each([
   ],
   ['20,001 waypoints', `<gpx>${WAYPOINT.repeat(20_001)}</gpx>`, 'The limit is 20,000'],
 ])('refuses %s with its cause', async (_title, content, expected) => {
-  expect((await parseSites(content)).errorMessage).toContain(expected);
+  expect((await parseCampsites(content)).errorMessage).toContain(expected);
 });
 
 test('refuses a map file as items', async () => {

@@ -89,7 +89,7 @@ test('tells the user when the snapshot fails', async () => {
   expect(await screen.findByText(/The safety snapshot/)).toBeOnTheScreen();
 });
 
-test('exports the stored sites as GPX', async () => {
+test('exports the stored campsites as GPX', async () => {
   const { fileTransfer } = await openFileImport('sites', { campsites: [buildCampsite({ name: 'Mesa' })] });
 
   await pressButton(/^Export as GPX/);

@@ -4,11 +4,17 @@ import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { ExportSection } from '../components/ExportSection';
 import { FileRefusal } from '../components/FileRefusal';
 import { FileReview } from '../components/FileReview';
 import { ImportIntroduction } from '../components/ImportIntroduction';
-import { ITEM_TARGET, SITE_TARGET, type ImportTarget, type NamedValues } from '../components/importTargets';
+import {
+  ITEM_TARGET,
+  CAMPSITE_TARGET,
+  type ImportTarget,
+  type NamedValues,
+} from '../components/importTargets';
 import { ImportError, MAX_FILE_BYTE_COUNT } from '../importError';
 import type { ImportKind } from '../importFormat';
 
@@ -18,12 +24,10 @@ type Selection = { key: number; fileName: string } & ({ bytes: Uint8Array } | { 
 function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarget<Values> }): ReactNode {
   const { fileTransfer } = useDependencies();
   const [selection, setSelection] = useState<Selection | null>(null);
-  const [isPicking, setIsPicking] = useState(false);
+  const { isRunning: isPicking, runTask } = useExclusiveTask();
 
-  async function chooseFile(): Promise<void> {
-    if (isPicking) return;
+  async function pickFile(): Promise<void> {
     const key = (selection?.key ?? 0) + 1;
-    setIsPicking(true);
     try {
       const result = await fileTransfer.pickFile(MAX_FILE_BYTE_COUNT);
       if (result.status === 'picked') setSelection({ key, fileName: result.fileName, bytes: result.bytes });
@@ -31,10 +35,10 @@ function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarg
         setSelection({ key, fileName: result.fileName, error: new ImportError('tooLarge') });
     } catch {
       setSelection({ key, fileName: '', error: new ImportError('unreadable') });
-    } finally {
-      setIsPicking(false);
     }
   }
+
+  const chooseFile = (): Promise<void> => runTask(pickFile);
 
   if (selection && 'error' in selection) {
     return <FileRefusal fileName={selection.fileName} error={selection.error} onChooseFile={chooseFile} />;
@@ -68,7 +72,7 @@ function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarg
 
 export function FileImportScreen({ kind }: { kind: ImportKind }): ReactNode {
   return kind === 'sites' ? (
-    <ImportFlow key={kind} target={SITE_TARGET} />
+    <ImportFlow key={kind} target={CAMPSITE_TARGET} />
   ) : (
     <ImportFlow key={kind} target={ITEM_TARGET} />
   );

@@ -8,7 +8,7 @@ import { readCoordinates } from './convert/coordinateCells';
 import type { Conventions, FieldDefinition, ImportFormat, RowCells } from './importFormat';
 
 /** It has no date, so that a second import on another day finds the same duplicates. */
-const DEFAULT_SITE_NAME = 'Unnamed site';
+const DEFAULT_CAMPSITE_NAME = 'Unnamed site';
 const DUPLICATE_DECIMAL_COUNT = 5;
 
 /** Qualified values, such as iOverlander's `Yes - Not at Sites` and `Non-Potable`, do not count. */
@@ -132,7 +132,7 @@ function isAffirmative(cell: string | undefined): boolean {
 function convertRow(cells: RowCells, { coordinateOrder, decimalMark }: Conventions): CampsiteValues {
   const { lat, lon } = readCoordinates(cells, coordinateOrder);
   return {
-    name: readLine(cells.name ?? DEFAULT_SITE_NAME, 'Name', MAX_NAME_LENGTH),
+    name: readLine(cells.name ?? DEFAULT_CAMPSITE_NAME, 'Name', MAX_NAME_LENGTH),
     lat,
     lon,
     accuracyM: readNumber(cells.accuracyM, ACCURACY_RULE, decimalMark),
@@ -146,7 +146,7 @@ function convertRow(cells: RowCells, { coordinateOrder, decimalMark }: Conventio
   };
 }
 
-export const SITE_FORMAT: ImportFormat<CampsiteValues> = {
+export const CAMPSITE_FORMAT: ImportFormat<CampsiteValues> = {
   kind: 'sites',
   fieldDefinitions: FIELD_DEFINITIONS,
   hasRequiredFields: (fields) =>
