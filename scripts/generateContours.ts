@@ -24,6 +24,10 @@ function createElevations(seed: number): number[] {
   });
 }
 
+function isInsideViewBox([x, y]: number[]): boolean {
+  return x! >= 0 && x! <= WIDTH && y! >= 0 && y! <= HEIGHT;
+}
+
 /** Draws quadratic curves through the midpoints of every fourth vertex, which smooths and shortens the ring. */
 function createRingPath(ring: number[][]): string {
   const points = ring
@@ -38,7 +42,16 @@ function createRingPath(ring: number[][]): string {
       (value, valueIndex) => value - start[valueIndex % 2]!,
     );
   });
-  return `M${getMidpoint(0).join(' ')}q${curves.flat().join(' ')}`.replaceAll(' -', '-');
+  const isVisible = (index: number): boolean =>
+    [-1, 0, 1].some((offset) => isInsideViewBox(points[(index + offset + points.length) % points.length]!));
+  return curves
+    .map((curve, index) => {
+      if (!isVisible(index)) return '';
+      const startsSubpath = index === 0 || !isVisible(index - 1);
+      return (startsSubpath ? `M${getMidpoint(index).join(' ')}q` : ' ') + curve.join(' ');
+    })
+    .join('')
+    .replaceAll(' -', '-');
 }
 
 function createPattern(seed: number): { minorPath: string; majorPath: string } {

@@ -38,6 +38,8 @@ const TabStack = memo(function TabStack({ tabIndex }: { tabIndex: number }): Rea
     headerShown: false,
     animation: useIsMotionReduced() ? 'none' : 'simple_push',
     animationDuration: 250,
+    // From iOS 26 a swipe anywhere goes back by default, which competes with sliders and map pans.
+    fullScreenGestureEnabled: false,
     statusBarStyle: 'light',
     statusBarHidden: isNight,
     navigationBarHidden: isNight,

@@ -4,7 +4,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useAppDispatch } from '../store/hooks';
 import { nightModeToggled } from '../store/sessionSlice';
@@ -12,6 +12,7 @@ import { ContourBackground } from './Contours';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { SCREEN_MARGIN, useTheme } from './theme';
+import { useScreenSize } from './useScreenSize';
 
 export interface HeaderProps {
   title: string;
@@ -38,7 +39,7 @@ function NightModeToggle(): ReactNode {
 export function Header({ title, subtitle, headerContent }: HeaderProps): ReactNode {
   const { colors, hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
-  const isNarrow = useSafeAreaFrame().width < 360;
+  const { isNarrow } = useScreenSize();
   const navigation = useAppNavigation();
   const { key: routeKey } = useRoute();
   const isTabRoot = useNavigationState((state) => state.routes[0]?.key === routeKey);

@@ -1,8 +1,8 @@
 import { useId, type ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { ContourLines } from './Contours';
 import { useTheme } from './theme';
+import { useScreenSize } from './useScreenSize';
 
 interface IllustrationColors {
   /** Outlines. */
@@ -36,7 +36,7 @@ export function Illustration({ children }: { children: ReactNode }): ReactNode {
   const { colors, isNight } = useTheme();
   const { line, body, shade, accent } = useIllustrationColors();
   const clipId = useId();
-  const size = useSafeAreaFrame().height < 700 ? 132 : 208;
+  const size = useScreenSize().isShort ? 132 : 208;
   return (
     <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>
       <Defs>

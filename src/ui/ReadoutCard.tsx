@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from './Card';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useScreenSize } from './useScreenSize';
 
 interface ReadoutCardProps {
   label: string;
@@ -15,14 +15,19 @@ interface ReadoutCardProps {
 /** One measured value, which a screen reader reads together with its label and detail. */
 export function ReadoutCard({ label, value, detail }: ReadoutCardProps): ReactNode {
   const { hasLargeText } = useTheme();
-  const isNarrow = useSafeAreaFrame().width < 360;
+  const { isNarrow } = useScreenSize();
   return (
     <Card style={styles.card}>
       <View accessible>
         <Text variant="section" color="textMuted">
           {label}
         </Text>
-        <Text variant={isNarrow || hasLargeText ? 'heading' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isNarrow || hasLargeText ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {value ?? '–'}
         </Text>
         <Text variant="detail" color="textMuted">

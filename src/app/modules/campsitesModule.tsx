@@ -11,7 +11,9 @@ export const campsitesModule: FeatureModule<CampsitesRoutes> = {
   screens: {
     CampLog: CampLogScreen,
     CampsiteDetail: ({ route }) => <CampsiteDetailScreen campsiteId={route.params.campsiteId} />,
-    CampsiteEdit: ({ route }) => <CampsiteEditScreen campsiteId={route.params.campsiteId} />,
+    CampsiteEdit: ({ route }) => (
+      <CampsiteEditScreen key={route.params.campsiteId} campsiteId={route.params.campsiteId} />
+    ),
     CampsiteLocation: ({ route }) => <CampsiteLocationScreen campsiteId={route.params.campsiteId} />,
     CampsiteMap: CampsiteMapScreen,
     NewCampsite: ({ route }) => <NewCampsiteScreen fix={route.params?.fix} />,

@@ -15,7 +15,7 @@ export const maintenanceModule: FeatureModule<MaintenanceRoutes> = {
   screens: {
     Maintenance: MaintenanceScreen,
     TaskDetail: ({ route }) => <TaskDetailScreen taskId={route.params.taskId} />,
-    TaskEdit: ({ route }) => <TaskEditScreen {...route.params} />,
+    TaskEdit: ({ route }) => <TaskEditScreen key={route.params?.taskId} {...route.params} />,
     TaskTemplates: ({ route }) => <TaskTemplatesScreen initialVehicleId={route.params?.vehicleId} />,
     Reminders: RemindersScreen,
     VehicleDetail: ({ route }) => <VehicleGuard {...route.params} screen={VehicleDetailScreen} />,

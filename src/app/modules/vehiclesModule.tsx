@@ -16,7 +16,7 @@ function VehicleEditRoute({ route }: RouteProps<'VehicleEdit'>): ReactNode {
   const isMeterInUse = useAppSelector(
     (state) => vehicleId !== undefined && selectIsMeterInUse(state, vehicleId),
   );
-  return <VehicleEditScreen vehicleId={vehicleId} isMeterTypeLocked={isMeterInUse} />;
+  return <VehicleEditScreen key={vehicleId} vehicleId={vehicleId} isMeterTypeLocked={isMeterInUse} />;
 }
 
 export const vehiclesModule: FeatureModule<VehiclesRoutes> = {

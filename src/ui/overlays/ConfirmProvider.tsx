@@ -31,7 +31,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   const [request, setRequest] = useState<Confirmation & { resolve: (isConfirmed: boolean) => void }>();
 
   const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setRequest({ ...confirmation, resolve })),
+    (confirmation) =>
+      new Promise((resolve) =>
+        setRequest((replacedRequest) => {
+          replacedRequest?.resolve(false);
+          return { ...confirmation, resolve };
+        }),
+      ),
     [],
   );
 
