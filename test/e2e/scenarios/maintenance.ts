@@ -23,6 +23,14 @@ export const MAINTENANCE_SCENARIOS = [
   },
   { name: 'maintenance-mark-done', run: createSteps('Mark Oil change done'), text: 'or at 53,210 mi' },
   {
+    name: 'maintenance-mark-done-backdated',
+    async run(page) {
+      await pressButton(page, 'Mark Oil change done');
+      await pressControl(page, 'radio', 'Yesterday');
+    },
+    text: 'What it read that day',
+  },
+  {
     name: 'maintenance-mark-done-errors',
     async run(page) {
       await pressButton(page, 'Mark Oil change done');

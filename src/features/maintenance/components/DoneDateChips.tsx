@@ -1,7 +1,7 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { addDays } from '../../../lib/localDate';
+import { addDays, type LocalDate } from '../../../lib/localDate';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentDate } from '../../../store/sessionSlice';
 import { Chip, ChipGroup } from '../../../ui/Chip';
@@ -12,7 +12,13 @@ import { useFormatter } from '../../../ui/useFormatter';
 import type { RecordFormInput } from '../recordForm';
 import type { RecordValues } from '../serviceRecord';
 
-export function DoneDateChips({ form }: { form: Form<RecordFormInput, RecordValues> }): ReactNode {
+interface DoneDateChipsProps {
+  form: Form<RecordFormInput, RecordValues>;
+  /** Called after the form's `doneAt` has changed. */
+  onChange: (date: LocalDate) => void;
+}
+
+export function DoneDateChips({ form, onChange }: DoneDateChipsProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'doneAt' });
   const { formatDate } = useFormatter();
   const currentDate = useAppSelector(selectCurrentDate);
@@ -23,6 +29,11 @@ export function DoneDateChips({ form }: { form: Form<RecordFormInput, RecordValu
   ];
   const isOtherDate = presets.every(({ date }) => date !== field.value);
 
+  function selectDate(date: LocalDate): void {
+    field.onChange(date);
+    onChange(date);
+  }
+
   return (
     <Field label="Date" error={fieldState.error?.message}>
       <ChipGroup>
@@ -32,7 +43,7 @@ export function DoneDateChips({ form }: { form: Form<RecordFormInput, RecordValu
             role="radio"
             label={label}
             isSelected={date === field.value}
-            onPress={() => field.onChange(date)}
+            onPress={() => selectDate(date)}
           />
         ))}
         <Chip
@@ -47,7 +58,7 @@ export function DoneDateChips({ form }: { form: Form<RecordFormInput, RecordValu
           title="Date"
           value={field.value}
           maxDate={currentDate}
-          onChange={field.onChange}
+          onChange={selectDate}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

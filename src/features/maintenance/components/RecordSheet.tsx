@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { LocalDate } from '../../../lib/localDate';
 import { useAppSelector } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button, type ButtonProps } from '../../../ui/Button';
@@ -53,11 +54,20 @@ export function RecordSheet({
     () => createRecordFormSchema(initialValues, { currentDate, distanceUnit, decimalSeparator }),
     [initialValues, currentDate, distanceUnit, decimalSeparator],
   );
-  const form = useZodForm(schema, toRecordFormInput(initialValues, distanceUnit, formatter));
+  const initialInput = toRecordFormInput(initialValues, distanceUnit, formatter);
+  const form = useZodForm(schema, initialInput);
   const submitForm = useFormSubmit(form);
   const [doneAt, odometerText] = useWatch({ control: form.control, name: ['doneAt', 'odometer'] });
   const draft = schema.safeParse({ doneAt, odometer: odometerText, cost: '', note: '' });
   const unit = getDisplayUnit(initialValues.odometerUnit, distanceUnit);
+  const { isDirty, dirtyFields } = form.formState;
+  const hasPrefilledOdometer = recordId === undefined && initialValues.odometer !== null;
+
+  /** The prefill is the current meter, so it is cleared for an earlier `date`. An edited value is kept. */
+  function updateOdometerPrefill(date: LocalDate): void {
+    if (!hasPrefilledOdometer || dirtyFields.odometer) return;
+    form.resetField('odometer', { defaultValue: date < initialValues.doneAt ? '' : initialInput.odometer });
+  }
 
   async function confirmOdometer(values: RecordValues): Promise<boolean> {
     const odometer = getOdometer(values);
@@ -77,9 +87,6 @@ export function RecordSheet({
     });
   }
 
-  const { isDirty, dirtyFields } = form.formState;
-  const hasStalePrefill =
-    recordId === undefined && odometerText !== '' && dirtyFields.doneAt && !dirtyFields.odometer;
   return (
     <Sheet
       title={task.name}
@@ -88,14 +95,14 @@ export function RecordSheet({
       hasUnsavedChanges={isDirty}
       footer={<Button {...submitButton} onPress={saveRecord} />}
     >
-      <DoneDateChips form={form} />
+      <DoneDateChips form={form} onChange={updateOdometerPrefill} />
       <FieldRow>
         <FormNumberField
           form={form}
           name="odometer"
           label={getMeterLabel(unit)}
           suffix={unit}
-          hint={hasStalePrefill ? 'This is today’s reading' : undefined}
+          hint={hasPrefilledOdometer && doneAt < initialValues.doneAt ? 'What it read that day' : undefined}
           nextName="cost"
         />
         <FormNumberField
