@@ -2,6 +2,7 @@ import type { DistanceUnit } from '../../lib/distance';
 import type { Formatter } from '../../lib/formatter';
 import type { LocalDate } from '../../lib/localDate';
 import type { Item } from '../inventory/item';
+import { formatQuantity } from '../inventory/itemText';
 import { formatMeterValue, toDisplayValue } from '../vehicles/meter';
 import { getMeterInterval, type TaskValues } from './task';
 import type { MeterBaseline } from './taskStatus';
@@ -69,13 +70,9 @@ export function describeInterval(task: TaskValues, distanceUnit: DistanceUnit, f
   return `Every ${dayText}${meterText}`;
 }
 
-function formatStock(item: Item, { formatNumber }: Formatter): string {
-  return `${formatNumber(item.quantity)} ${item.unit}`.trim();
-}
-
 /** `Oil filter: none left, bin C2`. */
 export function describeSpareStock(item: Item, formatter: Formatter): string {
-  const stockText = item.quantity === 0 ? 'none' : formatStock(item, formatter);
+  const stockText = item.quantity === 0 ? 'none' : formatQuantity(item.quantity, item.unit, formatter);
   return `${item.name}: ${stockText} left${item.binId === null ? '' : `, bin ${item.binId}`}`;
 }
 

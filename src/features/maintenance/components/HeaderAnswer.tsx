@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 
 /** A screen's main figure on the header color, with a badge or a caption as `children`. */
 export function HeaderAnswer({ text, children }: { text: string; children?: ReactNode }): ReactNode {
   const { hasLargeText } = useTheme();
-  const isShortScreen = useSafeAreaFrame().height < 700;
+  const { isShort } = useScreenSize();
   return (
     <View style={styles.answer}>
-      <Text
-        variant={hasLargeText || isShortScreen ? 'heading' : 'answer'}
-        color="onHeader"
-        style={styles.text}
-      >
+      <Text variant={hasLargeText || isShort ? 'heading' : 'answer'} color="onHeader" style={styles.text}>
         {text}
       </Text>
       <View style={styles.text}>{children}</View>

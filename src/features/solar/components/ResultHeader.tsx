@@ -12,6 +12,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useIsKeyboardVisible } from '../../../ui/useIsKeyboardVisible';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import type { EnergyBalance } from '../energyBalance';
 import type { SolarAnalysis } from '../solarAnalysis';
 import { selectSolarAnalysis } from '../solarSelectors';
@@ -32,8 +33,6 @@ const VERDICT_BADGES = {
 /** In the `hero` variant, a longer runtime text or a narrower screen leaves no room for its captions. */
 const MAX_HERO_LENGTH = 8;
 const MIN_HERO_SCREEN_WIDTH = 375;
-/** Below this height, the keyboard leaves room for one line of results above the focused field. */
-const MIN_TWO_LINE_SCREEN_HEIGHT = 700;
 
 function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
   return <Badge label={describeVerdict(balance, useFormatter())} {...VERDICT_BADGES[balance.verdict]} />;
@@ -77,9 +76,10 @@ export function CompactResultHeader({ analysis, hasErrors }: CompactResultHeader
   const formatter = useFormatter();
   const { balance, forecast } = useAppSelector((state) => analysis ?? selectSolarAnalysis(state));
   const { hasLargeText } = useTheme();
-  const isShort = useSafeAreaFrame().height < MIN_TWO_LINE_SCREEN_HEIGHT;
+  const { isShort } = useScreenSize();
   const isKeyboardVisible = useIsKeyboardVisible();
 
+  // The keyboard leaves room for only one line of results above the focused field.
   if (isKeyboardVisible && (isShort || hasLargeText)) {
     return (
       <Text variant="rowTitle" color="onHeader" numberOfLines={1}>
@@ -119,6 +119,6 @@ export function CompactResultHeader({ analysis, hasErrors }: CompactResultHeader
 const styles = StyleSheet.create({
   runtimeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, marginTop: 4 },
   compact: { gap: 2, marginTop: -4 },
-  compactRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  compactRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 4 },
   badge: { maxWidth: '100%' },
 });

@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
@@ -13,15 +12,13 @@ import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { Text } from '../../../ui/Text';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { selectDistanceUnit } from '../../settings/settingsSelectors';
 import { MapIllustration } from '../components/MapIllustration';
 import { ReportList } from '../components/ReportList';
 import type { Trip } from '../trip';
 import { selectCurrentTrip, selectDestination, selectTripReport } from '../tripCheckSelectors';
 import { describeReport, describeTrip } from '../tripText';
-
-/** Below this width, the count does not fit one line in the `title` variant. */
-const MIN_TITLE_SCREEN_WIDTH = 360;
 
 function NoTripScreen(): ReactNode {
   const navigation = useAppNavigation();
@@ -46,7 +43,7 @@ function ReportScreen({ trip }: { trip: Trip }): ReactNode {
   const distanceUnit = useAppSelector(selectDistanceUnit);
   const report = useAppSelector(selectTripReport);
   const destination = useAppSelector(selectDestination);
-  const isNarrow = useSafeAreaFrame().width < MIN_TITLE_SCREEN_WIDTH;
+  const { isNarrow } = useScreenSize();
   const summary = (
     <View style={styles.summary}>
       <View style={styles.summaryText}>
