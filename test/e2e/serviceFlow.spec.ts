@@ -61,7 +61,7 @@ test('a task that comes due by distance restocks and then uses its spare', async
   await createSteps(/^Oil change.*Done today/)(page);
   await expect(
     page
-      .getByText(/53,001 mi/)
+      .getByText(/53,001\smi/)
       .filter({ visible: true })
       .first(),
   ).toBeVisible();

@@ -72,7 +72,7 @@ test('keeps the 60 soonest dates', () => {
 });
 
 test.each([
-  ['2027-05-14T11:00', { id: 'maintenance-2027-05-15', body: 'Oil change (Truck): 400 mi left' }],
+  ['2027-05-14T11:00', { id: 'maintenance-2027-05-15', body: 'Oil change (Truck): 400\u00A0mi left' }],
   ['2027-05-13T11:00', { id: 'maintenance-2027-06-06' }],
 ])('after a Due Soon reading at %s the next reminder is %j', (meterUpdatedAt, expected) => {
   const task = { initialDoneAt: CURRENT_DATE, meterInterval: 5000, initialOdometer: 43_000 };

@@ -44,7 +44,7 @@ test.each([
   ['Services', '2'],
   ['First service', 'Nov 1, 2026'],
   ['Last service', 'May 1, 2027'],
-  ['Last reading', '48,001 mi'],
+  ['Last reading', '48,001\u00A0mi'],
   ['Total cost', '$0.30'],
 ])('the page summary shows %s as %s', (label, expectedValue) => {
   expect(createHistoryHtml(buildHistory(), formatter).text).toContain(

@@ -55,10 +55,10 @@ describe('by date', () => {
 
 describe('by meter', () => {
   test.each([
-    [47_499, 'onTrack', '501 mi left'],
-    [47_500, 'dueSoon', '500 mi left'],
+    [47_499, 'onTrack', '501\u00A0mi left'],
+    [47_500, 'dueSoon', '500\u00A0mi left'],
     [48_000, 'dueSoon', 'Due now'],
-    [48_001, 'overdue', '1 mi overdue'],
+    [48_001, 'overdue', '1\u00A0mi overdue'],
   ])('a 5,000 mi task done at 43,000 mi is, at %d mi, %s: %s', (meter, expectedStatus, expectedText) => {
     const summary = getSummary(METERED, { meter });
 
@@ -123,8 +123,12 @@ describe('by meter', () => {
   });
 
   test.each([
-    [[], 'mi', 'Counting from 43,000 mi, the starting reading'],
-    [[{ doneAt: '2027-05-05', odometer: 44_000 }], 'km', 'Counting from 70,811 km, the service on May 5'],
+    [[], 'mi', 'Counting from 43,000\u00A0mi, the starting reading'],
+    [
+      [{ doneAt: '2027-05-05', odometer: 44_000 }],
+      'km',
+      'Counting from 70,811\u00A0km, the service on May 5',
+    ],
   ])('with the records %j in %s the baseline text is "%s"', (records, distanceUnit, expectedText) => {
     const { baseline } = getSummary(METERED, { records, meter: 45_000 }).meter;
 
@@ -132,7 +136,9 @@ describe('by meter', () => {
   });
 
   test('the due text names the reading when the meter is more urgent', () => {
-    expect(describeDue(getSummary(METERED, { meter: 47_600 }), formatter)).toBe('due at 48,000 mi or Oct 28');
+    expect(describeDue(getSummary(METERED, { meter: 47_600 }), formatter)).toBe(
+      'due at 48,000\u00A0mi or Oct 28',
+    );
   });
 });
 

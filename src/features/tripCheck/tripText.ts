@@ -5,6 +5,7 @@ import { countDaysBetween, type LocalDate } from '../../lib/localDate';
 import { joinDetails } from '../../lib/text';
 import { formatQuantity } from '../inventory/itemText';
 import { describeDepletionPeriod, describeRemedy } from '../solar/solarText';
+import { formatMeterValue } from '../vehicles/meter';
 import {
   TRIP_SECTIONS,
   type Finding,
@@ -24,7 +25,7 @@ export function describeTrip(trip: Trip, distanceUnit: DistanceUnit, formatter: 
   return joinDetails([
     `${formatDate(trip.departureDate)} to ${formatDate(calculateReturnDate(trip))}`,
     `${formatCount(trip.nightCount, 'night')} ${trip.hasShorePower ? 'on shore power' : 'off-grid'}`,
-    distance !== null && `${formatNumber(distance)} ${distanceUnit}`,
+    distance !== null && `${formatNumber(distance)}\u00A0${distanceUnit}`,
   ]);
 }
 
@@ -53,7 +54,7 @@ function describeDueReason({ summary, reason }: TaskFinding, trip: Trip, formatt
   if (reason === 'overdue') return 'Overdue';
   if (reason === 'date') return `Due ${describeDateInTrip(summary.dueDate, trip, formatter)}`;
   const { remaining, unit } = summary.meter!;
-  return `Due in ${formatter.formatNumber(remaining)} ${unit}, during the trip`;
+  return `Due in ${formatMeterValue({ value: remaining, unit }, formatter)}, during the trip`;
 }
 
 function describePowerRemedy(

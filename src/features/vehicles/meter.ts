@@ -66,8 +66,9 @@ export function toDisplayValue({ value, unit }: MeterValue, distanceUnit: Distan
   return { value: roundMeterValue(converted), unit: converted.unit };
 }
 
+/** The space is non-breaking, so that a line break never separates the value from its unit. */
 export function formatMeterValue(meterValue: MeterValue, { formatNumber }: Formatter): string {
-  return `${formatNumber(roundMeterValue(meterValue))} ${meterValue.unit}`;
+  return `${formatNumber(roundMeterValue(meterValue))}\u00A0${meterValue.unit}`;
 }
 
 /** Oldest first. */
