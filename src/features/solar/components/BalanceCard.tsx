@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/Card';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { EnergyBalance } from '../energyBalance';
 import { formatEnergy } from '../solarText';
 
 export function BalanceCard({ balance: { generationWh, loadWh } }: { balance: EnergyBalance }): ReactNode {
   const formatter = useFormatter();
+  const { hasLargeText } = useTheme();
   const maxWh = Math.max(generationWh, loadWh);
   const bars = [
     { label: 'Daily generation', energyWh: generationWh, color: 'accent' },
@@ -18,7 +20,7 @@ export function BalanceCard({ balance: { generationWh, loadWh } }: { balance: En
     <Card style={styles.card}>
       {bars.map(({ label, energyWh, color }) => (
         <View key={label} accessible style={styles.bar}>
-          <View style={styles.labelRow}>
+          <View style={!hasLargeText && styles.labelRow}>
             <Text>{label}</Text>
             <Text variant="rowTitle">{formatEnergy(energyWh, formatter)}</Text>
           </View>

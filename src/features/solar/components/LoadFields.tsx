@@ -59,7 +59,7 @@ export function LoadFields({ form, hasPresets }: { form: LoadForm; hasPresets: b
           name="watts"
           label="Watts"
           suffix="W"
-          hint="Check the device's label or manual."
+          hint="Check the device’s label or manual."
           nextName="hoursPerDay"
         />
         <FormNumberField

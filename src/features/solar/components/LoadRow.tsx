@@ -8,6 +8,7 @@ import { CardRow } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { useFormatter } from '../../../ui/useFormatter';
 import { calculateLoadWh } from '../energyBalance';
@@ -32,6 +33,7 @@ export const LoadRow = memo(function LoadRow({
   const navigation = useAppNavigation();
   const formatter = useFormatter();
   const { formatNumber } = formatter;
+  const { hasLargeText } = useTheme();
   const loadWh = calculateLoadWh(load);
   const share = load.isEnabled && totalLoadWh > 0 ? loadWh / totalLoadWh : 0;
   return (
@@ -50,11 +52,11 @@ export const LoadRow = memo(function LoadRow({
           />
         }
       />
-      <View style={styles.shareRow}>
-        <View style={styles.bar}>
+      <View style={[styles.share, !hasLargeText && styles.shareRow]}>
+        <View style={!hasLargeText && styles.bar}>
           <ProgressBar fraction={share} />
         </View>
-        <Text variant="badge" color="textMuted" style={styles.shareText}>
+        <Text variant="badge" color="textMuted" style={!hasLargeText && styles.shareText}>
           {joinDetails([
             formatEnergy(loadWh, formatter),
             load.isEnabled ? `${formatNumber(share * 100, 0)}%` : 'off',
@@ -66,14 +68,8 @@ export const LoadRow = memo(function LoadRow({
 });
 
 const styles = StyleSheet.create({
-  shareRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginTop: -6,
-    paddingHorizontal: 14,
-    paddingBottom: 10,
-  },
+  share: { gap: 4, paddingHorizontal: 14, paddingBottom: 10 },
+  shareRow: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: -6 },
   bar: { flex: 1, minWidth: 24 },
   shareText: { flexShrink: 1, minWidth: 102, textAlign: 'right' },
 });

@@ -61,7 +61,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
           name="sunHours"
           label="Peak sun hours"
           suffix="h"
-          hint="A whole day's sunlight counted as hours of full midday sun, so far fewer than the hours of daylight."
+          hint="A whole day’s sunlight counted as hours of full midday sun, so far fewer than the hours of daylight."
           nextName="efficiencyPct"
         />
         {estimateText && <Notice icon={CloudSun} message={estimateText} />}
@@ -76,7 +76,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
           name="efficiencyPct"
           label="Efficiency"
           suffix="%"
-          hint="The share of the panels' rated power that reaches the battery after heat, dust, wiring and the charger."
+          hint="The share of the panels’ rated power that reaches the battery after heat, dust, wiring and the charger."
         />
       </ScrollArea>
       {isEstimateOpen && (

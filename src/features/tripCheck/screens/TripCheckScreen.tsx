@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useScreenSize } from '../../../ui/useScreenSize';
 import { selectDistanceUnit } from '../../settings/settingsSelectors';
@@ -44,6 +45,8 @@ function ReportScreen({ trip }: { trip: Trip }): ReactNode {
   const report = useAppSelector(selectTripReport);
   const destination = useAppSelector(selectDestination);
   const { isNarrow } = useScreenSize();
+  const { hasLargeText } = useTheme();
+  const checklistLabel = hasLargeText ? 'Departure checklist' : 'Open departure checklist';
   const summary = (
     <View style={styles.summary}>
       <View style={styles.summaryText}>
@@ -66,7 +69,7 @@ function ReportScreen({ trip }: { trip: Trip }): ReactNode {
     <Screen
       title="Trip check"
       headerContent={summary}
-      footer={<Button label="Open departure checklist" onPress={() => navigation.navigate('Checklist')} />}
+      footer={<Button label={checklistLabel} onPress={() => navigation.navigate('Checklist')} />}
     >
       <ReportList trip={trip} report={report} />
     </Screen>
