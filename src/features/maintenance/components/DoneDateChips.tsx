@@ -58,7 +58,7 @@ export function DoneDateChips({ form, onChange }: DoneDateChipsProps): ReactNode
           title="Date"
           value={field.value}
           maxDate={currentDate}
-          onChange={selectDate}
+          onChange={(date) => date !== null && selectDate(date)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -16,13 +16,15 @@ interface StatusCountersProps {
 }
 
 export function StatusCounters({ counts, selectedStatus, onSelect }: StatusCountersProps): ReactNode {
-  const { colors, hasLargeText } = useTheme();
+  const { colors, isNight, hasLargeText } = useTheme();
   const { formatNumber } = useFormatter();
 
   function renderCounter(status: TaskStatus): ReactNode {
     const { tone, icon } = STATUS_APPEARANCE[status];
     const isSelected = status === selectedStatus;
-    const contentColor = isSelected ? 'onSolid' : tone;
+    // At night a solid tile would glare, so only its border marks the selection.
+    const isSolid = isSelected && !isNight;
+    const contentColor = isSolid ? 'onSolid' : tone;
     return (
       <Touchable
         key={status}
@@ -34,8 +36,8 @@ export function StatusCounters({ counts, selectedStatus, onSelect }: StatusCount
           styles.counter,
           hasLargeText ? styles.wideCounter : styles.tile,
           {
-            backgroundColor: colors[isSelected ? tone : (`${tone}Tint` as const)],
-            borderColor: colors[isSelected ? 'onSolid' : 'tintBorder'],
+            backgroundColor: colors[isSolid ? tone : (`${tone}Tint` as const)],
+            borderColor: colors[isSelected ? contentColor : 'tintBorder'],
           },
         ]}
       >

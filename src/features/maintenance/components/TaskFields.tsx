@@ -28,7 +28,7 @@ function MeterFields({ form, context, records }: TaskFieldsProps): ReactNode {
   const unit = getFormMeterUnit(field.value, context);
   const baseline = unit && findRecordBaseline(records, unit);
   const baselineText = baseline
-    ? `${describeBaseline(baseline, context.distanceUnit, formatter)}. The starting reading counts only while no service record has a reading.`
+    ? `${describeBaseline(baseline, context.distanceUnit, formatter)}. It takes the place of the starting reading.`
     : 'The starting reading is the meter when it was last completed.';
   const options = [
     { value: null, label: 'None' },
@@ -59,7 +59,10 @@ function MeterFields({ form, context, records }: TaskFieldsProps): ReactNode {
             <FormNumberField form={form} name="initialOdometer" label="Starting reading" suffix={unit} />
           </FieldRow>
           <Text variant="detail" color="textMuted">
-            Optional. The task is due by days or by meter, whichever comes first. {baselineText}
+            Optional. The task is due by days or by meter, whichever comes first.
+          </Text>
+          <Text variant="detail" color="textMuted">
+            {baselineText}
           </Text>
         </>
       )}

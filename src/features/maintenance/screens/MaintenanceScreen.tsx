@@ -73,6 +73,10 @@ function Dashboard(): ReactNode {
     setSelectedVehicleId(undefined);
   }
 
+  function addTask(): void {
+    navigation.navigate('TaskEdit', { vehicleId });
+  }
+
   const nextTask = vehicleSummaries[0]?.task;
   const counters = (
     <StatusCounters counts={countByStatus(vehicleSummaries)} selectedStatus={status} onSelect={setStatus} />
@@ -91,6 +95,7 @@ function Dashboard(): ReactNode {
       message={`${vehicle ? `${vehicle.name} has` : 'You have'} no tasks${statusText}.`}
     >
       <Button label="Clear filters" variant="secondary" onPress={clearFilters} />
+      <Button label="Add task" variant="text" icon={Plus} onPress={addTask} />
     </EmptyState>
   );
   return (
@@ -105,11 +110,7 @@ function Dashboard(): ReactNode {
         emptyState={emptyState}
         scrollResetKey={`${status}:${vehicleId}`}
       />
-      <FloatingButton
-        label="Add task"
-        icon={Plus}
-        onPress={() => navigation.navigate('TaskEdit', { vehicleId })}
-      />
+      {entries.length > 0 && <FloatingButton label="Add task" icon={Plus} onPress={addTask} />}
     </Screen>
   );
 }

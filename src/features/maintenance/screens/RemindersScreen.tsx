@@ -76,7 +76,7 @@ export function RemindersScreen(): ReactNode {
             title="Notifications are blocked"
             message="No reminder can arrive until you allow notifications for this app. The Maintenance tab still shows what is due."
           >
-            <Button label="Open phone settings" variant="secondary" onPress={system.openAppSettings} />
+            <Button label="Open settings" variant="secondary" onPress={system.openAppSettings} />
           </Notice>
         )}
         {inputs === null && (

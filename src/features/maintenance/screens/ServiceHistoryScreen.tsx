@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { TextFile } from '../../../platform/FileTransfer';
 import { useAppSelector } from '../../../store/hooks';
 import { Button, ButtonRow } from '../../../ui/Button';
@@ -18,6 +19,7 @@ import { createHistoryHtml } from '../serviceHistoryPage';
 import { selectServiceHistory } from '../taskSelectors';
 
 export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useAppNavigation();
   const formatter = useFormatter();
   const saveFile = useSaveFile();
   const { currentDate, distanceUnit } = useAppSelector(selectStatusContext);
@@ -34,7 +36,9 @@ export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNo
             illustration={<ToolboxIllustration />}
             title="No service yet"
             message="Mark one of this vehicle’s tasks done and it is listed here, ready to print for a buyer or a warranty claim."
-          />
+          >
+            <Button label="See its tasks" variant="secondary" onPress={() => navigation.goBack()} />
+          </EmptyState>
         </ScrollArea>
       </Screen>
     );

@@ -39,22 +39,23 @@ export function VehicleDetailScreen({ vehicle }: { vehicle: Vehicle }): ReactNod
   const entries = useMemo(() => createTaskEntries(summaries), [summaries]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const historyText = joinDetails([
+    formatter.formatCount(history.length, 'record'),
+    formatter.formatCurrency(calculateTotalCost(history)),
+  ]);
   const listHeader = (
     <View style={styles.listHeader}>
       <RowCard>
         <ListRow
           icon={ScrollText}
           title="Service history"
-          detail={joinDetails([
-            formatter.formatCount(history.length, 'record'),
-            history.length > 0 && formatter.formatCurrency(calculateTotalCost(history)),
-          ])}
+          detail={history.length === 0 ? 'No records yet' : historyText}
           onPress={() => navigation.navigate('ServiceHistory', { vehicleId })}
         />
         <ListRow
           icon={Gauge}
           title="Meter readings"
-          detail="See and correct what was entered"
+          detail="View or correct entries"
           onPress={() => navigation.navigate('MeterLog', { vehicleId })}
         />
       </RowCard>
