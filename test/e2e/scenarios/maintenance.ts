@@ -80,6 +80,15 @@ export const MAINTENANCE_SCENARIOS = [
   },
   { name: 'maintenance-spare-picker', run: createSteps('Add task', 'Add spare'), text: '15 A fuses' },
   {
+    name: 'maintenance-task-move',
+    async run(page) {
+      await createSteps(/^Oil change/, 'Edit')(page);
+      await pressControl(page, 'radio', 'Trailer');
+      await pressButton(page, 'Save');
+    },
+    text: 'Move its history too?',
+  },
+  {
     name: 'maintenance-task-delete',
     run: createSteps(/^Oil change/, 'Edit', 'Delete task'),
     text: 'and its 3 service records',

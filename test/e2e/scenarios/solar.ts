@@ -98,5 +98,15 @@ export const SOLAR_SCENARIOS = [
   { name: 'solar-profiles', run: createSteps(/^Profiles/), text: 'In use' },
   { name: 'solar-profile-save', run: createSteps(/^Profiles/, 'Save current setup'), text: 'Keep the name' },
   { name: 'solar-profile-edit', run: createSteps(/^Profiles/, 'Edit Weekend setup'), text: 'Delete profile' },
+  {
+    name: 'solar-profile-replace',
+    run: createSteps(/^Profiles/, 'Save current setup', { 'Profile name': 'Working from the road' }, 'Save'),
+    text: 'Replace Working from the road?',
+  },
+  {
+    name: 'solar-profile-delete',
+    run: createSteps(/^Profiles/, 'Edit Weekend setup', 'Delete profile'),
+    text: 'Delete Weekend setup?',
+  },
   { name: 'solar-profile-unsaved', run: editAndSelectProfile, text: 'Save your current setup first?' },
 ].map((scenario) => ({ tab: 'Solar', ...scenario }));

@@ -44,6 +44,12 @@ export const VEHICLES_SCENARIOS = [
   { name: 'vehicles-detail', run: createSteps('My rig', /^Truck/), text: 'Service history' },
   { name: 'vehicles-detail-empty', query: EMPTY, run: createVan(), text: 'No reading yet' },
   {
+    name: 'vehicles-detail-extreme',
+    query: EXTREME,
+    run: createSteps('My rig', /^The forty/),
+    text: 'Service history',
+  },
+  {
     name: 'vehicles-detail-archived',
     query: EXTREME,
     run: createSteps('My rig', /^Sold/),
@@ -87,5 +93,10 @@ export const VEHICLES_SCENARIOS = [
     name: 'vehicles-reading-edit',
     run: createSteps('My rig', /^Trailer/, /^Meter readings/, /^\+240/),
     text: 'Correct entry',
+  },
+  {
+    name: 'vehicles-reading-delete',
+    run: createSteps('My rig', /^Trailer/, /^Meter readings/, /^Delete \+240/),
+    text: 'Delete +240 mi?',
   },
 ].map((scenario) => ({ tab: 'Maintenance', ...scenario }));
