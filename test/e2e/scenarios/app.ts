@@ -1,5 +1,20 @@
 import { createSteps } from '../support/createSteps';
-import { pressButton } from '../support/preview';
+import { fillFields, pressButton } from '../support/preview';
+
+/** Makes a built-in throw while the item form renders a name with a diacritic. */
+async function injectRenderError(page) {
+  await pressButton(page, 'Add item');
+  await page.evaluate(() => {
+    const injectedError = new Error('Injected render error');
+    String.prototype.normalize = () => {
+      throw injectedError;
+    };
+    // React logs each error that a boundary catches. The audit still receives every other message.
+    const logError = console.error;
+    console.error = (...values) => values.includes(injectedError) || logError(...values);
+  });
+  await fillFields(page, { Name: 'Café' });
+}
 
 export const APP_SCENARIOS = [
   {
@@ -14,6 +29,7 @@ export const APP_SCENARIOS = [
     run: (page) => pressButton(page, 'Increase Coffee'),
     text: 'Could not save',
   },
+  { name: 'app-render-error', run: injectRenderError, text: 'Something went wrong' },
 
   { name: 'settings', run: (page) => pressButton(page, 'Settings'), text: 'Distance unit' },
   {

@@ -1,5 +1,5 @@
 import { createSteps } from '../support/createSteps';
-import { fillFields, pressButton, pressControl } from '../support/preview';
+import { fillFields, getControl, pressButton, pressControl } from '../support/preview';
 
 /** Returns scenarios that open the tool's tile on the Tools tab and then run their own steps. */
 function createToolScenarios(tileName, scenarios) {
@@ -12,6 +12,14 @@ function createToolScenarios(tileName, scenarios) {
       await run?.(page);
     },
   }));
+}
+
+async function openVehiclePicker(page) {
+  await createSteps('Back', /^My rig/, 'Add vehicle', { Name: 'Sprinter' })(page);
+  await pressControl(page, 'radio', 'Van');
+  await pressButton(page, 'Save');
+  await getControl(page, 'heading', 'My rig').waitFor();
+  await createSteps('Back', /^Level/, /Choose the rig to level/)(page);
 }
 
 const LEVEL_SCENARIOS = createToolScenarios('Level', [
@@ -43,6 +51,7 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
     run: createSteps('Calibrate', /^Set current/),
     text: 'The rig must already be level',
   },
+  { name: 'vehicle-picker', run: openVehiclePicker, text: 'No dimensions yet' },
   { name: 'hitch-save', run: createSteps(/^Hitch height/), text: 'Save this height' },
   {
     name: 'hitch-recall',
@@ -66,8 +75,21 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
   {
     name: 'denied',
     query: { dataset: 'empty', location: 'denied' },
-    run: createSteps(/^Use my position/),
+    async run(page) {
+      await page.getByText('302° NW').waitFor();
+      await pressButton(page, /^Use my position/);
+    },
     text: 'Location permission is off',
+  },
+  {
+    name: 'stale-position',
+    query: { dataset: 'extreme', location: 'denied' },
+    run: (page) =>
+      page
+        .getByText(/^\d+° [NSEW]+$/)
+        .first()
+        .waitFor(),
+    text: 'Update my position',
   },
   { name: 'low-accuracy', query: { sensors: 'inaccurate' }, text: 'The compass needs calibrating' },
   { name: 'no-reading', query: { sensors: 'silent' }, text: 'No reading' },
@@ -89,8 +111,8 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
 ]);
 
 const FLASHLIGHT_SCENARIOS = createToolScenarios('Flashlight', [
-  { name: 'off', text: 'Torch off' },
-  { name: 'on', run: (page) => pressControl(page, 'switch', 'Torch'), text: 'Torch on' },
+  { name: 'off', text: 'Light off' },
+  { name: 'on', run: (page) => pressControl(page, 'switch', 'Flashlight'), text: 'Light on' },
   {
     name: 'screen-light',
     async run(page) {
@@ -102,8 +124,8 @@ const FLASHLIGHT_SCENARIOS = createToolScenarios('Flashlight', [
   {
     name: 'fallback',
     query: { torch: 'none' },
-    run: (page) => pressControl(page, 'switch', 'Torch'),
-    text: 'The torch is not available',
+    run: (page) => pressControl(page, 'switch', 'Flashlight'),
+    text: 'The flashlight is not available',
   },
 ]);
 

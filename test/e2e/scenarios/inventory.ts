@@ -1,4 +1,5 @@
-import { fillFields, getControl, pressButton, pressControl } from '../support/preview';
+import { createSteps } from '../support/createSteps';
+import { fillFields, getControl, openTab, pressButton, pressControl } from '../support/preview';
 
 async function openNewItem(page, textByLabel) {
   await pressButton(page, 'Add item');
@@ -8,6 +9,14 @@ async function openNewItem(page, textByLabel) {
 async function selectBin(page) {
   await pressButton(page, 'Any bin');
   await pressControl(page, 'radio', /^B3/);
+}
+
+async function deleteOpenItemInAnotherTab(page) {
+  await createSteps({ 'Search items or bins': 'Tortillas' }, /^Tortillas/)(page);
+  await openTab(page, 'Tools');
+  await createSteps(/^Trip check/, /^Tortillas/, 'Delete item', 'Delete')(page);
+  await getControl(page, 'heading', 'Trip check').waitFor();
+  await openTab(page, 'Inventory');
 }
 
 export const INVENTORY_SCENARIOS = [
@@ -65,7 +74,7 @@ export const INVENTORY_SCENARIOS = [
     },
     text: 'Delete Coffee?',
   },
-
+  { name: 'inventory-item-missing', run: deleteOpenItemInAnotherTab, text: 'This item is gone' },
   {
     name: 'inventory-packing-lists',
     async run(page) {

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { DEPARTURE_CHECKLIST_ID } from '../checklist';
 import { addChecklist, addChecklistItems } from '../checklistEditCommands';
@@ -21,6 +23,7 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { formatCount } = useFormatter();
+  const { hasLargeText } = useTheme();
   const [isSaving, setIsSaving] = useState(false);
   const { checklistName, labels } = template;
   const existingChecklistId = useAppSelector((state) =>
@@ -60,11 +63,21 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
     >
       <Card>
         {labels.map((label, index) => (
-          <Text key={label}>
-            {index + 1}. {label}
-          </Text>
+          <View key={label} accessible style={styles.step}>
+            <Text color="textMuted" style={[styles.stepNumber, hasLargeText && styles.largeStepNumber]}>
+              {index + 1}
+            </Text>
+            <Text style={styles.stepLabel}>{label}</Text>
+          </View>
         ))}
       </Card>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: 12 },
+  stepNumber: { minWidth: 22, textAlign: 'right' },
+  largeStepNumber: { minWidth: 36 },
+  stepLabel: { flex: 1 },
+});

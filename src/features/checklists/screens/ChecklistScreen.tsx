@@ -12,6 +12,8 @@ import { FULL_WIDTH_STYLE } from '../../../ui/List';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
+import { useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { DEPARTURE_CHECKLIST_ID, type Completion } from '../checklist';
 import { resetChecklist, undoCompletion, undoReset } from '../checklistRunCommands';
 import { selectChecklistItems, selectChecklistRuns, selectChecklists } from '../checklistSelectors';
@@ -23,6 +25,9 @@ export function ChecklistScreen({ route, navigation }: RouteProps<'Checklist'>):
   const dispatch = useAppDispatch();
   const { haptics } = useDependencies();
   const showToast = useToast();
+  const { hasLargeText } = useTheme();
+  // Where space is short, the buttons scroll with the list so that more steps are in view.
+  const isCompact = useScreenSize().isShort || hasLargeText;
   const checklists = useAppSelector(selectChecklists);
   const checklist = checklists.find(({ id }) => id === route.params?.checklistId);
   const checklistId = checklist?.id ?? DEPARTURE_CHECKLIST_ID;
@@ -55,7 +60,7 @@ export function ChecklistScreen({ route, navigation }: RouteProps<'Checklist'>):
     if ((await dispatch(undoCompletion(undoneCompletion))).isCommitted) setCompletion(undefined);
   }
 
-  const footer = !completion && (
+  const actions = !completion && (
     <ButtonRow>
       <Button
         label="Reset"
@@ -82,7 +87,7 @@ export function ChecklistScreen({ route, navigation }: RouteProps<'Checklist'>):
           lastRun={completion ? undefined : lastRun}
         />
       }
-      footer={footer}
+      footer={!isCompact && actions}
     >
       <ScrollArea key={completion?.run.id}>
         <View style={FULL_WIDTH_STYLE}>
@@ -113,6 +118,7 @@ export function ChecklistScreen({ route, navigation }: RouteProps<'Checklist'>):
             onComplete={showCompletion}
           />
         )}
+        {isCompact && actions}
       </ScrollArea>
     </Screen>
   );

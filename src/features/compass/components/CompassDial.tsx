@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useAppSelector } from '../../../store/hooks';
@@ -41,10 +41,12 @@ function RotatingRose({
   heading,
   targetBearing,
 }: Omit<CompassDialProps, 'declination'> & { heading: number }): ReactNode {
-  const rotate = useSmoothedValue(heading).interpolate({
-    inputRange: [0, 360],
-    outputRange: ['0deg', '-360deg'],
-  });
+  const smoothedHeading = useSmoothedValue(heading);
+  // A new interpolation would replace the native animated node at each sensor reading.
+  const rotate = useMemo(
+    () => smoothedHeading.interpolate({ inputRange: [0, 360], outputRange: ['0deg', '-360deg'] }),
+    [smoothedHeading],
+  );
   return (
     <Animated.View style={{ transform: [{ rotate }] }}>
       <CompassRose size={size} hasNeedle={targetBearing === null} />

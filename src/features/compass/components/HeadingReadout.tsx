@@ -15,7 +15,7 @@ export function HeadingReadout({ declination }: { declination: Declination | und
   const hasNoReading = !useAppSelector(selectIsCompassStarting) && headingText === null;
   return (
     <View accessible>
-      <Text variant="hero" isCentered numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="hero" isCentered numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
         {hasNoReading ? 'No reading' : (headingText ?? '–')}
       </Text>
       <Text variant="detail" color="textMuted" isCentered>

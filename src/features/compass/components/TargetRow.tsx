@@ -35,7 +35,7 @@ export function TargetRow({ target, course, onPress }: TargetRowProps): ReactNod
       <ListRow
         icon={Navigation}
         title={target?.name ?? 'Point me to a site'}
-        detail={target ? describeCourse() : 'An arrow and the live distance'}
+        detail={target ? describeCourse() : 'Direction and distance'}
         onPress={onPress}
         action={
           target && (

@@ -48,7 +48,7 @@ function ScreenLightSurface({ isFallback, onClose }: ScreenLightProps): ReactNod
       <ThemeContext value={controlTheme}>
         <Card>
           {isFallback && (
-            <Text variant="detail">The torch is not available, so the screen is your light.</Text>
+            <Text variant="detail">The flashlight is not available, so the screen is your light.</Text>
           )}
           <ScreenLightControls />
           <Button label="Turn off" icon={Power} onPress={onClose} />

@@ -12,25 +12,25 @@ function findScreenLight() {
 test('turns the torch on with the second tap from the Tools tab', async () => {
   const { torch } = await renderTool('Flashlight');
 
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
   expect(torch.isOn).toBe(true);
-  expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Flashlight' })).toBeChecked();
 });
 
 test('follows the torch when the system turns it off', async () => {
   const { torch } = await renderTool('Flashlight');
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
   await act(() => torch.setTorch(false));
 
-  expect(screen.getByRole('switch', { name: 'Torch' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Flashlight' })).not.toBeChecked();
 });
 
 test('falls back to a white screen light at full brightness when the torch fails', async () => {
   const { display } = await renderTool('Flashlight', {}, ({ torch }) => (torch.isAvailable = false));
 
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
   expect(await findScreenLight()).toHaveStyle({ backgroundColor: '#FFFFFF' });
   expect(display.setBrightness.mock.calls).toEqual([[1]]);
@@ -38,12 +38,12 @@ test('falls back to a white screen light at full brightness when the torch fails
 
 test('says so when the torch does not turn off', async () => {
   const { torch } = await renderTool('Flashlight');
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
   torch.isAvailable = false;
 
-  await pressControl('switch', 'Torch');
+  await pressControl('switch', 'Flashlight');
 
-  expect(await screen.findByText(/^The torch did not turn off/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The flashlight did not turn off/)).toBeOnTheScreen();
 });
 
 test('the screen light is red in night mode and offers no white', async () => {

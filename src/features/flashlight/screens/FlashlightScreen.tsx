@@ -12,6 +12,7 @@ import { ScrollArea } from '../../../ui/ScrollArea';
 import { Section } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { ScreenLight } from '../components/ScreenLight';
 import { ScreenLightControls } from '../components/ScreenLightControls';
 import { TorchToggle } from '../components/TorchToggle';
@@ -19,6 +20,8 @@ import { useIsTorchOn } from '../useIsTorchOn';
 
 /** The height in dp of everything on the screen except the toggle. */
 const RESERVED_HEIGHT = 520;
+/** On a short screen the toggle takes priority, and the screen light's controls scroll into view. */
+const SHORT_RESERVED_HEIGHT = 370;
 
 function useHiddenSystemBars(isHidden: boolean): void {
   const navigation = useAppNavigation();
@@ -37,19 +40,20 @@ export function FlashlightScreen(): ReactNode {
   const showToast = useToast();
   const isTorchOn = useIsTorchOn();
   const [screenLightMode, setScreenLightMode] = useState<'off' | 'requested' | 'fallback'>('off');
-  const toggleSize = useDialSize(RESERVED_HEIGHT);
+  const toggleSize = useDialSize(useScreenSize().isShort ? SHORT_RESERVED_HEIGHT : RESERVED_HEIGHT);
   useHiddenSystemBars(isNight || screenLightMode !== 'off');
 
   async function toggleTorch(): Promise<void> {
     try {
       await torch.setTorch(!isTorchOn);
     } catch {
-      if (isTorchOn) showToast({ message: "The torch did not turn off. Use your phone's quick controls." });
+      if (isTorchOn)
+        showToast({ message: "The flashlight did not turn off. Use your phone's quick controls." });
       else setScreenLightMode('fallback');
     }
   }
 
-  const offHint = isNight ? 'The torch is white. The screen light stays red.' : 'Tap to turn it on';
+  const offHint = isNight ? 'The flashlight is white. The screen light stays red.' : 'Tap to turn it on';
   return (
     <Screen
       title="Flashlight"
@@ -61,7 +65,7 @@ export function FlashlightScreen(): ReactNode {
         <View style={styles.torch}>
           <View>
             <Text variant="answer" isCentered>
-              {isTorchOn ? 'Torch on' : 'Torch off'}
+              {isTorchOn ? 'Light on' : 'Light off'}
             </Text>
             <Text variant="detail" color="textMuted" isCentered>
               {isTorchOn ? 'It stays on while you use the other tabs' : offHint}

@@ -23,8 +23,8 @@ function InventorySummary(): ReactNode {
     const { itemCount, lowCount, expiredCount } = selectInventoryCounts(state);
     return joinDetails([
       formatCount(itemCount, 'item'),
-      lowCount > 0 && `${formatNumber(lowCount)} low`,
-      expiredCount > 0 && `${formatNumber(expiredCount)} expired`,
+      lowCount > 0 && `${formatNumber(lowCount)}\u00A0low`,
+      expiredCount > 0 && `${formatNumber(expiredCount)}\u00A0expired`,
     ]);
   });
 }

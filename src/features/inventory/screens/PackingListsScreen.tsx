@@ -1,5 +1,6 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { normalizeText } from '../../../lib/text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button, ButtonRow } from '../../../ui/Button';
@@ -7,6 +8,7 @@ import { RowCard } from '../../../ui/Card';
 import { CheckboxRow } from '../../../ui/CheckboxRow';
 import { Chip, ChipRow } from '../../../ui/Chip';
 import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { Icon } from '../../../ui/Icon';
 import { FULL_WIDTH_STYLE } from '../../../ui/List';
 import { ListRow } from '../../../ui/ListRow';
 import { useToast } from '../../../ui/overlays/ToastProvider';
@@ -19,6 +21,15 @@ import { addAndListItems } from '../inventoryThunks';
 import type { ItemValues } from '../item';
 import { formatQuantity } from '../itemText';
 import { PACKING_LISTS } from '../packingLists';
+
+function StoredItemRow({ name }: { name: string }): ReactNode {
+  const icon = (
+    <View style={styles.storedIcon}>
+      <Icon icon={PackageCheck} color="textMuted" />
+    </View>
+  );
+  return <ListRow title={name} detail="Already in your inventory" leading={icon} />;
+}
 
 export function PackingListsScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -50,8 +61,7 @@ export function PackingListsScreen(): ReactNode {
   }
 
   function renderItem(item: ItemValues): ReactNode {
-    if (isStored(item))
-      return <ListRow key={item.name} title={item.name} detail="Already in your inventory" />;
+    if (isStored(item)) return <StoredItemRow key={item.name} name={item.name} />;
     return (
       <CheckboxRow
         key={item.name}
@@ -87,7 +97,7 @@ export function PackingListsScreen(): ReactNode {
     </ButtonRow>
   );
   return (
-    <Screen title="Packing lists" subtitle="Typical amounts, yours to edit" footer={footer}>
+    <Screen title="Packing lists" subtitle="With typical amounts" footer={footer}>
       <ScrollArea>
         <View style={FULL_WIDTH_STYLE}>
           <ChipRow>
@@ -115,3 +125,6 @@ export function PackingListsScreen(): ReactNode {
     </Screen>
   );
 }
+
+// As wide as a checkbox, so that the titles of all rows align.
+const styles = StyleSheet.create({ storedIcon: { width: 30, alignItems: 'center' } });

@@ -18,7 +18,7 @@ export function DimensionsInvitation({ vehicle }: { vehicle: Vehicle | undefined
         <ListRow
           icon={Ruler}
           title="Add your rig's dimensions"
-          detail="Two measurements turn degrees into blocks for each side"
+          detail="See how many blocks each side needs"
           onPress={() => navigation.navigate('VehicleEdit', vehicle && { vehicleId: vehicle.id })}
         />
       </RowCard>

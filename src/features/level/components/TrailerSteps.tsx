@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { RADIUS, useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import type { LevelingStep } from '../levelingSteps';
 import { VehicleTopView } from './VehicleTopView';
 
@@ -15,7 +15,7 @@ function joinLastWords(text: string): string {
 
 function StepRow({ step, stepNumber }: { step: LevelingStep; stepNumber: number }): ReactNode {
   const { colors } = useTheme();
-  const isNarrow = useSafeAreaFrame().width < 360;
+  const { isNarrow } = useScreenSize();
   return (
     <View accessible style={styles.step}>
       <View style={[styles.number, { backgroundColor: colors.primaryTint, borderColor: colors.tintBorder }]}>

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useActiveSubscription } from '../../../navigation/useActiveSubscription';
 import { useKeepAwake } from '../../../navigation/useKeepAwake';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -10,6 +9,7 @@ import { WarningIllustration } from '../../../ui/illustrations/WarningIllustrati
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { AngleReadouts } from '../components/AngleReadouts';
 import { BlockHeightSheet } from '../components/BlockHeightSheet';
 import { CalibrationSheet } from '../components/CalibrationSheet';
@@ -37,7 +37,6 @@ const SHEETS = {
 const RESERVED_HEIGHT = 548;
 const MAX_DIAL_SIZE = 236;
 const COMPACT_DIAL_SIZE = 132;
-const MIN_REGULAR_HEIGHT = 700;
 
 function Level(): ReactNode {
   const dispatch = useAppDispatch();
@@ -48,7 +47,7 @@ function Level(): ReactNode {
   const OpenSheet = sheetName && SHEETS[sheetName];
   const { hasLargeText } = useTheme();
   // The phone lies on the floor, so where space is short the steps take priority over the dial and buttons.
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT || hasLargeText;
+  const isCompact = useScreenSize().isShort || hasLargeText;
   const dialSize = Math.min(useDialSize(RESERVED_HEIGHT), isCompact ? COMPACT_DIAL_SIZE : MAX_DIAL_SIZE);
   const actions = <LevelActions onCalibrate={() => setSheetName('calibration')} />;
 

@@ -32,7 +32,7 @@ export function RestockRowView({
       <Text variant="caption" color="textMuted">
         Buy
       </Text>
-      <Text variant="rowTitle" color="primary" numberOfLines={1}>
+      <Text variant="rowTitle" color="primary" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.5}>
         {formatter.formatNumber(need.suggestedQuantity)}
       </Text>
     </Touchable>

@@ -57,7 +57,7 @@ function PreferenceRows(): ReactNode {
         <ToggleRow
           icon={Moon}
           title="Start in night mode"
-          detail="Red on black from the first frame"
+          detail="Opens red on black"
           isChecked={nightModeDefault}
           onChange={(isChecked) => dispatch(updateSettings({ nightModeDefault: isChecked }))}
         />

@@ -3,7 +3,6 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { toLocalDate } from '../../../lib/localDate';
 import type { RouteProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
@@ -14,6 +13,7 @@ import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { DEPARTURE_CHECKLIST_ID } from '../../checklists/checklist';
 import { selectChecklistRuns } from '../../checklists/checklistSelectors';
 import { CompassThumbnail } from '../../compass/components/CompassThumbnail';
@@ -29,7 +29,7 @@ const MAX_VEHICLE_NAME_COUNT = 3;
 export function ToolsScreen({ navigation }: RouteProps<'Tools'>): ReactNode {
   const { formatDate, formatCount } = useFormatter();
   const { hasLargeText } = useTheme();
-  const size = useSafeAreaFrame().height < 700 || hasLargeText ? 72 : 100;
+  const size = useScreenSize().isShort || hasLargeText ? 72 : 100;
   const lastRun = useAppSelector((state) => selectChecklistRuns(state, DEPARTURE_CHECKLIST_ID)[0]);
   const hasPosition = useAppSelector((state) => selectLastFix(state) !== undefined);
   const vehicles = useAppSelector(selectActiveVehicles);
@@ -56,7 +56,7 @@ export function ToolsScreen({ navigation }: RouteProps<'Tools'>): ReactNode {
           <ToolTile
             title="Departure checklist"
             detail={
-              lastRun ? `Last done ${formatDate(toLocalDate(lastRun.completedAt))}` : 'Before you drive off'
+              lastRun ? `Last done ${formatDate(toLocalDate(lastRun.completedAt))}` : 'Before you leave'
             }
             thumbnail={<IconThumbnail icon={ListChecks} size={size} />}
             onPress={() => navigation.navigate('Checklist')}
