@@ -84,11 +84,7 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
   {
     name: 'stale-position',
     query: { dataset: 'extreme', location: 'denied' },
-    run: (page) =>
-      page
-        .getByText(/^\d+° [NSEW]+$/)
-        .first()
-        .waitFor(),
+    run: (page) => page.getByText(/^329° /).waitFor(),
     text: 'Update my position',
   },
   { name: 'low-accuracy', query: { sensors: 'inaccurate' }, text: 'The compass needs calibrating' },
