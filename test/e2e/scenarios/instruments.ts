@@ -19,7 +19,9 @@ async function openVehiclePicker(page) {
   await pressControl(page, 'radio', 'Van');
   await pressButton(page, 'Save');
   await getControl(page, 'heading', 'My rig').waitFor();
-  await createSteps('Back', /^Level/, /Choose the rig to level/)(page);
+  await createSteps('Back', /^Level/)(page);
+  await page.getByText('Raise left').waitFor();
+  await pressButton(page, /Choose the rig to level/);
 }
 
 const LEVEL_SCENARIOS = createToolScenarios('Level', [

@@ -20,7 +20,7 @@ import { useIsTorchOn } from '../useIsTorchOn';
 
 /** The height in dp of everything on the screen except the toggle. */
 const RESERVED_HEIGHT = 520;
-/** On a short screen the toggle takes priority, and the screen light's controls scroll into view. */
+/** On a short screen the day controls do not fit in any case, so the toggle takes their space. */
 const SHORT_RESERVED_HEIGHT = 370;
 
 function useHiddenSystemBars(isHidden: boolean): void {
@@ -40,7 +40,9 @@ export function FlashlightScreen(): ReactNode {
   const showToast = useToast();
   const isTorchOn = useIsTorchOn();
   const [screenLightMode, setScreenLightMode] = useState<'off' | 'requested' | 'fallback'>('off');
-  const toggleSize = useDialSize(useScreenSize().isShort ? SHORT_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const toggleSize = useDialSize(
+    useScreenSize().isShort && !isNight ? SHORT_RESERVED_HEIGHT : RESERVED_HEIGHT,
+  );
   useHiddenSystemBars(isNight || screenLightMode !== 'off');
 
   async function toggleTorch(): Promise<void> {
@@ -53,7 +55,7 @@ export function FlashlightScreen(): ReactNode {
     }
   }
 
-  const offHint = isNight ? 'The flashlight is white. The screen light stays red.' : 'Tap to turn it on';
+  const offHint = isNight ? 'This light is white. Screen light stays red.' : 'Tap to turn it on';
   return (
     <Screen
       title="Flashlight"
