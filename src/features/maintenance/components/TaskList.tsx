@@ -12,6 +12,8 @@ import { TaskRow } from './TaskRow';
 
 interface TaskListProps {
   entries: TaskListEntry[];
+  /** False when the screen already names the vehicle of every task. */
+  hasVehicleNames?: boolean;
   header: ReactElement;
   footer?: ReactElement;
   emptyState: ReactElement;
@@ -21,7 +23,14 @@ interface TaskListProps {
 const getEntryKey = (entry: TaskListEntry): string => `${entry.type}:${entry.id}`;
 const getEntryType = (entry: TaskListEntry): string => entry.type;
 
-export function TaskList({ entries, header, footer, emptyState, scrollResetKey }: TaskListProps): ReactNode {
+export function TaskList({
+  entries,
+  hasVehicleNames = true,
+  header,
+  footer,
+  emptyState,
+  scrollResetKey,
+}: TaskListProps): ReactNode {
   const navigation = useAppNavigation();
   const [sheetTaskId, setSheetTaskId] = useState<string>();
   const openTask = useCallback(
@@ -38,13 +47,14 @@ export function TaskList({ entries, header, footer, emptyState, scrollResetKey }
       ) : (
         <TaskRow
           summary={entry.summary}
+          hasVehicleName={hasVehicleNames}
           isFirst={entry.isFirst}
           isLast={entry.isLast}
           onOpen={openTask}
           onMarkDone={setSheetTaskId}
         />
       ),
-    [openTask],
+    [hasVehicleNames, openTask],
   );
 
   return (

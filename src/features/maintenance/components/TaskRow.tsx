@@ -18,6 +18,7 @@ import { STATUS_APPEARANCE } from './statusAppearance';
 
 interface TaskRowProps {
   summary: TaskSummary;
+  hasVehicleName: boolean;
   isFirst: boolean;
   isLast: boolean;
   onOpen: (taskId: string) => void;
@@ -26,6 +27,7 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({
   summary,
+  hasVehicleName,
   isFirst,
   isLast,
   onOpen,
@@ -39,7 +41,7 @@ export const TaskRow = memo(function TaskRow({
   const isActive = !vehicle?.isArchived;
   const hasLastDoneText = !isActive || lastDoneAt === null || lastDoneAt === currentDate;
   const detail = joinDetails([
-    vehicle?.name,
+    hasVehicleName && vehicle?.name,
     hasLastDoneText && describeLastDone(lastDoneAt, currentDate, formatter),
     isActive && describeDue(summary, formatter),
   ]);

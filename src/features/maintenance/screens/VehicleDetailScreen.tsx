@@ -104,6 +104,7 @@ export function VehicleDetailScreen({ vehicle }: { vehicle: Vehicle }): ReactNod
     >
       <TaskList
         entries={entries}
+        hasVehicleNames={false}
         header={listHeader}
         footer={
           <VehicleActions vehicle={vehicle} taskCount={summaries.length} recordCount={history.length} />
