@@ -29,7 +29,12 @@ async function openManualForm(page) {
 const SCENARIOS = [
   { name: 'empty', query: { dataset: 'empty' }, text: 'No sites yet' },
   { name: 'filled', text: /mi [NSEW]+ of .+, UT/ },
-  { name: 'extreme', query: { dataset: 'extreme', location: 'timeout' }, text: 'Past the stay limit' },
+  {
+    name: 'extreme',
+    query: { dataset: 'extreme', location: 'timeout' },
+    run: (page) => getControl(page, 'button', 'Expand map').waitFor(),
+    text: 'Past the stay limit',
+  },
   { name: 'stay-unconfirmed', query: { dataset: 'extreme' }, text: 'Still at Grand' },
   {
     name: 'extreme-rows',
@@ -141,7 +146,7 @@ const SCENARIOS = [
     async run(page) {
       await openCampsite(page, 'Willow Springs');
       await pressButton(page, 'Expand map');
-      await getControl(page, 'button', 'Zoom in').waitFor();
+      await getControl(page, 'button', 'Show all sites').waitFor();
     },
     text: '108 mi away',
   },

@@ -2,7 +2,7 @@ import { getControl, pressButton } from '../support/preview';
 
 export async function expandMap(page) {
   await pressButton(page, 'Expand map');
-  await getControl(page, 'button', 'Zoom in').waitFor();
+  await getControl(page, 'button', 'Show all sites').waitFor();
 }
 
 function waitForPosition(page) {
@@ -43,7 +43,7 @@ const SCENARIOS = [
       await expandMap(page);
       await pressButton(page, 'Center on my position');
     },
-    text: 'Richfield',
+    text: '50 mi',
   },
   {
     name: 'world',

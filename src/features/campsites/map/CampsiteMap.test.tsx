@@ -56,3 +56,11 @@ test('Zoom in shortens the distance on the scale bar', async () => {
 
   expect(await screen.findByText('20 mi', { includeHiddenElements: true })).toBeOnTheScreen();
 });
+
+test('Zoom out on the card merges two markers into a cluster', async () => {
+  await renderMapCard([MOAB_SITE, ZION_SITE]);
+
+  for (let pressCount = 0; pressCount < 3; pressCount += 1) await pressButton('Zoom out');
+
+  expect(await screen.findByRole('button', { name: 'Map marker: 2 sites' })).toBeOnTheScreen();
+});

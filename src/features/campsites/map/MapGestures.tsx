@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -10,7 +10,6 @@ import {
   type PinchGestureConfig,
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { Point } from './mercator';
 import type { ViewportController } from './useViewport';
 import { panViewport, scaleViewport, type Size } from './viewport';
@@ -63,10 +62,6 @@ function createGestureConfigs({
 }
 
 export function MapGestures({ dragViewport, moveViewport, size, children }: MapGesturesProps): ReactNode {
-  const navigation = useAppNavigation();
-  // From iOS 26, a swipe to the right anywhere on the screen goes back by default, which competes with a pan.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
-
   // This renders on every frame of a gesture, and each new config object is sent to the native handler.
   const { pan, pinch, doubleTap } = useMemo(
     () => createGestureConfigs({ dragViewport, moveViewport, size }),

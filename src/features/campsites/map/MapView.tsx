@@ -4,7 +4,7 @@ import type { LocationFix } from '../../../platform/LocationSource';
 import type { Campsite } from '../campsite';
 import { isClusterSeparable, projectCampsites, type Cluster } from './clusters';
 import { ClusterSheet } from './ClusterSheet';
-import { CardControls, FullScreenControls, listButtonBounds } from './MapControls';
+import { listButtonBounds, MapControls } from './MapControls';
 import { MapDrawing } from './MapDrawing';
 import { MapGestures } from './MapGestures';
 import { projectLatLon } from './mercator';
@@ -42,7 +42,7 @@ interface MapViewProps extends CampsiteMapProps {
  * `fitPadding` keeps fitted markers clear of the edges and of the buttons.
  */
 const CARD_LAYOUT = { overscan: 0, fitPadding: { x: 76, y: 22 } };
-const FULL_SCREEN_LAYOUT = { overscan: 140, fitPadding: { x: 36, y: 80 } };
+const FULL_SCREEN_LAYOUT = { overscan: 140, fitPadding: { x: 36, y: 132 } };
 /** A view of one point still shows the towns and borders around it. */
 const SINGLE_POINT_ZOOM = 7;
 /** A press on a cluster zooms in by at least this, even if its members then overflow the map. */
@@ -98,9 +98,7 @@ export function MapView({
   );
   const controlBounds = useMemo(
     () =>
-      isCard
-        ? listButtonBounds(size, 1, isMoved ? 1 : 0)
-        : [...listButtonBounds(size, 2, 2), SCALE_BAR_BOUNDS],
+      isCard ? listButtonBounds(size, isMoved ? 2 : 1) : [...listButtonBounds(size, 2), SCALE_BAR_BOUNDS],
     [size, isCard, isMoved],
   );
 
@@ -156,25 +154,23 @@ export function MapView({
   return (
     <>
       {isCard ? (
-        <>
-          {drawing}
-          <CardControls onExpand={onExpand} onReset={isMoved ? resetViewport : undefined} />
-        </>
+        drawing
       ) : (
         <>
           <MapGestures dragViewport={dragViewport} moveViewport={moveViewport} size={size}>
             {drawing}
           </MapGestures>
           <ScaleBar viewport={drawnViewport} />
-          <FullScreenControls
-            canZoomIn={drawnViewport.zoom < MAX_ZOOM}
-            canZoomOut={drawnViewport.zoom > getMinZoom(size)}
-            onScale={scaleMap}
-            onReset={resetViewport}
-            onLocate={positionPoint && centerOnPosition}
-          />
         </>
       )}
+      <MapControls
+        canZoomIn={drawnViewport.zoom < MAX_ZOOM}
+        canZoomOut={drawnViewport.zoom > getMinZoom(size)}
+        onScale={scaleMap}
+        onReset={isMoved || !isCard ? resetViewport : undefined}
+        onLocate={positionPoint && !isCard ? centerOnPosition : undefined}
+        onExpand={onExpand}
+      />
       {listedCampsites && (
         <ClusterSheet
           campsites={listedCampsites}
