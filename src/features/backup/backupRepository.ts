@@ -30,3 +30,8 @@ export async function createRevisionTrigger(
      BEGIN UPDATE backup_status SET revision = revision + 1; END`,
   );
 }
+
+/** Call it after `runWithoutChangeLog`, whose writes the revision trigger does not see. */
+export async function incrementRevision(transaction: Transaction): Promise<void> {
+  await transaction.execute('UPDATE backup_status SET revision = revision + 1');
+}

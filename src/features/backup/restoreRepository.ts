@@ -5,6 +5,7 @@ import type { Table } from '../../database/table';
 import { runWithoutChangeLog } from '../../database/runWithoutChangeLog';
 import { clearAllChecks, insertMissingDepartureChecklist } from '../checklists/checklistRepository';
 import { getRestoredTables, type BackupRecords } from './backupFormat';
+import { incrementRevision } from './backupRepository';
 
 /** The stored settings stay when `records` has none. */
 export function getReplacedTables(tables: readonly Table[], records: BackupRecords): Table[] {
@@ -26,8 +27,7 @@ export async function replaceRecords(
       await transaction.execute(`DELETE FROM ${table.sqlName}`);
     for (const table of replacedTables) await upsertRows(transaction, table, records[table.key] ?? []);
   });
-  // The revision trigger does not see unlogged writes.
-  await transaction.execute('UPDATE backup_status SET revision = revision + 1');
+  await incrementRevision(transaction);
   await insertMissingDepartureChecklist(transaction);
   await clearAllChecks(transaction);
   return drainChangeLog(transaction, tables);

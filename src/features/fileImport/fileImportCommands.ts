@@ -1,7 +1,12 @@
-import { findRows, upsertRows } from '../../database/rowQueries';
+import { drainChangeLog } from '../../database/changeLog';
+import { upsertRows } from '../../database/rowQueries';
+import { runWithoutChangeLog } from '../../database/runWithoutChangeLog';
 import type { Row, Table } from '../../database/table';
-import { createCommand, type CommandOutcome } from '../../store/createCommand';
+import type { CommandOutcome } from '../../store/createCommand';
+import { createTableSelectors } from '../../store/tableSelectors';
+import type { CommitEvent } from '../../store/tablesReducer';
 import type { AppThunk } from '../../store/thunk';
+import { incrementRevision } from '../backup/backupRepository';
 import { campsiteTable } from '../campsites/campsitesTables';
 import { itemTable } from '../inventory/inventoryTables';
 import { createDuplicatePredicate } from './duplicates';
@@ -21,29 +26,50 @@ export type ImportCommand<Values> = (
   request: ImportRequest<Values>,
 ) => AppThunk<Promise<CommandOutcome<number>>>;
 
+/**
+ * The command passes its rows to the store directly: `createCommand` would log each row and read it back.
+ * A failure shows no toast, because the review screen reports it.
+ */
 function createImportCommand<Values, TableRow extends Row & Values>(
   format: ImportFormat<Values>,
   table: Table<TableRow>,
   createRow: (values: Values, id: string, timestamp: string) => NoInfer<TableRow>,
 ): ImportCommand<Values> {
-  return createCommand(
-    `fileImport/${format.kind}Imported`,
-    async ({ transaction, createId, timestamp }, { records, onProgress }: ImportRequest<Values>) => {
-      // The review can be stale: another import may have committed since it was shown.
-      const isDuplicate = createDuplicatePredicate(format, await findRows(transaction, table));
-      const newRecords = records.filter((record) => !isDuplicate(record));
-      for (let startIndex = 0; startIndex < newRecords.length; startIndex += BATCH_SIZE) {
-        const batch = newRecords.slice(startIndex, startIndex + BATCH_SIZE);
-        await upsertRows(
-          transaction,
-          table,
-          batch.map((values) => createRow(values, createId(), timestamp)),
+  const { selectAll } = createTableSelectors(table);
+  return ({ records, onProgress }) =>
+    (dispatch, getState, { database, dependencies, tables }) => {
+      const timestamp = dependencies.clock.getNow().toISOString();
+      return database
+        .runTransaction(async (transaction) => {
+          // The review can be stale. Here, the store has the rows of every command queued earlier.
+          const isDuplicate = createDuplicatePredicate(format, selectAll(getState()));
+          const rows = records
+            .filter((record) => !isDuplicate(record))
+            .map((values) => createRow(values, dependencies.createId(), timestamp));
+          await runWithoutChangeLog(transaction, async () => {
+            for (let startIndex = 0; startIndex < rows.length; startIndex += BATCH_SIZE) {
+              const batch = rows.slice(startIndex, startIndex + BATCH_SIZE);
+              await upsertRows(transaction, table, batch);
+              onProgress((startIndex + batch.length) / rows.length);
+            }
+          });
+          await incrementRevision(transaction);
+          return { rows, loggedChanges: await drainChangeLog(transaction, tables) };
+        })
+        .then(
+          ({ rows, loggedChanges }): CommandOutcome<number> => {
+            dispatch({
+              type: `fileImport/${format.kind}Imported`,
+              committedChanges: [
+                { tableKey: table.key, upsertedRows: rows, deletedIds: [] },
+                ...loggedChanges,
+              ],
+            } satisfies CommitEvent);
+            return { isCommitted: true, result: rows.length };
+          },
+          (): CommandOutcome<number> => ({ isCommitted: false }),
         );
-        onProgress((startIndex + batch.length) / newRecords.length);
-      }
-      return newRecords.length;
-    },
-  );
+    };
 }
 
 export const importCampsites = createImportCommand(

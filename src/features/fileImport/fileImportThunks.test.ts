@@ -2,6 +2,9 @@ import { buildCampsite } from '../../../test/builders/buildCampsite';
 import { buildItem } from '../../../test/builders/buildItem';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
+import { startApp } from '../../app/startApp';
+import { selectHasUnexportedChanges } from '../backup/backupSelectors';
+import { exportBackup } from '../backup/backupThunks';
 import { selectCampsites } from '../campsites/campsitesSelectors';
 import { importItems, importCampsites } from './fileImportCommands';
 import { runImport } from './fileImportThunks';
@@ -20,6 +23,34 @@ test('adds campsites beside the stored ones, without visits', async () => {
 
   expect(selectCampsites(store.getState()).map((campsite) => campsite.name)).toEqual(['Stored', 'Mesa']);
   expect(dependencies.databaseFile.query('SELECT * FROM visits')).toEqual([]);
+});
+
+test('produces the state that a restart loads', async () => {
+  const { store, dependencies } = await createTestStore();
+  const { records } = await parseItems('Name,Quantity\nRice,2');
+
+  await importCampsitesCsv(store, 'Name,Lat,Lon,Water\nMesa,38.5,-109.5,yes');
+  await store.dispatch(runImport(importItems, { records, onProgress() {} }));
+
+  expect(store.getState().tables).toEqual((await startApp(dependencies)).getState().tables);
+});
+
+test('counts as a change since the last export', async () => {
+  const { store } = await createTestStore();
+  await store.dispatch(exportBackup());
+
+  await importCampsitesCsv(store, 'Name,Lat,Lon\nMesa,38.5,-109.5');
+
+  expect(selectHasUnexportedChanges(store.getState())).toBe(true);
+});
+
+test('adds the records once when two imports are queued together', async () => {
+  const { store } = await createTestStore();
+  const request = { ...(await parseCampsites('Name,Lat,Lon\nMesa,38.5,-109.5')), onProgress() {} };
+
+  await Promise.all([store.dispatch(importCampsites(request)), store.dispatch(importCampsites(request))]);
+
+  expect(selectCampsites(store.getState())).toHaveLength(1);
 });
 
 test('adds nothing on a second import', async () => {
