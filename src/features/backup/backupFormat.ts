@@ -46,9 +46,11 @@ export function formatEntities(records: BackupRecords, tables: readonly Table[])
 }
 
 export function serializeBackup({ exportedAt, records }: Backup, tables: readonly Table[]): string {
-  return JSON.stringify({
+  const json = JSON.stringify({
     schemaVersion: BACKUP_SCHEMA_VERSION,
     exportedAt,
     ...formatEntities(records, tables),
   });
+  // `parseBackup` takes an unescaped U+FFFD for a decoding error.
+  return json.replace(/\ufffd/g, '\\ufffd');
 }

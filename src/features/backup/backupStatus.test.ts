@@ -60,3 +60,9 @@ test.each([
   expect(await store.dispatch(exportBackup())).toBe(expectedOutcome);
   expect(selectExportedAt(store.getState())).toBeNull();
 });
+
+test('refuses to export more than 50 MB, counted in UTF-8 bytes', async () => {
+  const { store } = await createTestStore({ items: [buildItem({ notes: '€'.repeat(17_000_000) })] });
+
+  expect(await store.dispatch(exportBackup())).toBe('tooLarge');
+});

@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { toLocalDate } from '../../lib/localDate';
 import type { AppThunk } from '../../store/thunk';
 import { recordDailySnapshot, recordExport } from './backupCommands';
@@ -58,14 +59,17 @@ export function saveDailySnapshotIfDue(): AppThunk<Promise<boolean>> {
   };
 }
 
-export function exportBackup(): AppThunk<Promise<'saved' | 'canceled' | 'failed'>> {
+/** Saves no file that `pickBackup` would reject for its size. */
+export function exportBackup(): AppThunk<Promise<'saved' | 'canceled' | 'failed' | 'tooLarge'>> {
   return async (dispatch, _getState, { dependencies, tables }) => {
     try {
       const backup = await dispatch(captureBackup());
+      const text = serializeBackup(backup, tables);
+      if (strToU8(text).length > MAX_BACKUP_BYTE_COUNT) return 'tooLarge';
       const outcome = await dependencies.fileTransfer.saveFile({
         fileName: `rv-organizer-backup-${toLocalDate(backup.exportedAt)}.json`,
         mimeType: 'application/json',
-        text: serializeBackup(backup, tables),
+        text,
       });
       if (outcome === 'saved') await dispatch(recordExport(backup.revision));
       return outcome;

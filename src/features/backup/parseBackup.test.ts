@@ -48,6 +48,18 @@ test.each([
   expect(parseBackup(new Uint8Array(encodeText(text)), TABLES, encoding).records.items[0].name).toBe('Crème');
 });
 
+test.each(['latin1', 'utf16le'])('rejects a backup saved as %s without a byte order mark', (encoding) => {
+  const text = JSON.stringify(buildBackup()).replace('Lentils', 'Crème');
+
+  expect(parseBackup(new Uint8Array(Buffer.from(text, encoding)), TABLES).errorMessage).toContain(
+    'This file is not saved as UTF-8 text',
+  );
+});
+
+test('rejects a binary file as not a backup', () => {
+  expect(parseBackup(Uint8Array.of(0xff, 0xd8, 0xff, 0), TABLES).errorMessage).toContain('is not a backup');
+});
+
 test('rejects more than 50 MB', () => {
   expect(parseBackup(new Uint8Array(50_000_001), TABLES).errorMessage).toBe(
     'This file is larger than 50 MB, the limit for a backup.',

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Row, Table } from '../../database/table';
 import { groupBy } from '../../lib/collections';
 import { timestampSchema } from '../../lib/fieldSchemas';
+import { isGarbled } from '../../lib/isGarbled';
 import {
   BACKUP_SCHEMA_VERSION,
   getRestoredTables,
@@ -16,6 +17,8 @@ import { isJsonObject, parseEntity, type JsonObject } from './parseEntity';
 
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 export const BACKUP_TOO_LARGE_MESSAGE = `This file is larger than ${MAX_BACKUP_MEGABYTES} MB, the limit for a backup.`;
+const WRONG_ENCODING_MESSAGE =
+  'This file is not saved as UTF-8 text, so some letters would come out wrong. Use the original backup, or save it again as UTF-8.';
 
 /** A file without one of these is incomplete, and restoring it would erase that entity. */
 const REQUIRED_KEYS = [
@@ -35,13 +38,17 @@ const headerSchema = z.object({ schemaVersion: z.int().min(1), exportedAt: times
 export type ParseBackupResult =
   (Backup & { errorMessage?: never }) | { errorMessage: string; records?: never };
 
+function startsAsJsonObject(text: string): boolean {
+  return text.trimStart().startsWith('{');
+}
+
 function parseJson(text: string): unknown {
   if (text.trim() === '') throw new InvalidBackupError('This file is empty.');
   try {
     return JSON.parse(text);
   } catch {
     throw new InvalidBackupError(
-      text.trimStart().startsWith('{')
+      startsAsJsonObject(text)
         ? 'This file is damaged or cut short: its JSON cannot be read.'
         : 'This file is not a backup. A backup is the JSON file that “Export backup” saves.',
     );
@@ -104,5 +111,7 @@ export function parseBackup(
   encoding = 'utf-8',
 ): ParseBackupResult {
   if (bytes.length > MAX_BACKUP_BYTE_COUNT) return { errorMessage: BACKUP_TOO_LARGE_MESSAGE };
-  return parseBackupText(legacyHookDecode(bytes, encoding), tables);
+  const text = legacyHookDecode(bytes, encoding);
+  if (startsAsJsonObject(text) && isGarbled(text)) return { errorMessage: WRONG_ENCODING_MESSAGE };
+  return parseBackupText(text, tables);
 }

@@ -1,10 +1,10 @@
 import { buildBackup } from '../../../test/builders/buildBackup';
 import { buildItem } from '../../../test/builders/buildItem';
-import { exportDocument, importDocument } from '../../../test/support/backups';
+import { exportDocument, importDocument, importFile } from '../../../test/support/backups';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { startApp } from '../../app/startApp';
 import { stepItemQuantity } from '../inventory/inventoryCommands';
-import { pickBackup } from './backupThunks';
+import { exportBackup, pickBackup } from './backupThunks';
 
 function queryRows(app, sql) {
   return app.dependencies.databaseFile.query(sql);
@@ -24,6 +24,13 @@ test('produces the state that a restart loads', async () => {
   await importDocument(app, buildBackup());
 
   expect(app.store.getState().tables).toEqual((await startApp(app.dependencies)).getState().tables);
+});
+
+test('restores an export in which a name has a replacement character', async () => {
+  const app = await createTestStore({ items: [buildItem({ name: 'Cr\ufffdme' })] });
+  await app.store.dispatch(exportBackup());
+
+  expect(await importFile(app, app.dependencies.fileTransfer.savedFiles[0].text)).toBe('restored');
 });
 
 test('mirrors a command that follows a restore', async () => {

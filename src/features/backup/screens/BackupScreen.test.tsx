@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildBackup } from '../../../../test/builders/buildBackup';
+import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { buildItem } from '../../../../test/builders/buildItem';
 import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -40,6 +41,15 @@ test('shows the date of a saved export in Settings', async () => {
   await pressButton(/^Export backup/);
 
   expect(await screen.findByText('Last export: May 14, 2027')).toBeOnTheScreen();
+});
+
+test('shows a dialog when the data is too large to export', async () => {
+  await renderApp({ campsites: [buildCampsite({ notes: 'a'.repeat(50_000_000) })] });
+  await pressButton('Settings');
+
+  await pressButton(/^Export backup/);
+
+  expect(await screen.findByRole('heading', { name: 'No backup was saved' })).toBeOnTheScreen();
 });
 
 test('shows the current and incoming counts before an import', async () => {

@@ -1,3 +1,4 @@
+import { isGarbled } from '../../../lib/isGarbled';
 import { unescapeFormula } from '../../../lib/csv';
 import { MAX_NAME_LENGTH } from '../../../lib/fieldSchemas';
 import { InvalidCellError } from '../importError';
@@ -11,7 +12,6 @@ import type {
   SourceTable,
 } from '../importFormat';
 import { getDataRows, getHeaders } from '../read/columnLayout';
-import { isGarbled } from '../read/encodings';
 import { inferConvention, type ConventionQuestion, type NumberedCells } from './inferConventions';
 
 const PROGRESS_ROW_COUNT = 250;

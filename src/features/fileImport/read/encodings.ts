@@ -13,11 +13,6 @@ export const ENCODING_LABELS: Record<string, string> = {
 
 const SAMPLE_RADIUS = 16;
 
-/** A decoder writes U+FFFD for invalid bytes, and UTF-16 read as 8-bit text has a NUL in each ASCII letter. */
-export function isGarbled(text: string): boolean {
-  return text.includes('\ufffd') || text.includes('\0');
-}
-
 /** Each `sample` is the text around the first byte that is not ASCII, as that encoding decodes it. */
 export function listEncodingOptions(
   fileBytes: Uint8Array,

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { isGarbled } from '../../../lib/isGarbled';
 import { ImportError, MAX_FILE_BYTE_COUNT } from '../importError';
 import type { ImportFormat, ProgressCallback, SourceTable } from '../importFormat';
-import { isGarbled } from './encodings';
 import { extractDocuments } from './extractDocuments';
 import { readCsv } from './readCsv';
 import { readWaypoints } from './readWaypoints';
