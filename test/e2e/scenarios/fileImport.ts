@@ -27,7 +27,7 @@ async function openFileImport(page, kind) {
 function createImportSteps(kind, fileName, content, nextSteps = undefined) {
   return async (page) => {
     await openFileImport(page, kind);
-    await chooseFile(page, 'Choose a file to import', fileName, content);
+    await chooseFile(page, 'Choose a file', fileName, content);
     await nextSteps?.(page);
   };
 }
@@ -118,7 +118,7 @@ export const FILE_IMPORT_SCENARIOS = [
       await setTimeoutHandle.evaluate((startTimer) => {
         window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
       });
-      await chooseFile(page, 'Choose a file to import', 'iOverlander Utah.csv', SITES_CSV);
+      await chooseFile(page, 'Choose a file', 'iOverlander Utah.csv', SITES_CSV);
       await page.getByText('Reading the file').first().waitFor();
       // The audits need zero-delay timers.
       await setTimeoutHandle.evaluate((startTimer) => {

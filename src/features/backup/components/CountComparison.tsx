@@ -45,7 +45,7 @@ function CountRow({ label, currentCount, incomingCount }: CountRowProps): ReactN
       style={styles.row}
     >
       <Text style={hasLargeText ? styles.fullWidthLabel : styles.label}>{label}</Text>
-      <View style={columnStyle}>
+      <View style={hasLargeText && styles.wideColumn}>
         <Text color="textMuted">{formatNumber(currentCount)}</Text>
       </View>
       <View style={columnStyle}>
@@ -102,7 +102,7 @@ const CELL = { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex
 const styles = StyleSheet.create({
   list: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  label: { flex: 1 },
+  label: { flex: 1, paddingRight: 8 },
   fullWidthLabel: { width: '100%' },
   column: { ...CELL, width: 80 },
   wideColumn: { ...CELL, width: '50%' },

@@ -36,13 +36,13 @@ export function CampLogMenu(): ReactNode {
             <ListRow
               icon={MapPinPlus}
               title="Enter coordinates"
-              detail="Type them, or paste a map link"
+              detail="Or paste a map link"
               onPress={openNewCampsite}
             />
             <ListRow
               icon={ArrowDownUp}
               title="Import or export"
-              detail="GPX, KML, KMZ and CSV files"
+              detail="GPX, KML, KMZ or CSV"
               onPress={openFileImport}
             />
           </RowCard>

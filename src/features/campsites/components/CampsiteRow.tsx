@@ -23,7 +23,7 @@ function LocationText({ campsite }: { campsite: Campsite }): ReactNode {
   return (
     <View style={styles.location}>
       {localityText !== undefined && (
-        <Text variant="detail" color="textMuted">
+        <Text variant="detail" color="textMuted" style={styles.locality}>
           {localityText}
         </Text>
       )}
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   name: { flex: 1 },
   location: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
+  locality: { flexShrink: 1 },
   distance: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   summaryRow: {
     minHeight: 28,

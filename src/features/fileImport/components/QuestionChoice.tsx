@@ -18,7 +18,7 @@ interface QuestionChoiceProps {
 /** `38.5, -9` becomes `38.5° N, 9° W`. */
 function addHemispheres(coordinates: string): string {
   const [lat = 0, lon = 0] = coordinates.split(',').map((degrees) => roundToDecimals(Number(degrees), 5));
-  return `${Math.abs(lat)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon)}° ${lon < 0 ? 'W' : 'E'}`;
+  return `${Math.abs(lat)}°\u00a0${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon)}°\u00a0${lon < 0 ? 'W' : 'E'}`;
 }
 
 export function QuestionChoice({ question, onAnswer }: QuestionChoiceProps): ReactNode {

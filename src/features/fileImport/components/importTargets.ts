@@ -11,6 +11,7 @@ import { formatCoordinates } from '../../campsites/campsiteLocation';
 import { selectCampsites } from '../../campsites/campsitesSelectors';
 import { selectItems } from '../../inventory/inventorySelectors';
 import type { ItemValues } from '../../inventory/item';
+import { formatQuantity } from '../../inventory/itemText';
 import { createItemsCsvFile, createCampsitesCsvFile, createCampsitesGpxFile } from '../exportFiles';
 import { importItems, importCampsites, type ImportCommand } from '../fileImportCommands';
 import type { ImportFormat } from '../importFormat';
@@ -72,12 +73,12 @@ export const ITEM_TARGET: ImportTarget<ItemValues> = {
   format: ITEM_FORMAT,
   command: importItems,
   selectStoredRecords: selectItems,
-  describeRecord: (item, { formatNumber, formatFullDate }) =>
+  describeRecord: (item, formatter) =>
     joinDetails([
-      `${formatNumber(item.quantity)} ${item.unit}`.trim(),
+      formatQuantity(item.quantity, item.unit, formatter),
       item.category,
       item.binId !== null && `Bin ${item.binId}`,
-      item.expiry !== null && `Expires ${formatFullDate(item.expiry)}`,
+      item.expiry !== null && `Expires ${formatter.formatFullDate(item.expiry)}`,
     ]),
   exportOptions: [
     { title: 'Export as CSV', detail: 'For spreadsheets', icon: Table, createFile: createItemsCsvFile },

@@ -14,7 +14,7 @@ async function openFileImport(kind, dataset = {}) {
 async function chooseItemsFile(content, dataset = {}) {
   const dependencies = await openFileImport('items', dataset);
   dependencies.fileTransfer.selectFile('gear.csv', content);
-  await pressButton('Choose a file to import');
+  await pressButton('Choose a file');
   return dependencies;
 }
 

@@ -51,11 +51,11 @@ function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarg
   }
   return (
     <Screen
-      title="Import and export"
+      title="Import & export"
       subtitle={target.collectionName}
       footer={
         <Button
-          label={isPicking ? 'Opening the file…' : 'Choose a file to import'}
+          label={isPicking ? 'Opening the file…' : 'Choose a file'}
           icon={FolderOpen}
           isDisabled={isPicking}
           onPress={chooseFile}
