@@ -57,7 +57,7 @@ body {
   outline: none;
 }
 #phone ::selection {
-  background: #ff000044;
+  background: color-mix(in srgb, currentColor 25%, transparent);
 }
 
 #panel {

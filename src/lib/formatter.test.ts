@@ -58,3 +58,7 @@ test.each([
 ])('formats an age of %d ms as %s', (durationMs, expected) => {
   expect(us.formatAge(durationMs)).toBe(expected);
 });
+
+test('formats an amount with the separators of the phone', () => {
+  expect(metric.formatCurrency(1264.5)).toMatch('1.264,50');
+});

@@ -81,6 +81,13 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
     return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
   }
 
+  /** `Intl` places the symbol and sign. The separators are the phone's, which can differ from its language's. */
+  function formatCurrency(amount: number): string {
+    const currencyFormat = getCurrencyFormat();
+    const digits = Math.abs(amount).toFixed(currencyFormat.resolvedOptions().maximumFractionDigits);
+    return currencyFormat.format(amount).replace(/\d(?:[\d.,'’\s]*\d)?/, localizeDigits(digits));
+  }
+
   function formatDistance(meters: number, unit: DistanceUnit): string {
     const distance = meters / METERS_PER_UNIT[unit];
     if (unit === 'mi' && distance < 0.1) return `${formatNumber(meters / METERS_PER_FOOT, 0)} ft`;
@@ -111,7 +118,7 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
       localizeDigits(roundToDecimals(value, decimalCount).toFixed(decimalCount)),
     formatInput: (value) => (value === null ? '' : toPlainDigits(value).replace('.', decimalSeparator)),
     formatCount,
-    formatCurrency: (amount) => getCurrencyFormat().format(amount),
+    formatCurrency,
     formatDistance,
     formatDate,
     formatFullDate,

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { SignpostIllustration } from './illustrations/SignpostIllustration';
 import { Text } from './Text';
+import { useTheme } from './theme';
+import { useScreenSize } from './useScreenSize';
 
 interface EmptyStateProps {
-  illustration: ReactNode;
+  illustration?: ReactNode;
   title: string;
   message: string;
   /** Buttons for the next step. */
@@ -16,8 +18,8 @@ interface EmptyStateProps {
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
-      <Text role="heading" variant="heading" isCentered>
+      {illustration ? <View style={styles.illustration}>{illustration}</View> : null}
+      <Text role="heading" variant="panelTitle" isCentered>
         {title}
       </Text>
       <Text color="textMuted" isCentered style={styles.message}>
@@ -29,9 +31,12 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 }
 
 export function NoMatches({ onClearFilters }: { onClearFilters: () => void }): ReactNode {
+  const { isShort } = useScreenSize();
+  const { hasLargeText } = useTheme();
   return (
     <EmptyState
-      illustration={<SignpostIllustration />}
+      // With little room, the illustration would push the button under the floating one.
+      illustration={!isShort && !hasLargeText && <SignpostIllustration />}
       title="No matches"
       message="Nothing fits this search and these filters."
     >

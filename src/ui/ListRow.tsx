@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   detail?: string;
+  /** Limits a `detail` that repeats the user's own long names. */
+  maxDetailLineCount?: number;
   icon?: LucideIcon;
   tone?: Tone;
   onPress?: () => void;
@@ -26,6 +28,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  maxDetailLineCount,
   icon,
   tone = 'primary',
   onPress,
@@ -50,7 +53,7 @@ export function ListRow({
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" color="textMuted">
+          <Text variant="detail" color="textMuted" numberOfLines={maxDetailLineCount}>
             {detail}
           </Text>
         ) : null}

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow, type ListRowProps } from './ListRow';
 import { useTheme } from './theme';
 
-export interface CheckableRowProps extends Pick<ListRowProps, 'title' | 'detail' | 'action'> {
+export interface CheckableRowProps extends Pick<
+  ListRowProps,
+  'title' | 'detail' | 'maxDetailLineCount' | 'action'
+> {
   isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
+  onChange: (isChecked: boolean) => unknown;
 }
 
 export function ToggleRow({

@@ -21,6 +21,7 @@ const TEXT_VARIANTS = {
   hero: { fontFamily: FONTS.display, fontSize: 54, lineHeight: 62, maxScale: 1 },
   answer: { fontFamily: FONTS.display, fontSize: 34, lineHeight: 40, maxScale: 1.2 },
   title: { fontFamily: FONTS.display, fontSize: 30, lineHeight: 36, maxScale: 1.2 },
+  panelTitle: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 29, maxScale: 1.55 },
   heading: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 29, maxScale: 1.3 },
   quantity: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 26, maxScale: 1.6 },
   rowTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },

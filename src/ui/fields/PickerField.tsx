@@ -6,6 +6,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
 import { Touchable } from '../Touchable';
+import { useScreenSize } from '../useScreenSize';
 import { Field, getFieldBoxStyle, type FieldProps } from './Field';
 
 interface PickerFieldProps extends FieldProps {
@@ -25,6 +26,7 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -35,7 +37,7 @@ export function PickerField({
         <Text color={valueText === null ? 'textMuted' : 'text'} numberOfLines={2} style={styles.value}>
           {valueText ?? placeholder}
         </Text>
-        <Icon icon={icon} size={20} color="textMuted" />
+        {(!isNarrow || valueText === null) && <Icon icon={icon} size={20} color="textMuted" />}
       </Touchable>
     </Field>
   );

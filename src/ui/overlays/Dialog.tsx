@@ -36,7 +36,7 @@ function DialogPanel({ title, message, onDismiss, children }: DialogProps): Reac
         style={[styles.panel, { backgroundColor: colors.background, borderColor: colors.border, opacity }]}
       >
         <ScrollArea contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading" numberOfLines={4}>
+          <Text role="heading" variant="panelTitle" numberOfLines={4}>
             {title}
           </Text>
           <Text color="textMuted" style={styles.message}>

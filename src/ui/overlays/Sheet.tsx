@@ -74,11 +74,11 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: She
           <View style={[styles.handle, { backgroundColor: colors.border }]} />
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading" numberOfLines={2}>
+              <Text role="heading" variant="panelTitle" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="detail" color="textMuted">
+                <Text variant="detail" color="textMuted" style={styles.subtitle}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingTop: 4,
   },
+  subtitle: { paddingBottom: 6 },
   titles: { flex: 1 },
   content: { paddingTop: 8, paddingBottom: 12 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },

@@ -16,6 +16,7 @@ const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 /** Clears the tab bar and a floating button or footer above it. */
 const BOTTOM_OFFSET = 148;
+const LARGE_TEXT_BOTTOM_OFFSET = 220;
 
 const ToastContext = createContext<(content: ToastContent) => void>(() => undefined);
 
@@ -25,7 +26,7 @@ export function useToast(): (content: ToastContent) => void {
 }
 
 function Toast({ message, onUndo, onHide }: ToastContent & { onHide: () => void }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const opacity = useEntranceProgress();
   useAnnouncement(message);
@@ -41,7 +42,7 @@ function Toast({ message, onUndo, onHide }: ToastContent & { onHide: () => void 
       style={[
         styles.toast,
         {
-          bottom: insets.bottom + BOTTOM_OFFSET,
+          bottom: insets.bottom + (hasLargeText ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET),
           backgroundColor: colors.header,
           borderColor: colors.primary,
           opacity,
@@ -49,7 +50,7 @@ function Toast({ message, onUndo, onHide }: ToastContent & { onHide: () => void 
       ]}
     >
       <View style={styles.message}>
-        <Text color="onHeader" numberOfLines={4}>
+        <Text color="onHeader" numberOfLines={7}>
           {message}
         </Text>
       </View>

@@ -22,7 +22,10 @@ function CampLogSummary(): ReactNode {
   const { formatCount } = useFormatter();
   const campsiteCount = useAppSelector((state) => selectCampsiteMap(state).size);
   const nightCount = useAppSelector(selectTotalNightCount);
-  return joinDetails([formatCount(campsiteCount, 'site'), formatCount(nightCount, 'night')]);
+  return joinDetails([
+    formatCount(campsiteCount, 'site'),
+    nightCount > 0 && formatCount(nightCount, 'night'),
+  ]);
 }
 
 function SearchBar(): ReactNode {

@@ -35,7 +35,7 @@ export function OverdueTasksNotice(): ReactNode {
         };
   return (
     <RowCard>
-      <ListRow icon={TriangleAlert} tone="danger" {...rowProps} />
+      <ListRow icon={TriangleAlert} tone="danger" maxDetailLineCount={3} {...rowProps} />
     </RowCard>
   );
 }

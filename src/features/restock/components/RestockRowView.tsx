@@ -41,6 +41,7 @@ export function RestockRowView({
     <CheckboxRow
       title={need.item.name}
       detail={purchase ? `Bought ${quantityText}` : describeNeed(need, formatter)}
+      maxDetailLineCount={3}
       isChecked={purchase !== undefined}
       onChange={onToggle}
       action={!purchase && quantityButton}
