@@ -1,16 +1,17 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useTheme as useNavigationTheme } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { memo, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ContourPatternContext } from '../ui/Contours';
 import { useIsMotionReduced } from '../ui/motion';
-import { useTheme } from '../ui/theme';
+import { useTheme, type Theme } from '../ui/theme';
 import { FEATURE_MODULES } from './modules/featureModules';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 import { TABS } from './tabs';
 
 const BottomTabs = createBottomTabNavigator();
@@ -33,7 +34,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 }
 
 const TabStack = memo(function TabStack({ tabIndex }: { tabIndex: number }): ReactNode {
-  const { isNight } = useTheme();
+  const isNight = useNavigationTheme().dark;
   const screenOptions: NativeStackNavigationOptions = {
     headerShown: false,
     animation: useIsMotionReduced() ? 'none' : 'simple_push',
@@ -60,27 +61,31 @@ const TabStack = memo(function TabStack({ tabIndex }: { tabIndex: number }): Rea
 
 const TAB_SCREENS = TABS.map((tab, tabIndex) => (
   <BottomTabs.Screen key={tab.label} name={`${tab.initialRouteName}Tab`}>
-    {() => <TabStack tabIndex={tabIndex} />}
+    {() => (
+      <TabStoreProvider>
+        <TabStack tabIndex={tabIndex} />
+      </TabStoreProvider>
+    )}
   </BottomTabs.Screen>
 ));
 
-export function Navigator(): ReactNode {
-  const { colors, isNight } = useTheme();
-  const navigationTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isNight,
-      colors: {
-        primary: colors.primary,
-        background: colors.background,
-        card: colors.background,
-        text: colors.text,
-        border: colors.border,
-        notification: colors.danger,
-      },
-    }),
-    [colors, isNight],
-  );
+const ThemedNavigator = memo(function ThemedNavigator({
+  theme: { colors, isNight },
+}: {
+  theme: Theme;
+}): ReactNode {
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isNight,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
       <BottomTabs.Navigator tabBar={renderTabBar} screenOptions={TAB_OPTIONS}>
@@ -88,4 +93,9 @@ export function Navigator(): ReactNode {
       </BottomTabs.Navigator>
     </NavigationContainer>
   );
+});
+
+export function Navigator(): ReactNode {
+  // The screens cover everything that the navigators draw, so they change theme first.
+  return <ThemedNavigator theme={useDeferredValue(useTheme())} />;
 }

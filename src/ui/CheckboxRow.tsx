@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../store/useDependencies';
 import { Icon } from './Icon';
@@ -7,13 +7,23 @@ import { ListRow } from './ListRow';
 import { useTheme } from './theme';
 import type { CheckableRowProps } from './ToggleRow';
 
-export function CheckboxRow({ isChecked, onChange, ...props }: CheckableRowProps): ReactNode {
+/** While a promise from `onChange` is pending, the row shows the requested state. */
+export function CheckboxRow({
+  isChecked: isStoredChecked,
+  onChange,
+  ...props
+}: CheckableRowProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useDependencies();
+  const [isChecked, setIsChecked] = useOptimistic(isStoredChecked);
 
   function toggleChecked(): void {
     haptics.trigger('selection');
-    onChange(!isChecked);
+    const pendingChange = onChange(!isChecked);
+    startTransition(async () => {
+      setIsChecked(!isChecked);
+      await pendingChange;
+    });
   }
 
   const checkbox = (

@@ -10,6 +10,9 @@ import { useCommittedValue } from './useCommittedValue';
 // The default keeps the first visible row in view, which hides rows that a sort or filter puts above it.
 const POSITION_OPTIONS = { disabled: true };
 
+/** Rows beyond the viewport are rendered within twice this distance. */
+const DRAW_DISTANCE = 150;
+
 interface ListProps<Entry> extends FlashListProps<Entry> {
   /** The list scrolls to the top when this value changes; pass the filters. */
   scrollResetKey?: unknown;
@@ -35,7 +38,8 @@ export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
         {...SCROLL_PROPS}
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        contentContainerStyle={styles.content}
+        drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={props.ListHeaderComponent ? styles.contentWithHeader : styles.content}
         {...props}
       />
     </RowCountContext>
@@ -46,5 +50,6 @@ export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
 export const FULL_WIDTH_STYLE = { marginHorizontal: -SCREEN_MARGIN };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { padding: SCREEN_MARGIN, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  contentWithHeader: { padding: SCREEN_MARGIN, paddingTop: 10, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

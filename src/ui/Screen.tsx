@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, type HeaderProps } from './Header';
 import { SCREEN_MARGIN, useTheme } from './theme';
@@ -12,10 +12,12 @@ interface ScreenProps extends HeaderProps {
 
 export function Screen({ children, footer, ...headerProps }: ScreenProps): ReactNode {
   const { colors } = useTheme();
+  // The header paints first, so that the transition starts while the content renders.
+  const isContentShown = useDeferredValue(true, false);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <Header {...headerProps} />
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>{isContentShown && children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );

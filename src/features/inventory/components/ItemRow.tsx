@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Clock from 'lucide-react-native/icons/clock';
-import { memo, type ReactNode } from 'react';
+import { memo, startTransition, useOptimistic, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectCurrentDate } from '../../../store/sessionSlice';
@@ -51,11 +51,15 @@ export const ItemRow = memo(function ItemRow({
   const { system } = useDependencies();
   const formatter = useFormatter();
   const { hasLargeText } = useTheme();
-  const item = useAppSelector((state) => selectItemById(state, itemId));
+  const storedItem = useAppSelector((state) => selectItemById(state, itemId));
+  // Shown while a step is being committed; a failed commit reverts it. The row can be recycled meanwhile.
+  const [pendingItem, setPendingItem] = useOptimistic<Item | undefined>(undefined);
+  const item = pendingItem?.id === itemId ? pendingItem : storedItem;
   // The list's entries are deferred, so they can name an item that has just been deleted.
   if (!item) return null;
 
   const stepQuantity = async (delta: 1 | -1): Promise<void> => {
+    setPendingItem({ ...item, quantity: Math.max(0, item.quantity + delta) });
     dispatch(quantityAdjustmentStarted(itemId));
     const outcome = await dispatch(stepItemQuantity({ itemId, delta }));
     if (!outcome.isCommitted || outcome.result === undefined) return;
@@ -100,7 +104,7 @@ export const ItemRow = memo(function ItemRow({
         name={item.name}
         valueText={quantityText}
         unit={item.unit}
-        onStep={stepQuantity}
+        onStep={(delta) => startTransition(() => stepQuantity(delta))}
         onEdit={editQuantity}
       />
     </CardRow>

@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { List } from '../../../ui/List';
@@ -33,6 +33,8 @@ export function TaskList({
 }: TaskListProps): ReactNode {
   const navigation = useAppNavigation();
   const [sheetTaskId, setSheetTaskId] = useState<string>();
+  // Deferred, so that the Mark done sheet closes before the rows are replaced.
+  const deferredEntries = useDeferredValue(entries);
   const openTask = useCallback(
     (taskId: string) => navigation.navigate('TaskDetail', { taskId }),
     [navigation],
@@ -60,7 +62,7 @@ export function TaskList({
   return (
     <>
       <List
-        data={entries}
+        data={deferredEntries}
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
