@@ -2,9 +2,8 @@ import { drainChangeLog } from '../../database/changeLog';
 import { upsertRows } from '../../database/rowQueries';
 import { runWithoutChangeLog } from '../../database/runWithoutChangeLog';
 import type { Row, Table } from '../../database/table';
-import type { CommandOutcome } from '../../store/createCommand';
+import { commitTransaction, type CommandOutcome } from '../../store/commitTransaction';
 import { createTableSelectors } from '../../store/tableSelectors';
-import type { CommitEvent } from '../../store/tablesReducer';
 import type { AppThunk } from '../../store/thunk';
 import { incrementRevision } from '../backup/backupRepository';
 import { campsiteTable } from '../campsites/campsitesTables';
@@ -26,10 +25,7 @@ export type ImportCommand<Values> = (
   request: ImportRequest<Values>,
 ) => AppThunk<Promise<CommandOutcome<number>>>;
 
-/**
- * The command passes its rows to the store directly: `createCommand` would log each row and read it back.
- * A failure shows no toast, because the review screen reports it.
- */
+/** The command passes its rows to the store directly: `createCommand` would log each row and read it back. */
 function createImportCommand<Values, TableRow extends Row & Values>(
   format: ImportFormat<Values>,
   table: Table<TableRow>,
@@ -37,10 +33,10 @@ function createImportCommand<Values, TableRow extends Row & Values>(
 ): ImportCommand<Values> {
   const { selectAll } = createTableSelectors(table);
   return ({ records, onProgress }) =>
-    (dispatch, getState, { database, dependencies, tables }) => {
+    (dispatch, getState, { dependencies, tables }) => {
       const timestamp = dependencies.clock.getNow().toISOString();
-      return database
-        .runTransaction(async (transaction) => {
+      return dispatch(
+        commitTransaction(`fileImport/${format.kind}Imported`, async (transaction) => {
           // The review can be stale. Here, the store has the rows of every command queued earlier.
           const isDuplicate = createDuplicatePredicate(format, selectAll(getState()));
           const rows = records
@@ -54,21 +50,13 @@ function createImportCommand<Values, TableRow extends Row & Values>(
             }
           });
           await incrementRevision(transaction);
-          return { rows, loggedChanges: await drainChangeLog(transaction, tables) };
-        })
-        .then(
-          ({ rows, loggedChanges }): CommandOutcome<number> => {
-            dispatch({
-              type: `fileImport/${format.kind}Imported`,
-              committedChanges: [
-                { tableKey: table.key, upsertedRows: rows, deletedIds: [] },
-                ...loggedChanges,
-              ],
-            } satisfies CommitEvent);
-            return { isCommitted: true, result: rows.length };
-          },
-          (): CommandOutcome<number> => ({ isCommitted: false }),
-        );
+          const loggedChanges = await drainChangeLog(transaction, tables);
+          return {
+            result: rows.length,
+            committedChanges: [{ tableKey: table.key, upsertedRows: rows, deletedIds: [] }, ...loggedChanges],
+          };
+        }),
+      );
     };
 }
 

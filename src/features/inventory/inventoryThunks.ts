@@ -1,4 +1,4 @@
-import type { CommandOutcome } from '../../store/createCommand';
+import type { CommandOutcome } from '../../store/commitTransaction';
 import type { AppThunk } from '../../store/thunk';
 import { addItems } from './inventoryCommands';
 import { selectItemListEntries } from './inventorySelectors';

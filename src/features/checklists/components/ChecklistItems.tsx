@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../navigation/useNow';
-import type { CommandOutcome } from '../../../store/createCommand';
+import type { CommandOutcome } from '../../../store/commitTransaction';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { RowCard } from '../../../ui/Card';
