@@ -5,7 +5,8 @@ import type { Row, Table } from './table';
 /** Below SQLITE_MAX_VARIABLE_NUMBER, which is 32,766. */
 const MAX_PARAMETER_COUNT = 8000;
 
-const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
+/** Its one parameter is a JSON array of ids. */
+export const ID_LIST_CONDITION = 'id IN (SELECT value FROM json_each(?))';
 
 function getSqlValue(row: object, fieldName: string): SqlValue {
   const value = (row as Record<string, SqlValue | boolean>)[fieldName];

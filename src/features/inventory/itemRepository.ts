@@ -1,4 +1,5 @@
 import type { Transaction } from '../../database/database';
+import { ID_LIST_CONDITION } from '../../database/rowQueries';
 import { MAX_QUANTITY } from './item';
 
 /**
@@ -24,8 +25,9 @@ export async function setItemsBin(
   binId: string,
   updatedAt: string,
 ): Promise<void> {
-  await transaction.execute(
-    'UPDATE items SET bin_id = ?, updated_at = ? WHERE id IN (SELECT value FROM json_each(?))',
-    [binId, updatedAt, JSON.stringify(itemIds)],
-  );
+  await transaction.execute(`UPDATE items SET bin_id = ?, updated_at = ? WHERE ${ID_LIST_CONDITION}`, [
+    binId,
+    updatedAt,
+    JSON.stringify(itemIds),
+  ]);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -7,6 +7,7 @@ import { Sheet } from '../../../ui/overlays/Sheet';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { useFormatter } from '../../../ui/useFormatter';
 import { DEPARTURE_CHECKLIST_ID } from '../checklist';
 import { addChecklist, addChecklistItems } from '../checklistEditCommands';
@@ -24,7 +25,7 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
   const showToast = useToast();
   const { formatCount } = useFormatter();
   const { hasLargeText } = useTheme();
-  const [isSaving, setIsSaving] = useState(false);
+  const { isRunning, runTask } = useExclusiveTask();
   const { checklistName, labels } = template;
   const existingChecklistId = useAppSelector((state) =>
     checklistName === undefined
@@ -33,7 +34,6 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
   );
 
   async function applyTemplate(): Promise<void> {
-    setIsSaving(true);
     if (existingChecklistId === undefined) {
       const outcome = await dispatch(addChecklist({ name: checklistName ?? template.title, labels }));
       if (outcome.isCommitted) onSaved(outcome.result);
@@ -49,7 +49,6 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
         onSaved(existingChecklistId);
       }
     }
-    setIsSaving(false);
   }
 
   const buttonLabel =
@@ -59,7 +58,7 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
       title={template.title}
       subtitle="Typical steps. Your rig’s manual comes first."
       onClose={onClose}
-      footer={<Button label={buttonLabel} isDisabled={isSaving} onPress={applyTemplate} />}
+      footer={<Button label={buttonLabel} isDisabled={isRunning} onPress={() => runTask(applyTemplate)} />}
     >
       <Card>
         {labels.map((label, index) => (
