@@ -25,11 +25,11 @@ test.each([48.21, 1.234, 48210, 0.125, 0.0000001])(
 );
 
 test.each([
-  [30, 'mi', '98 ft'],
-  [11909, 'mi', '7.4 mi'],
-  [159325, 'mi', '99 mi'],
-  [420, 'km', '420 m'],
-  [1500, 'km', '1.5 km'],
+  [30, 'mi', '98\u00A0ft'],
+  [11909, 'mi', '7.4\u00A0mi'],
+  [159325, 'mi', '99\u00A0mi'],
+  [420, 'km', '420\u00A0m'],
+  [1500, 'km', '1.5\u00A0km'],
 ])('formats %d m in %s as %s', (meters, unit, expected) => {
   expect(us.formatDistance(meters, unit)).toBe(expected);
 });
@@ -52,9 +52,9 @@ test('formats a time in the time zone that applies at the call', () => {
 });
 
 test.each([
-  [20_000, '1 min'],
-  [13 * 3_600_000, '13 h'],
-  [75 * 3_600_000, '3 days'],
+  [20_000, '1\u00A0min'],
+  [13 * 3_600_000, '13\u00A0h'],
+  [75 * 3_600_000, '3\u00A0days'],
 ])('formats an age of %d ms as %s', (durationMs, expected) => {
   expect(us.formatAge(durationMs)).toBe(expected);
 });

@@ -2,12 +2,15 @@ import type { DeviceLocale } from '../platform/DeviceLocale';
 import { METERS_PER_FOOT, METERS_PER_UNIT, type DistanceUnit } from './distance';
 import { toLocalDate, type LocalDate } from './localDate';
 import { roundToDecimals } from './numbers';
+import { appendUnit } from './text';
 
 export interface Formatter {
   /** Grouped, with up to `maxDecimalCount` decimals (default 3): `48,210.5`. */
   formatNumber(value: number, maxDecimalCount?: number): string;
   /** Grouped, with exactly `decimalCount` decimals: `3.0`. */
   formatFixed(value: number, decimalCount: number): string;
+  /** `formatNumber`, a no-break space and `unit`: `1,200 W`. */
+  formatWithUnit(value: number, unit: string, maxDecimalCount?: number): string;
   /** Initial text of a number field, which `parseDecimal` reads back unchanged. Null is blank. */
   formatInput(value: number | null): string;
   /** `1 night`, `2 nights`. */
@@ -77,6 +80,10 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
     return localizeDigits(String(roundToDecimals(value, maxDecimalCount)));
   }
 
+  function formatWithUnit(value: number, unit: string, maxDecimalCount?: number): string {
+    return appendUnit(formatNumber(value, maxDecimalCount), unit);
+  }
+
   function formatCount(count: number, singular: string, plural = `${singular}s`): string {
     return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
   }
@@ -90,9 +97,9 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
 
   function formatDistance(meters: number, unit: DistanceUnit): string {
     const distance = meters / METERS_PER_UNIT[unit];
-    if (unit === 'mi' && distance < 0.1) return `${formatNumber(meters / METERS_PER_FOOT, 0)} ft`;
-    if (unit === 'km' && distance < 1) return `${formatNumber(meters, 0)} m`;
-    return `${formatNumber(distance, distance < 10 ? 1 : 0)} ${unit}`;
+    if (unit === 'mi' && distance < 0.1) return formatWithUnit(meters / METERS_PER_FOOT, 'ft', 0);
+    if (unit === 'km' && distance < 1) return formatWithUnit(meters, 'm', 0);
+    return formatWithUnit(distance, unit, distance < 10 ? 1 : 0);
   }
 
   function formatDate(date: LocalDate): string {
@@ -108,12 +115,15 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
   function formatAge(durationMs: number): string {
     const minuteCount = Math.max(1, Math.floor(durationMs / 60_000));
     const hourCount = Math.floor(minuteCount / 60);
-    if (hourCount === 0) return `${minuteCount} min`;
-    return hourCount < 48 ? `${hourCount} h` : formatCount(Math.floor(hourCount / 24), 'day');
+    if (hourCount === 0) return formatWithUnit(minuteCount, 'min');
+    return hourCount < 48
+      ? formatWithUnit(hourCount, 'h')
+      : formatWithUnit(Math.floor(hourCount / 24), 'days');
   }
 
   return {
     formatNumber,
+    formatWithUnit,
     formatFixed: (value, decimalCount) =>
       localizeDigits(roundToDecimals(value, decimalCount).toFixed(decimalCount)),
     formatInput: (value) => (value === null ? '' : toPlainDigits(value).replace('.', decimalSeparator)),

@@ -18,7 +18,12 @@ export function compareStrings(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-/** Joins the parts that have content with a middle dot. */
+/** Joins the parts that have content with a middle dot. The no-break space keeps it off the start of a line. */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
+}
+
+/** Joins with a no-break space, so that a line never wraps between the two. */
+export function appendUnit(value: string | number, unit: string): string {
+  return `${value}\u00A0${unit}`;
 }

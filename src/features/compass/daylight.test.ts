@@ -12,12 +12,12 @@ const formatter = {
 };
 
 test.each([
-  ['2019-05-14T21:58Z', FLORIDA, 'Sunset 00:08 · 2 h 10 min of light left'],
-  ['2019-05-14T23:41Z', FLORIDA, 'Sunset 00:08 · 27 min of light left'],
-  ['2019-05-15T02:33Z', FLORIDA, 'Sunrise 10:33 · in 8 h'],
-  ['2019-05-15T09:17Z', FLORIDA, 'Sunrise 10:33 · in 1 h 16 min'],
-  ['2027-06-21T12:00Z', SVALBARD, 'Midnight sun · no sunset'],
-  ['2027-12-21T12:00Z', SVALBARD, 'Polar night · no sunrise'],
+  ['2019-05-14T21:58Z', FLORIDA, 'Sunset 00:08\u00A0· 2\u00A0h 10\u00A0min of light left'],
+  ['2019-05-14T23:41Z', FLORIDA, 'Sunset 00:08\u00A0· 27\u00A0min of light left'],
+  ['2019-05-15T02:33Z', FLORIDA, 'Sunrise 10:33\u00A0· in 8\u00A0h'],
+  ['2019-05-15T09:17Z', FLORIDA, 'Sunrise 10:33\u00A0· in 1\u00A0h 16\u00A0min'],
+  ['2027-06-21T12:00Z', SVALBARD, 'Midnight sun\u00A0· no sunset'],
+  ['2027-12-21T12:00Z', SVALBARD, 'Polar night\u00A0· no sunrise'],
 ])('at %s and %j says "%s"', (instant, position, expected) => {
   expect(describeDaylight(Date.parse(instant), position, formatter)).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import type { Formatter } from '../../lib/formatter';
 import { calculateSunDay } from '../../lib/sun';
+import { appendUnit, joinDetails } from '../../lib/text';
 import type { LocationFix } from '../../platform/LocationSource';
 
 const MS_PER_MINUTE = 60_000;
@@ -7,8 +8,8 @@ const MS_PER_DAY = 86_400_000;
 
 function formatDuration(durationMs: number): string {
   const minuteCount = Math.max(1, Math.round(durationMs / MS_PER_MINUTE));
-  const hours = minuteCount >= 60 ? `${Math.floor(minuteCount / 60)} h` : '';
-  const minutes = minuteCount % 60 > 0 ? `${minuteCount % 60} min` : '';
+  const hours = minuteCount >= 60 ? appendUnit(Math.floor(minuteCount / 60), 'h') : '';
+  const minutes = minuteCount % 60 > 0 ? appendUnit(minuteCount % 60, 'min') : '';
   return `${hours} ${minutes}`.trim();
 }
 
@@ -17,10 +18,16 @@ export function describeDaylight(now: number, position: LocationFix, { formatTim
   for (const instant of [now, now + MS_PER_DAY]) {
     const { sunrise, sunset } = calculateSunDay(instant, position);
     if (sunrise && sunrise.timestamp > now)
-      return `Sunrise ${formatTime(sunrise.timestamp)} · in ${formatDuration(sunrise.timestamp - now)}`;
+      return joinDetails([
+        `Sunrise ${formatTime(sunrise.timestamp)}`,
+        `in ${formatDuration(sunrise.timestamp - now)}`,
+      ]);
     if (sunset && sunset.timestamp > now)
-      return `Sunset ${formatTime(sunset.timestamp)} · ${formatDuration(sunset.timestamp - now)} of light left`;
+      return joinDetails([
+        `Sunset ${formatTime(sunset.timestamp)}`,
+        `${formatDuration(sunset.timestamp - now)} of light left`,
+      ]);
   }
   const isPolarDay = calculateSunDay(now + MS_PER_DAY, position).polarState === 'polarDay';
-  return isPolarDay ? 'Midnight sun · no sunset' : 'Polar night · no sunrise';
+  return joinDetails(isPolarDay ? ['Midnight sun', 'no sunset'] : ['Polar night', 'no sunrise']);
 }

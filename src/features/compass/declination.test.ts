@@ -23,9 +23,9 @@ test("marks a declination after the model's end as extrapolated", () => {
 
 test.each([
   [undefined, 'Magnetic north'],
-  [{ degrees: 10.2, isExtrapolated: false }, 'True north · declination 10° E'],
-  [{ degrees: -0.3, isExtrapolated: false }, 'True north · declination 0°'],
-  [{ degrees: -13.6, isExtrapolated: true }, 'True north · estimated declination 14° W'],
+  [{ degrees: 10.2, isExtrapolated: false }, 'True north\u00A0· declination 10°\u00A0E'],
+  [{ degrees: -0.3, isExtrapolated: false }, 'True north\u00A0· declination 0°'],
+  [{ degrees: -13.6, isExtrapolated: true }, 'True north\u00A0· estimated declination 14°\u00A0W'],
 ])('describes %j as "%s"', (declination, expected) => {
   expect(describeNorth(declination)).toBe(expected);
 });

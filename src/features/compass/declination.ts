@@ -1,5 +1,6 @@
 import { magvar, MODEL_VALID_UNTIL } from 'magvar';
 import type { LocalDate } from '../../lib/localDate';
+import { appendUnit, joinDetails } from '../../lib/text';
 import type { LocationFix } from '../../platform/LocationSource';
 
 export interface Declination {
@@ -25,6 +26,6 @@ export function describeNorth(declination: Declination | undefined): string {
   if (!declination) return 'Magnetic north';
   const wholeDegrees = Math.round(Math.abs(declination.degrees));
   const eastOrWest = declination.degrees > 0 ? 'E' : 'W';
-  const angle = wholeDegrees === 0 ? '0°' : `${wholeDegrees}° ${eastOrWest}`;
-  return `True north · ${declination.isExtrapolated ? 'estimated ' : ''}declination ${angle}`;
+  const angle = wholeDegrees === 0 ? '0°' : appendUnit(`${wholeDegrees}°`, eastOrWest);
+  return joinDetails(['True north', `${declination.isExtrapolated ? 'estimated ' : ''}declination ${angle}`]);
 }

@@ -12,20 +12,20 @@ const TRAILER = buildVehicle({ type: 'travelTrailer', ...DIMENSIONS });
 const MOTORHOME = buildVehicle({ type: 'motorhome', ...DIMENSIONS });
 
 test.each([
-  [0, 1.5, ['Raise left 2 in', 'Ends are level']],
-  [0, -3, ['Raise right 4 in', 'Ends are level']],
-  [1, 0.5, ['Sides are level', 'Lower tongue 4¼ in']],
-  [-1, 1.5, ['Raise left 2 in', 'Raise tongue 4¼ in']],
+  [0, 1.5, ['Raise left 2\u00A0in', 'Ends are level']],
+  [0, -3, ['Raise right 4\u00A0in', 'Ends are level']],
+  [1, 0.5, ['Sides are level', 'Lower tongue 4¼\u00A0in']],
+  [-1, 1.5, ['Raise left 2\u00A0in', 'Raise tongue 4¼\u00A0in']],
 ])('a trailer at pitch %d and roll %d gets the steps %j', (pitch, roll, expected) => {
   expect(createTrailerSteps({ pitch, roll }, TRAILER, OPTIONS).map((step) => step.title)).toEqual(expected);
 });
 
 test.each([
-  [1, 1.5, ['2 in', '0 in', '6¼ in', '4¼ in']],
-  [1, -1.5, ['0 in', '2 in', '4¼ in', '6¼ in']],
-  [-1, 1.5, ['6¼ in', '4¼ in', '2 in', '0 in']],
-  [-1, -1.5, ['4¼ in', '6¼ in', '0 in', '2 in']],
-  [0.5, -0.5, ['0 in', '0 in', '0 in', '0 in']],
+  [1, 1.5, ['2\u00A0in', '0\u00A0in', '6¼\u00A0in', '4¼\u00A0in']],
+  [1, -1.5, ['0\u00A0in', '2\u00A0in', '4¼\u00A0in', '6¼\u00A0in']],
+  [-1, 1.5, ['6¼\u00A0in', '4¼\u00A0in', '2\u00A0in', '0\u00A0in']],
+  [-1, -1.5, ['4¼\u00A0in', '6¼\u00A0in', '0\u00A0in', '2\u00A0in']],
+  [0.5, -0.5, ['0\u00A0in', '0\u00A0in', '0\u00A0in', '0\u00A0in']],
 ])(
   'a motorhome at pitch %d and roll %d lifts front left, front right, rear left and rear right by %j',
   (pitch, roll, expected) => {
@@ -42,8 +42,8 @@ test('a wheel whose lift rounds to 0 in needs no action', () => {
 });
 
 test.each([
-  [1, 'Lower tongue 4¼ in'],
-  [-0.2, 'Raise tongue ¾ in'],
+  [1, 'Lower tongue 4¼\u00A0in'],
+  [-0.2, 'Raise tongue ¾\u00A0in'],
   [0.1, 'At hitch height'],
 ])('a hitch error of %d° gives "%s"', (hitchError, expected) => {
   expect(createHitchStep(hitchError, TRAILER, OPTIONS).title).toBe(expected);
@@ -54,12 +54,12 @@ test('guides a trailer without dimensions to its hitch height in degrees', () =>
 });
 
 test.each([
-  [0.3, 'in', '0 in'],
-  [1.3, 'in', '½ in'],
-  [7.4, 'in', '3 in'],
-  [8.3, 'in', '3¼ in'],
-  [5.19, 'cm', '5 cm'],
-  [5.3, 'cm', '5.5 cm'],
+  [0.3, 'in', '0\u00A0in'],
+  [1.3, 'in', '½\u00A0in'],
+  [7.4, 'in', '3\u00A0in'],
+  [8.3, 'in', '3¼\u00A0in'],
+  [5.19, 'cm', '5\u00A0cm'],
+  [5.3, 'cm', '5.5\u00A0cm'],
 ])('formats %d cm in the unit %s as "%s"', (liftCm, unit, expected) => {
   expect(formatLift(liftCm, unit, formatter)).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import { toRadians } from '../../lib/angles';
 import type { Formatter } from '../../lib/formatter';
 import { CM_PER_LENGTH_UNIT, type LengthUnit } from '../../lib/length';
+import { appendUnit } from '../../lib/text';
 import type { Tilt } from './tilt';
 
 const LIFT_RESOLUTIONS: Record<LengthUnit, number> = { in: 0.25, cm: 0.5 };
@@ -45,10 +46,13 @@ export function roundLift(liftCm: number, unit: LengthUnit): number {
 /** `3¼ in` or `8.5 cm`. `liftCm` must not be negative. */
 export function formatLift(liftCm: number, unit: LengthUnit, { formatNumber }: Formatter): string {
   const lift = roundLift(liftCm, unit);
-  if (unit === 'cm') return `${formatNumber(lift)} cm`;
+  if (unit === 'cm') return appendUnit(formatNumber(lift), unit);
   const wholeInches = Math.floor(lift);
   const fraction = QUARTER_GLYPHS[(lift - wholeInches) * 4];
-  return wholeInches === 0 && fraction ? `${fraction} in` : `${formatNumber(wholeInches)}${fraction} in`;
+  return appendUnit(
+    wholeInches === 0 && fraction ? fraction : `${formatNumber(wholeInches)}${fraction}`,
+    unit,
+  );
 }
 
 /** Gives the nearest whole number of layers. */

@@ -21,7 +21,7 @@ test.each([
 });
 
 test.each([
-  ['night', 2.4, 'About 2 h before sunrise'],
+  ['night', 2.4, 'About 2\u00A0h before sunrise'],
   ['morning', 0.2, 'Just after sunrise'],
   ['night', null, undefined],
 ])(
@@ -50,6 +50,6 @@ test.each([
 
 test('a deficit below 0.05 Wh is not shown as 0', () => {
   expect(describeVerdict({ verdict: 'deficit', netWh: -0.01 }, formatter)).toBe(
-    'Deficit · net −0.01 Wh a day',
+    'Deficit\u00A0· net −0.01\u00A0Wh a day',
   );
 });

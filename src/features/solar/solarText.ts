@@ -1,4 +1,5 @@
 import type { Formatter } from '../../lib/formatter';
+import { appendUnit, joinDetails } from '../../lib/text';
 import type { Depletion } from './batteryForecast';
 import type { EnergyBalance, Verdict } from './energyBalance';
 import type { Remedy, SolarAnalysis } from './solarAnalysis';
@@ -29,12 +30,12 @@ const SUN_EVENT_PHRASES: Record<Depletion['period'], string> = {
 };
 
 /** Values below 1 Wh keep more decimals, so that a small deficit does not read as 0. */
-export function formatEnergy(energyWh: number, { formatNumber }: Formatter): string {
-  return `${formatNumber(energyWh, Math.abs(energyWh) < 1 ? 3 : 1)} Wh`;
+export function formatEnergy(energyWh: number, { formatWithUnit }: Formatter): string {
+  return formatWithUnit(energyWh, 'Wh', Math.abs(energyWh) < 1 ? 3 : 1);
 }
 
 export function formatLatitude(latitude: number, { formatNumber }: Formatter): string {
-  return `${formatNumber(Math.abs(latitude), 1)}° ${latitude < 0 ? 'S' : 'N'}`;
+  return appendUnit(`${formatNumber(Math.abs(latitude), 1)}°`, latitude < 0 ? 'S' : 'N');
 }
 
 export function formatRuntime({ runtimeDays }: EnergyBalance, { formatFixed }: Formatter): string {
@@ -43,13 +44,19 @@ export function formatRuntime({ runtimeDays }: EnergyBalance, { formatFixed }: F
 
 export function describeLoadUsage(
   { watts, hoursPerDay, schedule }: Pick<LoadValues, 'watts' | 'hoursPerDay' | 'schedule'>,
-  { formatNumber }: Formatter,
+  { formatWithUnit }: Formatter,
 ): string {
-  return `${formatNumber(watts)} W × ${formatNumber(hoursPerDay)} h · ${SCHEDULE_LABELS[schedule].toLowerCase()}`;
+  return joinDetails([
+    `${formatWithUnit(watts, 'W')} × ${formatWithUnit(hoursPerDay, 'h')}`,
+    SCHEDULE_LABELS[schedule].toLowerCase(),
+  ]);
 }
 
 export function describeVerdict({ verdict, netWh }: EnergyBalance, formatter: Formatter): string {
-  return `${VERDICT_LABELS[verdict]} · net ${netWh > 0 ? '+' : ''}${formatEnergy(netWh, formatter)} a day`;
+  return joinDetails([
+    VERDICT_LABELS[verdict],
+    `net ${netWh > 0 ? '+' : ''}${formatEnergy(netWh, formatter)} a day`,
+  ]);
 }
 
 /** `night 3` or `day 4`. */
@@ -62,7 +69,7 @@ export function describeDepletionPeriod({ period, dayIndex }: Depletion): string
 export function describeDepletionTime({ period, sunEventOffsetHours }: Depletion): string | undefined {
   if (sunEventOffsetHours === null) return undefined;
   const hourCount = Math.round(sunEventOffsetHours);
-  return `${hourCount === 0 ? 'Just' : `About ${hourCount} h`} ${SUN_EVENT_PHRASES[period]}`;
+  return `${hourCount === 0 ? 'Just' : `About ${appendUnit(hourCount, 'h')}`} ${SUN_EVENT_PHRASES[period]}`;
 }
 
 /** Why `depletion` differs from the average runtime. */
@@ -86,14 +93,14 @@ export function explainDepletion(
 }
 
 export function describeRemedy(remedy: Remedy, formatter: Formatter): { title: string; detail: string } {
-  const { formatNumber } = formatter;
+  const { formatWithUnit } = formatter;
   if (remedy.type === 'largerBattery')
-    return { title: `Use a ${formatNumber(remedy.batteryAh)} Ah battery`, detail: 'to last the night' };
+    return { title: `Use a ${formatWithUnit(remedy.batteryAh, 'Ah')} battery`, detail: 'to last the night' };
   const saving = `${formatEnergy(remedy.deficitWh, formatter)} less a day`;
   return remedy.additionalWatts === null
     ? { title: `Use ${saving}`, detail: 'With no sun, more panels will not help' }
     : {
-        title: `Add ${formatNumber(remedy.additionalWatts)} W of panels`,
+        title: `Add ${formatWithUnit(remedy.additionalWatts, 'W')} of panels`,
         detail: `or use ${saving} to break even`,
       };
 }

@@ -212,7 +212,7 @@ describe('campsite page', () => {
     );
     await pressButton('Share');
     expect(system.shareText.mock.calls[0][0]).toMatch(
-      /^Calf Creek\n(.+, UT\n)?37.79360, -111.41460\n4 of 5 stars · Water\nhttps:\S+37.79360%2C-111.41460$/,
+      /^Calf Creek\n(.+, UT\n)?37.79360, -111.41460\n4 of 5 stars\s· Water\nhttps:\S+37.79360%2C-111.41460$/,
     );
   });
 

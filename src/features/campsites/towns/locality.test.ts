@@ -12,8 +12,8 @@ function buildTownData(towns) {
 
 describe('with the bundled towns', () => {
   test.each([
-    [38.696, -109.707, 'mi', '12 mi NW of Moab, UT'],
-    [38.696, -109.707, 'km', '19 km NW of Moab, UT'],
+    [38.696, -109.707, 'mi', '12\u00A0mi NW of Moab, UT'],
+    [38.696, -109.707, 'km', '19\u00A0km NW of Moab, UT'],
     [37.1983, -112.9864, 'mi', 'Springdale, UT'],
     [51.1762, -115.5698, 'km', 'Banff, AB'],
     [-23.6975, 133.8836, 'km', 'Alice Springs, NT'],
@@ -33,7 +33,7 @@ test('prefers a nearer town in the next grid cell', () => {
     ['Next cell', 11.05, 20.5],
   ]);
 
-  expect(describeLocality(data, { lat: 10.95, lon: 20.5 }, 'km')).toBe('11 km S of Next cell, XX');
+  expect(describeLocality(data, { lat: 10.95, lon: 20.5 }, 'km')).toBe('11\u00A0km S of Next cell, XX');
 });
 
 test('counts a degree of longitude as shorter at a high latitude', () => {
@@ -42,12 +42,12 @@ test('counts a degree of longitude as shorter at a high latitude', () => {
     ['East', 70, 20.5],
   ]);
 
-  expect(describeLocality(data, { lat: 70, lon: 20 }, 'km')).toBe('19 km W of East, XX');
+  expect(describeLocality(data, { lat: 70, lon: 20 }, 'km')).toBe('19\u00A0km W of East, XX');
 });
 
 test.each([
-  [179.9, -179.9, '22 km E of Town, XX'],
-  [-179.9, 179.9, '22 km W of Town, XX'],
+  [179.9, -179.9, '22\u00A0km E of Town, XX'],
+  [-179.9, 179.9, '22\u00A0km W of Town, XX'],
 ])('finds a town at longitude %d from %d, across the antimeridian', (townLon, lon, expectedText) => {
   expect(describeLocality(buildTownData([['Town', 0, townLon]]), { lat: 0, lon }, 'km')).toBe(expectedText);
 });

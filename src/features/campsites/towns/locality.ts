@@ -1,6 +1,7 @@
 import { getDistance, getGreatCircleBearing } from 'geolib';
 import { getCardinalDirection, toRadians } from '../../../lib/angles';
 import { METERS_PER_UNIT, type DistanceUnit } from '../../../lib/distance';
+import { appendUnit } from '../../../lib/text';
 import type { LatLon } from '../map/mercator';
 import { listTownsNear, type Town, type TownData, type TownGrid } from './townGrid';
 
@@ -46,5 +47,5 @@ export function describeLocality(townData: TownData, point: LatLon, unit: Distan
   if (distanceM < IN_TOWN_DISTANCE_M) return townName;
 
   const direction = getCardinalDirection(getGreatCircleBearing(town, point));
-  return `${Math.round(distanceM / METERS_PER_UNIT[unit])} ${unit} ${direction} of ${townName}`;
+  return `${appendUnit(Math.round(distanceM / METERS_PER_UNIT[unit]), unit)} ${direction} of ${townName}`;
 }

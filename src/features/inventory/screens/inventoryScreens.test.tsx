@@ -27,7 +27,7 @@ describe('item list', () => {
 
     await pressButton('Decrease Rice');
 
-    expect(dependencies.system.announceMessage).toHaveBeenCalledWith('Rice: 1 lb, low');
+    expect(dependencies.system.announceMessage).toHaveBeenCalledWith('Rice: 1\u00A0lb, low');
   });
 
   test('shows the Expired badge after the expiry date', async () => {

@@ -8,11 +8,6 @@ import { useScreenSize } from '../../../ui/useScreenSize';
 import type { LevelingStep } from '../levelingSteps';
 import { VehicleTopView } from './VehicleTopView';
 
-/** Makes the last space non-breaking, so that a line break never separates an amount from its unit. */
-function joinLastWords(text: string): string {
-  return text.replace(/ (?=\S+$)/, '\u00A0');
-}
-
 function StepRow({ step, stepNumber }: { step: LevelingStep; stepNumber: number }): ReactNode {
   const { colors } = useTheme();
   const { isNarrow } = useScreenSize();
@@ -28,7 +23,7 @@ function StepRow({ step, stepNumber }: { step: LevelingStep; stepNumber: number 
         )}
       </View>
       <View style={styles.fill}>
-        <Text variant={isNarrow ? 'rowTitle' : 'quantity'}>{joinLastWords(step.title)}</Text>
+        <Text variant={isNarrow ? 'rowTitle' : 'quantity'}>{step.title}</Text>
         <Text variant="detail" color="textMuted">
           {step.detail}
         </Text>

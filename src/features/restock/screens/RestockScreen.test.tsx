@@ -91,7 +91,9 @@ test('shares the unchecked rows as text', async () => {
 
   await pressButton('Share list');
 
-  expect(dependencies.system.shareText).toHaveBeenCalledWith('Restock list\n- Coffee: 2 bags\n- Milk: 3');
+  expect(dependencies.system.shareText).toHaveBeenCalledWith(
+    'Restock list\n- Coffee: 2\u00A0bags\n- Milk: 3',
+  );
 });
 
 test('sums the spares of due tasks and ignores tasks that are on track', async () => {

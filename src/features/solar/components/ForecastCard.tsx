@@ -28,7 +28,7 @@ function ForecastAssumptions({ inputs }: { inputs: SolarInputs }): ReactNode {
       {joinDetails([
         `From ${formatter.formatNumber(inputs.startChargePct)}% at midday`,
         latitude === null
-          ? '12 h of daylight assumed'
+          ? '12\u00A0h of daylight assumed'
           : `sun at ${formatLatitude(latitude, formatter)} on ${formatter.formatDate(date)}`,
         inputs.estimateLatitude === null && staleFixAge && `position ${staleFixAge} old`,
       ])}

@@ -23,7 +23,7 @@ function getRemedyRouteName(remedy: Remedy): 'SolarBattery' | 'SolarPanels' | 'S
 export function SetupRows({ analysis: { inputs, remedies } }: { analysis: SolarAnalysis }): ReactNode {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const { formatNumber, formatCount } = formatter;
+  const { formatNumber, formatWithUnit, formatCount } = formatter;
   const loads = useAppSelector(selectDraftLoads);
   const profileCount = useAppSelector((state) => selectSavedSetups(state).length);
   const disabledLoadCount = loads.filter((load) => !load.isEnabled).length;
@@ -46,14 +46,18 @@ export function SetupRows({ analysis: { inputs, remedies } }: { analysis: SolarA
       <ListRow
         icon={BatteryMedium}
         title="Battery"
-        detail={`${formatNumber(inputs.batteryAh)} Ah · ${inputs.voltage} V · ${formatNumber(inputs.dodPct)}% usable`}
+        detail={joinDetails([
+          formatWithUnit(inputs.batteryAh, 'Ah'),
+          formatWithUnit(inputs.voltage, 'V'),
+          `${formatNumber(inputs.dodPct)}% usable`,
+        ])}
         onPress={() => navigation.navigate('SolarBattery')}
       />
       <ListRow
         icon={Sun}
         title="Panels"
         detail={joinDetails([
-          `${formatNumber(inputs.panelW)} W`,
+          formatWithUnit(inputs.panelW, 'W'),
           `${formatCount(inputs.sunHours, 'sun hour')}${inputs.isSunHoursEstimated ? ' (estimate)' : ''}`,
           `${formatNumber(inputs.efficiencyPct)}%`,
         ])}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -20,7 +21,7 @@ const BATTERY_TYPE_OPTIONS = BATTERY_PRESETS.map(({ name, dodPct }) => ({ value:
 export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { formatNumber } = useFormatter();
+  const { formatWithUnit } = useFormatter();
   const { form, hasErrors, setInput } = useSolarInputsForm();
   const voltage = useAppSelector((state) => selectSolarInputs(state).voltage);
   const dodPct = useAppSelector((state) => selectSolarInputs(state).dodPct);
@@ -30,7 +31,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
   return (
     <Screen
       title="Battery"
-      subtitle={isFirstSetup && 'Step 1 of 3 · typical values'}
+      subtitle={isFirstSetup && joinDetails(['Step 1 of 3', 'typical values'])}
       headerContent={<CompactResultHeader hasErrors={hasErrors} />}
       footer={isFirstSetup && <Button label="Next: panels" onPress={openPanels} />}
     >
@@ -41,7 +42,9 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
           label="Battery capacity"
           suffix="Ah"
           hint={
-            overnightAh > 0 ? `Your loads need ${formatNumber(overnightAh)} Ah to last the night.` : undefined
+            overnightAh > 0
+              ? `Your loads need ${formatWithUnit(overnightAh, 'Ah')} to last the night.`
+              : undefined
           }
           nextName="dodPct"
         />

@@ -1,6 +1,7 @@
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import { useState, type ReactNode } from 'react';
 import type { Formatter } from '../../../lib/formatter';
+import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -24,10 +25,10 @@ function describeEstimate(inputs: SolarInputs, formatter: Formatter): string | u
   return `Estimate for ${formatLatitude(estimateLatitude, formatter)} on ${formatter.formatDate(estimateDate)}, ${sky} sky.`;
 }
 
-function describeBreakEven({ remedies }: SolarAnalysis, { formatNumber }: Formatter): string {
+function describeBreakEven({ remedies }: SolarAnalysis, { formatWithUnit }: Formatter): string {
   const additionalWatts = remedies.find((remedy) => remedy.type === 'breakEven')?.additionalWatts;
   return additionalWatts
-    ? `Add ${formatNumber(additionalWatts)} W to break even.`
+    ? `Add ${formatWithUnit(additionalWatts, 'W')} to break even.`
     : 'All your panels together.';
 }
 
@@ -43,7 +44,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
   return (
     <Screen
       title="Panels"
-      subtitle={isFirstSetup && 'Step 2 of 3 · typical values'}
+      subtitle={isFirstSetup && joinDetails(['Step 2 of 3', 'typical values'])}
       headerContent={<CompactResultHeader hasErrors={hasErrors} />}
       footer={isFirstSetup && <Button label="Next: loads" onPress={openLoads} />}
     >

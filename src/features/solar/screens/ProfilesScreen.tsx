@@ -38,7 +38,7 @@ export function ProfilesScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const { formatNumber, formatCount } = useFormatter();
+  const { formatWithUnit, formatCount } = useFormatter();
   const savedSetups = useAppSelector(selectSavedSetups);
   const activeProfile = useAppSelector(selectActiveProfile);
   const hasInputs = useAppSelector(selectHasSolarInputs);
@@ -61,8 +61,8 @@ export function ProfilesScreen(): ReactNode {
           title={profile.name}
           detail={joinDetails([
             isActive && (hasUnsavedInputs ? 'Edited' : 'In use'),
-            `${formatNumber(profile.batteryAh)} Ah`,
-            `${formatNumber(profile.panelW)} W`,
+            formatWithUnit(profile.batteryAh, 'Ah'),
+            formatWithUnit(profile.panelW, 'W'),
             formatCount(loads.length, 'load'),
           ])}
           onPress={() =>
