@@ -101,7 +101,7 @@ test('a change of heading renders only the heading readout', async () => {
 
   const renderedTexts = await listRenderedTexts(() => holdPhone({ heading: 80 }));
 
-  expect(renderedTexts).toEqual(['90° E', 'True north\u00A0· declination 10°\u00A0E']);
+  expect(renderedTexts).toEqual(['90° E', 'True north · declination 10° E']);
 });
 
 test('points to a site with an arrow, its distance and its bearing', async () => {

@@ -77,7 +77,7 @@ test('a change of roll renders only the dial, the roll readout and the steps', a
 
   expect(renderedTexts).toEqual([
     ...['Front of rig', 'Roll', '2.2°', 'Right high'],
-    ...['1', 'Raise left 3\u00A0in', '3 blocks high', '2', 'Lower tongue 4¼\u00A0in', 'After you unhitch'],
+    ...['1', 'Raise left 3 in', '3 blocks high', '2', 'Lower tongue 4¼ in', 'After you unhitch'],
     'Within the fridge limit',
   ]);
 });
