@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { WaveFile } from 'wavefile';
 import type { Tone } from '../src/platform/TonePlayer';
 
 interface Note {
@@ -9,7 +10,8 @@ interface Note {
 
 const OUTPUT_DIRECTORY = 'assets/tones';
 const SAMPLE_RATE_HZ = 44_100;
-const BYTES_PER_SAMPLE = 2;
+const CHANNEL_COUNT = 1;
+const BIT_DEPTH = '16';
 const PEAK_AMPLITUDE = 0.9 * 32_767;
 const ATTACK_SECONDS = 0.003;
 
@@ -40,24 +42,9 @@ function synthesizeSamples(notes: Note[]): Int16Array {
   return Int16Array.from(amplitudes, (amplitude) => Math.round((amplitude / maxAmplitude) * PEAK_AMPLITUDE));
 }
 
-function encodeWav(samples: Int16Array): Buffer {
-  const header = Buffer.alloc(44);
-  header.write('RIFF', 0);
-  header.writeUInt32LE(header.length - 8 + samples.byteLength, 4);
-  header.write('WAVEfmt ', 8);
-  header.writeUInt32LE(16, 16); // Format chunk size
-  header.writeUInt16LE(1, 20); // PCM
-  header.writeUInt16LE(1, 22); // Channel count
-  header.writeUInt32LE(SAMPLE_RATE_HZ, 24);
-  header.writeUInt32LE(SAMPLE_RATE_HZ * BYTES_PER_SAMPLE, 28);
-  header.writeUInt16LE(BYTES_PER_SAMPLE, 32);
-  header.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
-  header.write('data', 36);
-  header.writeUInt32LE(samples.byteLength, 40);
-  return Buffer.concat([header, Buffer.from(samples.buffer)]);
-}
-
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [tone, notes] of Object.entries(NOTES_BY_TONE)) {
-  writeFileSync(`${OUTPUT_DIRECTORY}/${tone}.wav`, encodeWav(synthesizeSamples(notes)));
+  const waveFile = new WaveFile();
+  waveFile.fromScratch(CHANNEL_COUNT, SAMPLE_RATE_HZ, BIT_DEPTH, synthesizeSamples(notes));
+  writeFileSync(`${OUTPUT_DIRECTORY}/${tone}.wav`, waveFile.toBuffer());
 }
