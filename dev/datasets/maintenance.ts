@@ -161,7 +161,7 @@ function createVehicleDataset(currentDate: LocalDate, seeds: TaskSeed[]): Datase
   };
 }
 
-function createExtreme(currentDate: LocalDate): Dataset {
+function createExtremeDataset(currentDate: LocalDate): Dataset {
   const vehicle: Vehicle = {
     ...TRUCK,
     id: 'vehicle-long',
@@ -197,5 +197,5 @@ export const maintenanceDatasetSource: DatasetSource = {
   createSample: (currentDate) => createVehicleDataset(currentDate, SAMPLE_TASKS),
   createGenerated: (currentDate, scale) =>
     createVehicleDataset(currentDate, createGeneratedSeeds(USUAL_TASK_COUNT * scale)),
-  createExtreme,
+  createExtreme: createExtremeDataset,
 };

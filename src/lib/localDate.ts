@@ -5,9 +5,16 @@ export type LocalDate = string;
 
 const MS_PER_DAY = 86_400_000;
 
+function formatDateParts(year: number, monthIndex: number, day: number): LocalDate {
+  return `${String(year).padStart(4, '0')}-${String(monthIndex + 1).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+// `toLocalDate`, `addDays` and `countDaysBetween` run once for each task, so they avoid the cost of dayjs.
+
 /** `instant` is a Date, an ISO 8601 timestamp, or milliseconds since the Unix epoch. */
 export function toLocalDate(instant: Date | string | number): LocalDate {
-  return dayjs(instant).format('YYYY-MM-DD');
+  const date = new Date(instant);
+  return formatDateParts(date.getFullYear(), date.getMonth(), date.getDate());
 }
 
 /** Returns `hour` o'clock on `date` in the phone's time zone. */
@@ -16,12 +23,13 @@ export function toLocalDateTime(date: LocalDate, hour = 0): Date {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(dayjs(date).add(dayCount, 'day').toDate());
+  // Date.parse reads a date-only string as UTC midnight, and every UTC day has the same length.
+  const utcDate = new Date(Date.parse(date) + dayCount * MS_PER_DAY);
+  return formatDateParts(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate());
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  // Date.parse reads a date-only string as UTC midnight, so no daylight-saving offset enters the difference.
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 

@@ -8,7 +8,8 @@ import { selectVehicleMap } from '../vehicles/vehiclesSelectors';
 import { taskSpareTable } from './maintenanceTables';
 import { selectCurrentMeters } from './meterSelectors';
 import { selectRecordsByTaskId, selectTasks } from './taskSelectors';
-import { compareSummaries, summarizeTask, type TaskSummary } from './taskSummary';
+import { compareSummaries, type TaskSummary } from './taskSummary';
+import { getCachedSummary } from './taskSummaryCache';
 
 export const { selectAll: selectTaskSpares } = createTableSelectors(taskSpareTable);
 
@@ -17,36 +18,41 @@ export const selectStatusContext = createSelector(
   (currentDate, dueSoonDays, distanceUnit) => ({ currentDate, dueSoonDays, distanceUnit }),
 );
 
-/** Includes the tasks of archived vehicles. */
-const selectAllTaskSummaries = createSelector(
+/** Unsorted. Includes the tasks of archived vehicles. */
+const selectAllSummaries = createSelector(
   [selectTasks, selectVehicleMap, selectRecordsByTaskId, selectCurrentMeters, selectStatusContext],
   (tasks, vehiclesById, recordsByTaskId, currentMeters, context) =>
-    tasks
-      .map((task) => {
-        const vehicle = task.vehicleId === null ? null : (vehiclesById.get(task.vehicleId) ?? null);
-        const currentMeter = vehicle && (currentMeters.get(vehicle.id) ?? null);
-        const records = recordsByTaskId.get(task.id) ?? [];
-        return summarizeTask({ task, vehicle, records, currentMeter }, context);
-      })
-      .sort(compareSummaries),
+    tasks.map((task) => {
+      const vehicle = task.vehicleId === null ? null : (vehiclesById.get(task.vehicleId) ?? null);
+      const currentMeter = vehicle && (currentMeters.get(vehicle.id) ?? null);
+      const records = recordsByTaskId.get(task.id) ?? [];
+      return getCachedSummary({ task, vehicle, records, currentMeter }, context);
+    }),
 );
 
-/** Worst status first, then by due date. Excludes the tasks of archived vehicles. */
-export const selectTaskSummaries = createSelector([selectAllTaskSummaries], (summaries) =>
+/** Unsorted, since the tab badge reads it at startup and needs no order. */
+const selectActiveSummaries = createSelector([selectAllSummaries], (summaries) =>
   summaries.filter(({ vehicle }) => !vehicle?.isArchived),
 );
 
+/** Worst status first, then by due date. Excludes the tasks of archived vehicles. */
+export const selectTaskSummaries = createSelector([selectActiveSummaries], (summaries) =>
+  [...summaries].sort(compareSummaries),
+);
+
+/** Worst status first, then by due date. */
 export const selectVehicleTaskSummaries = createSelector(
-  [selectAllTaskSummaries, (_state: RootState, vehicleId: string) => vehicleId],
-  (summaries, vehicleId) => summaries.filter(({ task }) => task.vehicleId === vehicleId),
+  [selectAllSummaries, (_state: RootState, vehicleId: string) => vehicleId],
+  (summaries, vehicleId) =>
+    summaries.filter(({ task }) => task.vehicleId === vehicleId).sort(compareSummaries),
 );
 
 export function selectTaskSummary(state: RootState, taskId: string): TaskSummary | undefined {
-  return selectAllTaskSummaries(state).find(({ task }) => task.id === taskId);
+  return selectAllSummaries(state).find(({ task }) => task.id === taskId);
 }
 
 export const selectOverdueTaskCount = createSelector(
-  [selectTaskSummaries],
+  [selectActiveSummaries],
   (summaries) => summaries.filter(({ status }) => status === 'overdue').length,
 );
 

@@ -19,21 +19,45 @@ export function compareLogEntries(left: MeterLogEntry, right: MeterLogEntry): nu
   return compareStrings(right.date, left.date) || compareByCreation(right, left);
 }
 
+/** The readings of `task` and its `records` that were entered at `startTime` or later. */
 export function listServiceMeterEntries(
   task: MaintenanceTask,
   records: readonly ServiceRecord[],
+  startTime = '',
 ): ServiceMeterEntry[] {
   const entries: ServiceMeterEntry[] = [];
   const initialOdometer = getInitialOdometer(task);
-  if (initialOdometer) {
+  if (initialOdometer && task.createdAt >= startTime) {
     const { id, createdAt } = task;
     const date = task.initialDoneAt ?? toLocalDate(createdAt);
     entries.push({ ...initialOdometer, kind: 'lowerBound', id, createdAt, date, task, record: null });
   }
   for (const record of records) {
-    const { id, odometer: value, odometerUnit: unit, createdAt, doneAt: date } = record;
-    if (value !== null)
-      entries.push({ kind: 'lowerBound', id, value, unit, createdAt: createdAt ?? '', date, task, record });
+    const createdAt = record.createdAt ?? '';
+    if (record.odometer === null || createdAt < startTime) continue;
+    const { id, odometer: value, odometerUnit: unit, doneAt: date } = record;
+    entries.push({ kind: 'lowerBound', id, value, unit, createdAt, date, task, record });
   }
   return entries;
+}
+
+export interface MeterSources {
+  readingsByVehicleId: ReadonlyMap<string, readonly MeterReading[]>;
+  tasksByVehicleId: ReadonlyMap<string | null, readonly MaintenanceTask[]>;
+  recordsByTaskId: ReadonlyMap<string, readonly ServiceRecord[]>;
+}
+
+/** The inputs of the vehicle's meter that were entered at `startTime` or later, unsorted. */
+export function listMeterEntries(
+  { readingsByVehicleId, tasksByVehicleId, recordsByTaskId }: MeterSources,
+  vehicleId: string,
+  startTime = '',
+): MeterLogEntry[] {
+  const readings = (readingsByVehicleId.get(vehicleId) ?? []).filter(
+    ({ createdAt }) => createdAt >= startTime,
+  );
+  const serviceEntries = (tasksByVehicleId.get(vehicleId) ?? []).flatMap((task) =>
+    listServiceMeterEntries(task, recordsByTaskId.get(task.id) ?? [], startTime),
+  );
+  return [...readings, ...serviceEntries];
 }

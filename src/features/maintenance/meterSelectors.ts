@@ -1,49 +1,59 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '../../lib/collections';
 import type { RootState } from '../../store/rootReducer';
 import { selectDistanceUnit } from '../settings/settingsSelectors';
-import { calculateCurrentMeter, getMeterUnit, type MeterValue } from '../vehicles/meter';
+import { calculateCurrentMeter, findMeterStartTime, getMeterUnit, type MeterValue } from '../vehicles/meter';
 import { selectReadingsByVehicleId, selectVehicles } from '../vehicles/vehiclesSelectors';
-import { listServiceMeterEntries, type MeterLogEntry } from './meterLog';
+import { listMeterEntries, listServiceMeterEntries, type MeterLogEntry, type MeterSources } from './meterLog';
 import type { MaintenanceTask } from './task';
-import { selectRecordsByTaskId, selectTasks } from './taskSelectors';
+import { selectRecordsByTaskId, selectTaskRecords, selectTasks } from './taskSelectors';
 
-const NO_ENTRIES: readonly MeterLogEntry[] = [];
+const selectTasksByVehicleId = createSelector([selectTasks], (tasks) =>
+  groupBy(tasks, (task) => task.vehicleId),
+);
 
-/** Every input of each vehicle's meter, by vehicle id, unsorted. */
-export const selectMeterLogs = createSelector(
-  [selectVehicles, selectReadingsByVehicleId, selectTasks, selectRecordsByTaskId],
-  (vehicles, readingsByVehicleId, tasks, recordsByTaskId) =>
-    new Map<string, readonly MeterLogEntry[]>(
+export const selectMeterSources = createSelector(
+  [selectReadingsByVehicleId, selectTasksByVehicleId, selectRecordsByTaskId],
+  (readingsByVehicleId, tasksByVehicleId, recordsByTaskId): MeterSources => ({
+    readingsByVehicleId,
+    tasksByVehicleId,
+    recordsByTaskId,
+  }),
+);
+
+/** Every input of the vehicle's meter, unsorted. */
+export const selectMeterLog = createSelector(
+  [selectMeterSources, (_state: RootState, vehicleId: string) => vehicleId],
+  (sources, vehicleId): readonly MeterLogEntry[] => listMeterEntries(sources, vehicleId),
+);
+
+/** The log of the task's vehicle, or the task's own readings when it has no vehicle. Not memoized. */
+export function selectTaskMeterLog(state: RootState, task: MaintenanceTask): readonly MeterLogEntry[] {
+  return task.vehicleId === null
+    ? listServiceMeterEntries(task, selectTaskRecords(state, task.id))
+    : selectMeterLog(state, task.vehicleId);
+}
+
+/** By vehicle id, the newest absolute reading and the entries after it, unsorted. */
+export const selectEffectiveMeterEntries = createSelector(
+  [selectVehicles, selectMeterSources],
+  (vehicles, sources) =>
+    new Map(
       vehicles.map(({ id }) => {
-        const serviceEntries = tasks
-          .filter((task) => task.vehicleId === id)
-          .flatMap((task) => listServiceMeterEntries(task, recordsByTaskId.get(task.id) ?? []));
-        return [id, [...(readingsByVehicleId.get(id) ?? []), ...serviceEntries]];
+        const startTime = findMeterStartTime(sources.readingsByVehicleId.get(id) ?? []);
+        return [id, listMeterEntries(sources, id, startTime)];
       }),
     ),
 );
 
-export function selectMeterLog(state: RootState, vehicleId: string): readonly MeterLogEntry[] {
-  return selectMeterLogs(state).get(vehicleId) ?? NO_ENTRIES;
-}
-
-/** The log of the task's vehicle, or the task's own readings when it has no vehicle. */
-export const selectTaskMeterLog = createSelector(
-  [selectMeterLogs, selectRecordsByTaskId, (_state: RootState, task: MaintenanceTask) => task],
-  (meterLogs, recordsByTaskId, task): readonly MeterLogEntry[] =>
-    task.vehicleId === null
-      ? listServiceMeterEntries(task, recordsByTaskId.get(task.id) ?? [])
-      : (meterLogs.get(task.vehicleId) ?? []),
-);
-
 /** By vehicle id, in hours or the user's distance unit; null for a vehicle without a reading. */
 export const selectCurrentMeters = createSelector(
-  [selectVehicles, selectMeterLogs, selectDistanceUnit],
-  (vehicles, meterLogs, distanceUnit) =>
+  [selectVehicles, selectEffectiveMeterEntries, selectDistanceUnit],
+  (vehicles, entriesByVehicleId, distanceUnit) =>
     new Map(
       vehicles.map(({ id, meterType }) => [
         id,
-        calculateCurrentMeter(meterLogs.get(id) ?? [], getMeterUnit(meterType, distanceUnit)),
+        calculateCurrentMeter(entriesByVehicleId.get(id) ?? [], getMeterUnit(meterType, distanceUnit)),
       ]),
     ),
 );
@@ -55,7 +65,7 @@ export function selectCurrentMeter(state: RootState, vehicleId: string | null): 
 /** True when a reading or a task's meter interval is stored for the vehicle. */
 export function selectIsMeterInUse(state: RootState, vehicleId: string): boolean {
   return (
-    selectMeterLog(state, vehicleId).length > 0 ||
+    Boolean(selectEffectiveMeterEntries(state).get(vehicleId)?.length) ||
     selectTasks(state).some((task) => task.vehicleId === vehicleId && task.meterInterval !== null)
   );
 }

@@ -4,7 +4,7 @@ import { createSingletonSelector } from '../../store/tableSelectors';
 import { selectDueSoonDays } from '../settings/settingsSelectors';
 import { selectTaskSummaries } from './maintenanceSelectors';
 import { reminderSettingsTable } from './maintenanceTables';
-import { selectMeterLogs } from './meterSelectors';
+import { selectEffectiveMeterEntries } from './meterSelectors';
 import type { ReminderInputs } from './reminders';
 
 const selectReminderSettings = createSingletonSelector(reminderSettingsTable);
@@ -13,9 +13,9 @@ export function selectAreRemindersEnabled(state: RootState): boolean {
   return selectReminderSettings(state)?.isEnabled ?? false;
 }
 
-const selectMeterUpdateTimes = createSelector([selectMeterLogs], (meterLogs) => {
+const selectMeterUpdateTimes = createSelector([selectEffectiveMeterEntries], (entriesByVehicleId) => {
   const updateTimes = new Map<string, string>();
-  for (const [vehicleId, entries] of meterLogs) {
+  for (const [vehicleId, entries] of entriesByVehicleId) {
     for (const { createdAt } of entries) {
       if (createdAt > (updateTimes.get(vehicleId) ?? '')) updateTimes.set(vehicleId, createdAt);
     }

@@ -7,7 +7,7 @@ import { summarizeTask } from './taskSummary';
 
 const CURRENT_DATE = '2027-05-14';
 
-function planForTasks(tasks, { time = '12:00', dueSoonDays = 7, meter, meterUpdatedAt } = {}) {
+function planTaskReminders(tasks, { time = '12:00', dueSoonDays = 7, meter, meterUpdatedAt } = {}) {
   const vehicle = meter === undefined ? null : buildVehicle();
   const summaries = tasks.map((fields) =>
     summarizeTask(
@@ -29,14 +29,14 @@ function planForTasks(tasks, { time = '12:00', dueSoonDays = 7, meter, meterUpda
 }
 
 test('plans 9:00 on the first Due Soon day and on the due date', () => {
-  expect(planForTasks([{ initialDoneAt: CURRENT_DATE }])).toMatchObject([
+  expect(planTaskReminders([{ initialDoneAt: CURRENT_DATE }])).toMatchObject([
     { timestamp: new Date('2027-06-06T09:00').getTime(), body: 'Oil change: due in 7 days' },
     { timestamp: new Date('2027-06-13T09:00').getTime(), body: 'Oil change: due today' },
   ]);
 });
 
 test('merges the events of one date into one notification', () => {
-  const reminders = planForTasks([
+  const reminders = planTaskReminders([
     { name: 'Tires', initialDoneAt: '2027-04-20' },
     { name: 'Seals', initialDoneAt: '2027-04-27' },
   ]);
@@ -50,12 +50,12 @@ test('merges the events of one date into one notification', () => {
 test.each([
   ['08:59', 1],
   ['09:00', 0],
-])('at %s a task that is due today has %d reminders', (time, expectedCount) => {
-  expect(planForTasks([{ initialDoneAt: '2027-04-14' }], { time })).toHaveLength(expectedCount);
+])('at %s a task that is due on the current date has %d reminders', (time, expectedCount) => {
+  expect(planTaskReminders([{ initialDoneAt: '2027-04-14' }], { time })).toHaveLength(expectedCount);
 });
 
 test('a Due Soon window of 0 days gives one reminder', () => {
-  expect(planForTasks([{ initialDoneAt: CURRENT_DATE }], { dueSoonDays: 0 })).toMatchObject([
+  expect(planTaskReminders([{ initialDoneAt: CURRENT_DATE }], { dueSoonDays: 0 })).toMatchObject([
     { body: 'Oil change: due today' },
   ]);
 });
@@ -66,7 +66,7 @@ test('keeps the 60 soonest dates', () => {
     initialDoneAt: CURRENT_DATE,
   }));
 
-  const reminders = planForTasks(tasks, { dueSoonDays: 0 });
+  const reminders = planTaskReminders(tasks, { dueSoonDays: 0 });
 
   expect([reminders.length, reminders.at(-1).id]).toEqual([60, 'maintenance-2027-07-13']);
 });
@@ -77,5 +77,5 @@ test.each([
 ])('after a Due Soon reading at %s the next reminder is %j', (meterUpdatedAt, expected) => {
   const task = { initialDoneAt: CURRENT_DATE, meterInterval: 5000, initialOdometer: 43_000 };
 
-  expect(planForTasks([task], { meter: 47_600, meterUpdatedAt })[0]).toMatchObject(expected);
+  expect(planTaskReminders([task], { meter: 47_600, meterUpdatedAt })[0]).toMatchObject(expected);
 });

@@ -29,7 +29,7 @@ export function getMeterStatus(remaining: number, interval: number): TaskStatus 
 
 /** Negative when `left` is worse than `right`. */
 export function compareStatuses(left: TaskStatus, right: TaskStatus): number {
-  return TASK_STATUSES.indexOf(left) - TASK_STATUSES.indexOf(right);
+  return left === right ? 0 : TASK_STATUSES.indexOf(left) - TASK_STATUSES.indexOf(right);
 }
 
 /** `records` is sorted newest first. */

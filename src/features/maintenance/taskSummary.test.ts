@@ -5,7 +5,7 @@ import { previewCompletion, summarizeTask } from './taskSummary';
 import { describeBaseline, describeDue, describeRemaining } from './taskText';
 
 const CONTEXT = { currentDate: '2027-05-14', dueSoonDays: 7, distanceUnit: 'mi' };
-const METERED = {
+const METER_TASK_FIELDS = {
   intervalDays: 180,
   meterInterval: 5000,
   initialDoneAt: '2027-05-01',
@@ -60,24 +60,26 @@ describe('by meter', () => {
     [48_000, 'dueSoon', 'Due now'],
     [48_001, 'overdue', '1\u00A0mi overdue'],
   ])('a 5,000 mi task done at 43,000 mi is, at %d mi, %s: %s', (meter, expectedStatus, expectedText) => {
-    const summary = getSummary(METERED, { meter });
+    const summary = getSummary(METER_TASK_FIELDS, { meter });
 
     expect([summary.status, describeRemaining(summary, formatter)]).toEqual([expectedStatus, expectedText]);
   });
 
-  test('an overdue date wins over a meter that is on track', () => {
-    expect(getSummary({ ...METERED, initialDoneAt: '2026-05-01' }, { meter: 43_100 }).status).toBe('overdue');
+  test('an overdue date takes precedence over a meter that is on track', () => {
+    expect(getSummary({ ...METER_TASK_FIELDS, initialDoneAt: '2026-05-01' }, { meter: 43_100 }).status).toBe(
+      'overdue',
+    );
   });
 
-  test('a task without a baseline goes by days', () => {
-    const summary = getSummary({ ...METERED, initialOdometer: null }, { meter: 99_000 });
+  test('a task without a baseline has only a date status', () => {
+    const summary = getSummary({ ...METER_TASK_FIELDS, initialOdometer: null }, { meter: 99_000 });
 
     expect(summary).toMatchObject({ meter: null, status: 'onTrack' });
   });
 
   test('hours reach Due Soon exactly at 90% despite floating-point noise', () => {
     const task = {
-      ...METERED,
+      ...METER_TASK_FIELDS,
       meterInterval: 3,
       meterIntervalUnit: 'h',
       initialOdometer: 0.1,
@@ -91,7 +93,7 @@ describe('by meter', () => {
   });
 
   test('distanceUnit converts the display and keeps the status', () => {
-    const summary = getSummary(METERED, {
+    const summary = getSummary(METER_TASK_FIELDS, {
       meter: 47_500 * 1.609344,
       unit: 'km',
       context: { distanceUnit: 'km' },
@@ -119,7 +121,9 @@ describe('by meter', () => {
     ],
     ['never a record in hours for an interval in miles', [{ odometer: 150, odometerUnit: 'h' }], 48_000],
   ])('the baseline is %s', (_title, records, expectedDueReading) => {
-    expect(getSummary(METERED, { records, meter: 45_000 }).meter.dueReading).toBe(expectedDueReading);
+    expect(getSummary(METER_TASK_FIELDS, { records, meter: 45_000 }).meter.dueReading).toBe(
+      expectedDueReading,
+    );
   });
 
   test.each([
@@ -130,13 +134,13 @@ describe('by meter', () => {
       'Counting from 70,811\u00A0km, the service on May 5',
     ],
   ])('with the records %j in %s the baseline text is "%s"', (records, distanceUnit, expectedText) => {
-    const { baseline } = getSummary(METERED, { records, meter: 45_000 }).meter;
+    const { baseline } = getSummary(METER_TASK_FIELDS, { records, meter: 45_000 }).meter;
 
     expect(describeBaseline(baseline, distanceUnit, formatter)).toBe(expectedText);
   });
 
   test('the due text names the reading when the meter is more urgent', () => {
-    expect(describeDue(getSummary(METERED, { meter: 47_600 }), formatter)).toBe(
+    expect(describeDue(getSummary(METER_TASK_FIELDS, { meter: 47_600 }), formatter)).toBe(
       'due at 48,000\u00A0mi or Oct 28',
     );
   });

@@ -49,7 +49,7 @@ export interface TaskSummary {
   meter: MeterSchedule | null;
 }
 
-interface TaskInputs {
+export interface TaskInputs {
   task: MaintenanceTask;
   vehicle: Vehicle | null;
   /** Sorted newest first. */
@@ -57,7 +57,7 @@ interface TaskInputs {
   currentMeter: MeterValue | null;
 }
 
-interface StatusContext {
+export interface StatusContext {
   currentDate: LocalDate;
   dueSoonDays: number;
   distanceUnit: DistanceUnit;

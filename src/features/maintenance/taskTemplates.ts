@@ -11,11 +11,11 @@ interface TaskTemplate {
   notes?: string;
 }
 
-const TIRES: TaskTemplate = { name: 'Tire pressure and wear', intervalDays: 30 };
+const TIRE_TEMPLATE: TaskTemplate = { name: 'Tire pressure and wear', intervalDays: 30 };
 
-const LIVING_UNIT: TaskTemplate[] = [
+const LIVING_UNIT_TEMPLATES: TaskTemplate[] = [
   { name: 'Roof and seam seals', intervalDays: 90 },
-  TIRES,
+  TIRE_TEMPLATE,
   { name: 'Test smoke, CO and gas alarms', intervalDays: 7 },
   { name: 'Replace CO and gas alarms', intervalDays: 1825 },
   { name: 'Flooded battery water', intervalDays: 30 },
@@ -24,25 +24,25 @@ const LIVING_UNIT: TaskTemplate[] = [
   { name: 'Gas leak test', intervalDays: 365 },
 ];
 
-const TRAILER: TaskTemplate[] = [
+const TRAILER_TEMPLATES: TaskTemplate[] = [
   { name: 'Brake adjustment and lug nuts', intervalDays: 90, intervalMiles: 3000 },
   { name: 'Brake magnets and suspension', intervalDays: 180, intervalMiles: 6000 },
   { name: 'Repack wheel bearings', intervalDays: 365, intervalMiles: 12_000 },
 ];
 
 const GAS_ENGINE_NOTE = 'Typical for a gas engine. For a diesel, follow its manual.';
-const ENGINE: TaskTemplate[] = [
+const ENGINE_TEMPLATES: TaskTemplate[] = [
   { name: 'Oil and filter', intervalDays: 180, intervalMiles: 5000, notes: GAS_ENGINE_NOTE },
   { name: 'Air filter', intervalDays: 730, intervalMiles: 30_000, notes: GAS_ENGINE_NOTE },
   { name: 'Brake fluid', intervalDays: 730 },
 ];
 
 const TEMPLATES_BY_TYPE: Record<VehicleType, TaskTemplate[]> = {
-  motorhome: [...ENGINE, ...LIVING_UNIT],
-  van: [...ENGINE, ...LIVING_UNIT],
-  travelTrailer: [...TRAILER, ...LIVING_UNIT],
-  fifthWheel: [...TRAILER, ...LIVING_UNIT],
-  towVehicle: [...ENGINE, TIRES],
+  motorhome: [...ENGINE_TEMPLATES, ...LIVING_UNIT_TEMPLATES],
+  van: [...ENGINE_TEMPLATES, ...LIVING_UNIT_TEMPLATES],
+  travelTrailer: [...TRAILER_TEMPLATES, ...LIVING_UNIT_TEMPLATES],
+  fifthWheel: [...TRAILER_TEMPLATES, ...LIVING_UNIT_TEMPLATES],
+  towVehicle: [...ENGINE_TEMPLATES, TIRE_TEMPLATE],
   generator: [
     { name: 'Run under load', intervalDays: 30 },
     {
@@ -70,7 +70,7 @@ function getTemplateInterval(
 
 /** Typical tasks for `vehicle`, or those that suit any vehicle when it is null. */
 export function listTemplateTasks(vehicle: Vehicle | null, distanceUnit: DistanceUnit): TaskValues[] {
-  return (vehicle ? TEMPLATES_BY_TYPE[vehicle.type] : LIVING_UNIT).map((template) => {
+  return (vehicle ? TEMPLATES_BY_TYPE[vehicle.type] : LIVING_UNIT_TEMPLATES).map((template) => {
     const interval = vehicle && getTemplateInterval(template, vehicle, distanceUnit);
     return {
       ...NEW_TASK_VALUES,

@@ -16,7 +16,7 @@ function buildEntries(entries) {
 
 test.each([
   [
-    'the newest absolute reading wins, even when lower',
+    'the newest absolute reading applies, even when lower',
     [
       ['absolute', 480_010],
       ['absolute', 48_001],
@@ -57,7 +57,7 @@ test.each([
     1200,
   ],
   [
-    'a lower service reading leaves the meter',
+    'a lower service reading does not change the meter',
     [
       ['absolute', 1000],
       ['lowerBound', 900],

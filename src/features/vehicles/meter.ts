@@ -79,21 +79,21 @@ export function compareByCreation(
   return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
 }
 
-/** The newest absolute reading and the entries after it, oldest first. Earlier entries have no effect. */
-function listEffectiveEntries(entries: readonly MeterEntry[]): MeterEntry[] {
-  const newestReading = entries
-    .filter(({ kind }) => kind === 'absolute')
-    .sort(compareByCreation)
-    .pop();
-  return entries
-    .filter(({ createdAt }) => createdAt >= (newestReading?.createdAt ?? ''))
-    .sort(compareByCreation);
+/** The `createdAt` of the newest absolute reading, or '' without one. Earlier entries have no effect. */
+export function findMeterStartTime(entries: readonly MeterEntry[]): string {
+  let startTime = '';
+  for (const { kind, createdAt } of entries) {
+    if (kind === 'absolute' && createdAt > startTime) startTime = createdAt;
+  }
+  return startTime;
 }
 
 /** Applies `entries` in the order of their creation. The result is unrounded, or null without entries. */
 export function calculateCurrentMeter(entries: readonly MeterEntry[], unit: MeterUnit): MeterValue | null {
+  const startTime = findMeterStartTime(entries);
+  const effectiveEntries = entries.filter(({ createdAt }) => createdAt >= startTime).sort(compareByCreation);
   let currentValue: number | null = null;
-  for (const entry of listEffectiveEntries(entries)) {
+  for (const entry of effectiveEntries) {
     const value = convertMeterValue(entry, unit);
     if (value === null) continue;
     if (entry.kind === 'absolute' || currentValue === null) currentValue = value;

@@ -3,11 +3,10 @@ import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 
 /** The empty state of a list that has other content above it. */
-export function EmptyCard({ message, children }: { message: string; children?: ReactNode }): ReactNode {
+export function EmptyCard({ message }: { message: string }): ReactNode {
   return (
     <Card>
       <Text color="textMuted">{message}</Text>
-      {children}
     </Card>
   );
 }

@@ -4,14 +4,14 @@ import { buildMeterReading, buildVehicle } from '../../../../test/builders/build
 import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
-const TRUCK_WITH_TASK = {
+const TASK_DATASET = {
   vehicles: [buildVehicle()],
   meterReadings: [buildMeterReading({ value: 47_600 })],
   maintenanceTasks: [buildTask({ vehicleId: 'vehicle-Truck', meterInterval: 5000 })],
 };
 
 async function openMarkDoneSheet() {
-  const { dependencies } = await renderApp(TRUCK_WITH_TASK);
+  const { dependencies } = await renderApp(TASK_DATASET);
   await openTab('Maintenance');
   await pressButton('Mark Oil change done');
   return dependencies;
@@ -30,7 +30,7 @@ test('a backdated completion does not store the current reading', async () => {
   );
 });
 
-test('selecting today again restores the prefilled reading', async () => {
+test('selecting the current date again restores the prefilled reading', async () => {
   await openMarkDoneSheet();
   await pressControl('radio', 'Yesterday');
 
@@ -50,7 +50,7 @@ test('a date change keeps an edited reading', async () => {
 
 test('an earlier date keeps the reading of a stored record', async () => {
   const serviceRecords = [buildServiceRecord({ doneAt: '2027-05-14', odometer: 47_500 })];
-  await renderApp({ ...TRUCK_WITH_TASK, serviceRecords });
+  await renderApp({ ...TASK_DATASET, serviceRecords });
   await openTab('Maintenance');
   await pressButton(/^Oil change/);
   await pressButton(/^May 14/);

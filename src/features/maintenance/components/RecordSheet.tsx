@@ -1,7 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useStore } from 'react-redux';
 import type { LocalDate } from '../../../lib/localDate';
 import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/rootReducer';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button, type ButtonProps } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/fields/Field';
@@ -45,11 +47,11 @@ export function RecordSheet({
   onClose,
   children,
 }: RecordSheetProps): ReactNode {
+  const store = useStore<RootState>();
   const { decimalSeparator } = useDependencies().locale;
   const formatter = useFormatter();
   const confirmReading = useLowerReadingConfirmation();
   const { currentDate, distanceUnit } = useAppSelector(selectStatusContext);
-  const meterLog = useAppSelector((state) => selectTaskMeterLog(state, task));
   const schema = useMemo(
     () => createRecordFormSchema(initialValues, { currentDate, distanceUnit, decimalSeparator }),
     [initialValues, currentDate, distanceUnit, decimalSeparator],
@@ -72,7 +74,9 @@ export function RecordSheet({
   async function confirmOdometer(values: RecordValues): Promise<boolean> {
     const odometer = getOdometer(values);
     if (!odometer || odometer.value === initialValues.odometer) return true;
-    const earlierEntries = meterLog.filter(({ id, date }) => id !== recordId && date <= values.doneAt);
+    const earlierEntries = selectTaskMeterLog(store.getState(), task).filter(
+      ({ id, date }) => id !== recordId && date <= values.doneAt,
+    );
     return confirmReading(
       toDisplayValue(odometer, distanceUnit),
       calculateCurrentMeter(earlierEntries, unit),

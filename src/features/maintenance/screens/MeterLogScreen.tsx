@@ -30,7 +30,7 @@ import {
 import { getIncrementLabel } from '../../vehicles/meterInput';
 import type { Vehicle } from '../../vehicles/vehicle';
 import { deleteMeterReading } from '../../vehicles/vehiclesCommands';
-import { HeaderAnswer } from '../components/HeaderAnswer';
+import { HeaderValue } from '../components/HeaderValue';
 import { RecordEditSheet } from '../components/RecordEditSheet';
 import { compareLogEntries, type MeterLogEntry } from '../meterLog';
 import { selectCurrentMeter, selectMeterLog } from '../meterSelectors';
@@ -53,13 +53,13 @@ export function MeterLogScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const currentMeter = useAppSelector((state) => selectCurrentMeter(state, vehicle.id));
   const meterLog = useAppSelector((state) => selectMeterLog(state, vehicle.id));
   const entries = useMemo(() => [...meterLog].sort(compareLogEntries), [meterLog]);
-  const [openSheet, setOpenSheet] = useState<MeterLogEntry | 'update'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [activeSheet, setActiveSheet] = useState<MeterLogEntry | 'update'>();
+  const closeSheet = (): void => setActiveSheet(undefined);
 
   function editEntry(entry: MeterLogEntry): void {
     if (entry.kind === 'lowerBound' && !entry.record)
       navigation.navigate('TaskDetail', { taskId: entry.task.id });
-    else setOpenSheet(entry);
+    else setActiveSheet(entry);
   }
 
   async function confirmAndDelete(readingId: string, valueText: string): Promise<void> {
@@ -111,10 +111,10 @@ export function MeterLogScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
     <Screen
       title="Meter readings"
       subtitle={vehicle.name}
-      headerContent={currentMeter && <HeaderAnswer text={formatMeterValue(currentMeter, formatter)} />}
+      headerContent={currentMeter && <HeaderValue text={formatMeterValue(currentMeter, formatter)} />}
       footer={
         !vehicle.isArchived && (
-          <Button label="Update meter" icon={Gauge} onPress={() => setOpenSheet('update')} />
+          <Button label="Update meter" icon={Gauge} onPress={() => setActiveSheet('update')} />
         )
       }
     >
@@ -129,7 +129,7 @@ export function MeterLogScreen({ vehicle }: { vehicle: Vehicle }): ReactNode {
           />
         </ScrollArea>
       )}
-      {openSheet && renderSheet(openSheet)}
+      {activeSheet && renderSheet(activeSheet)}
     </Screen>
   );
 }

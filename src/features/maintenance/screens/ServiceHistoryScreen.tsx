@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useSaveFile } from '../../../ui/useSaveFile';
 import type { Vehicle } from '../../vehicles/vehicle';
-import { HeaderAnswer } from '../components/HeaderAnswer';
+import { HeaderValue } from '../components/HeaderValue';
 import { RecordList } from '../components/RecordList';
 import { ToolboxIllustration } from '../components/ToolboxIllustration';
 import { selectStatusContext } from '../maintenanceSelectors';
@@ -45,11 +45,11 @@ export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNo
   }
 
   const headerContent = (
-    <HeaderAnswer text={formatter.formatCurrency(calculateTotalCost(entries))}>
+    <HeaderValue text={formatter.formatCurrency(calculateTotalCost(entries))}>
       <Text variant="detail" color="onHeaderMuted">
         {`in ${formatter.formatCount(entries.length, 'record')}`}
       </Text>
-    </HeaderAnswer>
+    </HeaderValue>
   );
   const footer = (
     <ButtonRow>

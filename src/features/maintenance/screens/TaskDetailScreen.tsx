@@ -10,7 +10,7 @@ import { MissingRecordScreen } from '../../../ui/MissingRecordScreen';
 import { Screen } from '../../../ui/Screen';
 import { useFormatter } from '../../../ui/useFormatter';
 import { EmptyCard } from '../components/EmptyCard';
-import { HeaderAnswer } from '../components/HeaderAnswer';
+import { HeaderValue } from '../components/HeaderValue';
 import { MarkDoneSheet } from '../components/MarkDoneSheet';
 import { RecordList } from '../components/RecordList';
 import { STATUS_APPEARANCE } from '../components/statusAppearance';
@@ -33,9 +33,9 @@ export function TaskDetailScreen({ taskId }: { taskId: string }): ReactNode {
   const headerContent = vehicle?.isArchived ? (
     <Badge icon={Archive} label="Archived" />
   ) : (
-    <HeaderAnswer text={describeRemaining(summary, formatter)}>
+    <HeaderValue text={describeRemaining(summary, formatter)}>
       <Badge tone={tone} icon={icon} label={TASK_STATUS_LABELS[status]} />
-    </HeaderAnswer>
+    </HeaderValue>
   );
   const footer = (
     <ButtonRow>

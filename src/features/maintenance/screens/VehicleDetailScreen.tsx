@@ -20,7 +20,7 @@ import { MeterSheet } from '../../vehicles/components/MeterSheet';
 import { formatMeterValue } from '../../vehicles/meter';
 import { VEHICLE_TYPE_LABELS, type Vehicle } from '../../vehicles/vehicle';
 import { EmptyCard } from '../components/EmptyCard';
-import { HeaderAnswer } from '../components/HeaderAnswer';
+import { HeaderValue } from '../components/HeaderValue';
 import { TaskList } from '../components/TaskList';
 import { VehicleActions } from '../components/VehicleActions';
 import { selectVehicleTaskSummaries } from '../maintenanceSelectors';
@@ -79,9 +79,9 @@ export function VehicleDetailScreen({ vehicle }: { vehicle: Vehicle }): ReactNod
     </View>
   );
   const headerContent = (
-    <HeaderAnswer text={currentMeter ? formatMeterValue(currentMeter, formatter) : 'No reading yet'}>
+    <HeaderValue text={currentMeter ? formatMeterValue(currentMeter, formatter) : 'No reading yet'}>
       {isArchived && <Badge icon={Archive} label="Archived" />}
-    </HeaderAnswer>
+    </HeaderValue>
   );
   const footer = (
     <ButtonRow>

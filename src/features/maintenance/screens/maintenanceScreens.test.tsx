@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../../test/builders/buildItem';
 import { buildServiceRecord, buildTask, buildTaskSpare } from '../../../../test/builders/buildTask';
 import { buildMeterReading, buildVehicle } from '../../../../test/builders/buildVehicle';
 import { fillFields, openTab, pressButton, pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
-const TRUCK = {
+const TRUCK_DATASET = {
   items: [buildItem({ name: 'Oil filter', quantity: 1, binId: 'C2' })],
   vehicles: [buildVehicle()],
   meterReadings: [buildMeterReading({ value: 47_600 })],
@@ -16,25 +16,20 @@ const OIL_CHANGE = buildTask({
   initialDoneAt: '2027-05-01',
   initialOdometer: 43_000,
 });
-const TRUCK_WITH_TASK = {
-  ...TRUCK,
+const TASK_DATASET = {
+  ...TRUCK_DATASET,
   maintenanceTasks: [OIL_CHANGE],
   taskSpares: [buildTaskSpare({ quantity: 2 })],
 };
 
-async function openMaintenance(dataset, configure) {
-  const { dependencies } = await renderApp(dataset, configure);
+async function openMaintenance(dataset) {
+  const { dependencies } = await renderApp(dataset);
   await openTab('Maintenance');
   return dependencies;
 }
 
-async function enableReminders() {
-  await pressButton('Reminders');
-  await pressControl('switch', /^Remind me/);
-}
-
 test('a new task stores its meter interval and spare', async () => {
-  await openMaintenance(TRUCK);
+  await openMaintenance(TRUCK_DATASET);
 
   await pressButton('Add task');
   await fillFields({ Name: 'Oil change', 'Meter interval': '5,000', 'Starting reading': '43,000' });
@@ -47,7 +42,7 @@ test('a new task stores its meter interval and spare', async () => {
 });
 
 test('the task detail names the record that the meter interval counts from', async () => {
-  await openMaintenance({ ...TRUCK_WITH_TASK, serviceRecords: [buildServiceRecord({ odometer: 44_000 })] });
+  await openMaintenance({ ...TASK_DATASET, serviceRecords: [buildServiceRecord({ odometer: 44_000 })] });
 
   await pressButton(/^Oil change/);
 
@@ -55,7 +50,7 @@ test('the task detail names the record that the meter interval counts from', asy
 });
 
 test('two taps record a completion at the current reading', async () => {
-  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
+  const { databaseFile } = await openMaintenance(TASK_DATASET);
 
   await pressButton('Mark Oil change done');
   await pressButton('Mark done');
@@ -67,7 +62,7 @@ test('two taps record a completion at the current reading', async () => {
 });
 
 test('Undo in the toast restores the status and the stock', async () => {
-  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
+  const { databaseFile } = await openMaintenance(TASK_DATASET);
   await pressButton('Mark Oil change done');
   await pressButton('Mark done');
 
@@ -78,7 +73,7 @@ test('Undo in the toast restores the status and the stock', async () => {
 });
 
 test('Mark done asks before it saves a reading below the meter', async () => {
-  const { databaseFile } = await openMaintenance(TRUCK_WITH_TASK);
+  const { databaseFile } = await openMaintenance(TASK_DATASET);
   await pressButton('Mark Oil change done');
 
   await fillFields({ Odometer: '4,760' });
@@ -90,7 +85,7 @@ test('Mark done asks before it saves a reading below the meter', async () => {
 });
 
 test('a confirmed lower reading becomes the meter', async () => {
-  await openMaintenance(TRUCK_WITH_TASK);
+  await openMaintenance(TASK_DATASET);
   await pressButton('My rig');
   await pressButton('Update meter of Truck');
 
@@ -102,7 +97,7 @@ test('a confirmed lower reading becomes the meter', async () => {
 });
 
 test('deleting a task returns to the dashboard', async () => {
-  await openMaintenance({ ...TRUCK_WITH_TASK, serviceRecords: [buildServiceRecord()] });
+  await openMaintenance({ ...TASK_DATASET, serviceRecords: [buildServiceRecord()] });
   await pressButton(/^Oil change/);
   await pressButton('Edit');
 
@@ -114,7 +109,7 @@ test('deleting a task returns to the dashboard', async () => {
 });
 
 test('only the checked templates are added', async () => {
-  const { databaseFile } = await openMaintenance(TRUCK);
+  const { databaseFile } = await openMaintenance(TRUCK_DATASET);
 
   await pressButton('Templates');
   await pressControl('checkbox', /^Air filter/);
@@ -128,7 +123,7 @@ test('only the checked templates are added', async () => {
 
 test("the saved history holds only that vehicle's records", async () => {
   const { fileTransfer } = await openMaintenance({
-    ...TRUCK_WITH_TASK,
+    ...TASK_DATASET,
     maintenanceTasks: [OIL_CHANGE, buildTask({ name: 'Seals' })],
     serviceRecords: [
       buildServiceRecord(),
@@ -144,70 +139,4 @@ test("the saved history holds only that vehicle's records", async () => {
   await screen.findByText(/^Saved truck/);
   expect(fileTransfer.savedFiles[0].text).toContain('Oil change');
   expect(fileTransfer.savedFiles[0].text).not.toContain('Seals');
-});
-
-describe('reminders', () => {
-  const getScheduledIds = ({ schedule }) => schedule.map(({ id }) => id);
-  const ENABLED = { ...TRUCK_WITH_TASK, reminderSettings: [{ id: 'singleton', isEnabled: true }] };
-
-  test('are scheduled only after the opt-in', async () => {
-    const { notifications } = await openMaintenance(TRUCK_WITH_TASK);
-    expect(notifications.schedule).toEqual([]);
-
-    await enableReminders();
-
-    await screen.findByText('Coming up');
-    expect(getScheduledIds(notifications)).toEqual(['maintenance-2027-05-24', 'maintenance-2027-05-31']);
-  });
-
-  test('are rescheduled after a completion', async () => {
-    const { notifications } = await openMaintenance(ENABLED);
-
-    await pressButton('Mark Oil change done');
-    await pressButton('Mark done');
-
-    await waitFor(() =>
-      expect(getScheduledIds(notifications)).toEqual(['maintenance-2027-06-06', 'maintenance-2027-06-13']),
-    );
-  });
-
-  test('are canceled by the opt-out', async () => {
-    const { notifications } = await openMaintenance(ENABLED);
-    await waitFor(() => expect(notifications.schedule).toHaveLength(2));
-
-    await pressButton('Reminders');
-    await pressControl('switch', /^Remind me/);
-
-    await waitFor(() => expect(notifications.schedule).toEqual([]));
-  });
-
-  test('stay canceled when a permission check resolves after the opt-out', async () => {
-    let resolvePermission;
-    const permission = new Promise((resolve) => (resolvePermission = resolve));
-    const { notifications } = await openMaintenance(ENABLED, (dependencies) => {
-      dependencies.notifications.hasPermission = () => permission;
-    });
-    await pressButton('Reminders');
-    await pressControl('switch', /^Remind me/);
-    await screen.findByText('Hear about it in time');
-
-    await act(async () => resolvePermission(true));
-
-    expect(notifications.schedule).toEqual([]);
-  });
-
-  test('start when a refused permission is granted in the system settings', async () => {
-    const { notifications, appLifecycle } = await openMaintenance(TRUCK_WITH_TASK, (dependencies) => {
-      dependencies.notifications.isPermitted = false;
-    });
-    await enableReminders();
-    await screen.findByText('Notifications are blocked');
-
-    await act(() => appLifecycle.setIsInForeground(false));
-    notifications.isPermitted = true;
-    await act(() => appLifecycle.setIsInForeground(true));
-
-    await screen.findByText('Coming up');
-    expect(notifications.schedule).toHaveLength(2);
-  });
 });

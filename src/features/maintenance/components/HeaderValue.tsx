@@ -5,11 +5,11 @@ import { useTheme } from '../../../ui/theme';
 import { useScreenSize } from '../../../ui/useScreenSize';
 
 /** A screen's main figure on the header color, with a badge or a caption as `children`. */
-export function HeaderAnswer({ text, children }: { text: string; children?: ReactNode }): ReactNode {
+export function HeaderValue({ text, children }: { text: string; children?: ReactNode }): ReactNode {
   const { hasLargeText } = useTheme();
   const { isShort } = useScreenSize();
   return (
-    <View style={styles.answer}>
+    <View style={styles.row}>
       <Text variant={hasLargeText || isShort ? 'heading' : 'answer'} color="onHeader" style={styles.text}>
         {text}
       </Text>
@@ -19,6 +19,6 @@ export function HeaderAnswer({ text, children }: { text: string; children?: Reac
 }
 
 const styles = StyleSheet.create({
-  answer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, rowGap: 2 },
   text: { maxWidth: '100%' },
 });
