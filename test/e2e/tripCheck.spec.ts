@@ -20,7 +20,7 @@ async function buyListedItems(page) {
   await pressButton(page, 'Back');
 }
 
-test('takes the sample rig from five findings to none', async ({ page }) => {
+test('resolves or dismisses all five findings of the sample dataset', async ({ page }) => {
   await openPreview(page, { dataset: 'sample' });
   await openTab(page, 'Tools');
   await pressButton(page, /^Trip check/);

@@ -28,7 +28,7 @@ export interface PowerFinding {
 }
 
 export type SupplyFinding =
-  /** Items that the Restock screen lists today. */
+  /** Items that the Restock screen lists. */
   | { type: 'restock'; items: Item[] }
   | { type: 'spare'; item: Item; missingQuantity: number; taskName: string }
   | { type: 'expiry'; item: Item };
@@ -57,7 +57,8 @@ function getRestockKey(item: Item): string {
 export function excludeDismissed(
   findings: readonly Finding[],
   dismissedKeys: ReadonlySet<string>,
-): Finding[] {
+): readonly Finding[] {
+  if (dismissedKeys.size === 0) return findings;
   return findings.flatMap((finding): Finding[] => {
     if (getFindingKeys(finding).every((key) => dismissedKeys.has(key))) return [];
     if (finding.type !== 'restock') return [finding];

@@ -8,28 +8,39 @@ import type { TaskSummary } from '../maintenance/taskSummary';
 import type { MissingSpare, TaskFinding } from './finding';
 import { calculateReturnDate, type Trip } from './trip';
 
-function isDueByDistance({ meter }: TaskSummary, { distance, distanceUnit }: Trip): boolean {
-  if (meter === null || meter.unit === 'h' || distance === null) return false;
-  return meter.remaining < convertDistance(distance, distanceUnit, meter.unit);
+interface ServiceInputs {
+  summaries: readonly TaskSummary[];
+  /** By vehicle id, the part of the trip's distance that its meter already includes, in the trip's unit. */
+  loggedDistances: ReadonlyMap<string, number>;
+  spares: readonly TaskSpare[];
+  itemsById: ReadonlyMap<string, Item>;
+  currentDate: LocalDate;
 }
 
-function getDueReason(summary: TaskSummary, trip: Trip, returnDate: LocalDate): TaskFinding['reason'] | null {
-  if (summary.status === 'overdue') return 'overdue';
-  if (summary.dueDate < returnDate) return 'date';
-  return isDueByDistance(summary, trip) ? 'distance' : null;
+function isDueByDistance(
+  { meter, vehicle }: TaskSummary,
+  { distance, distanceUnit }: Trip,
+  loggedDistances: ServiceInputs['loggedDistances'],
+): boolean {
+  if (meter === null || meter.unit === 'h' || vehicle === null || distance === null) return false;
+  const remainingDistance = distance - (loggedDistances.get(vehicle.id) ?? 0);
+  return meter.remaining < convertDistance(remainingDistance, distanceUnit, meter.unit);
 }
 
 /** Stock goes to the tasks in the order of `summaries`, so two tasks cannot count the same spare. */
 export function listServiceFindings(
   trip: Trip,
-  summaries: readonly TaskSummary[],
-  spares: readonly TaskSpare[],
-  itemsById: ReadonlyMap<string, Item>,
-  currentDate: LocalDate,
+  { summaries, loggedDistances, spares, itemsById, currentDate }: ServiceInputs,
 ): TaskFinding[] {
   const returnDate = calculateReturnDate(trip);
   const sparesByTaskId = groupBy(spares, (spare) => spare.taskId);
   const remainingStockByItemId = new Map<string, number>();
+
+  function getDueReason(summary: TaskSummary): TaskFinding['reason'] | null {
+    if (summary.status === 'overdue') return 'overdue';
+    if (summary.dueDate < returnDate) return 'date';
+    return isDueByDistance(summary, trip, loggedDistances) ? 'distance' : null;
+  }
 
   function allocateSpare({ itemId, quantity }: TaskSpare): MissingSpare {
     const item = itemsById.get(itemId)!;
@@ -39,7 +50,7 @@ export function listServiceFindings(
   }
 
   return summaries.flatMap((summary) => {
-    const reason = getDueReason(summary, trip, returnDate);
+    const reason = getDueReason(summary);
     if (reason === null) return [];
     const missingSpares = (sparesByTaskId.get(summary.task.id) ?? [])
       .map(allocateSpare)

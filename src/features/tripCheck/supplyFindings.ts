@@ -16,21 +16,24 @@ function listSpareFindings(taskFindings: readonly TaskFinding[]): (SupplyFinding
   }));
 }
 
-/** `restockItems` form one finding. Another item has its own when a task lacks it or it expires before the return. */
-export function listSupplyFindings(
-  trip: Trip,
-  items: readonly Item[],
-  restockItems: Item[],
-  taskFindings: readonly TaskFinding[],
-): SupplyFinding[] {
+/** The items that expire before the return, soonest first. */
+export function listExpiringItems(trip: Trip, items: readonly Item[]): Item[] {
   const returnDate = calculateReturnDate(trip);
-  const restockItemIds = new Set(restockItems.map((item) => item.id));
-  const expiryFindings = items
+  return items
     .filter((item) => isExpired(item, returnDate))
     .sort(
       (left, right) => compareStrings(left.expiry!, right.expiry!) || compareStrings(left.name, right.name),
-    )
-    .map((item) => ({ type: 'expiry' as const, item }));
+    );
+}
+
+/** `restockItems` form one finding. Another item has its own when a task lacks it or it is in `expiringItems`. */
+export function listSupplyFindings(
+  restockItems: Item[],
+  expiringItems: readonly Item[],
+  taskFindings: readonly TaskFinding[],
+): SupplyFinding[] {
+  const restockItemIds = new Set(restockItems.map((item) => item.id));
+  const expiryFindings = expiringItems.map((item) => ({ type: 'expiry' as const, item }));
   const itemFindings = [...listSpareFindings(taskFindings), ...expiryFindings].filter(
     ({ item }) => !restockItemIds.has(item.id),
   );

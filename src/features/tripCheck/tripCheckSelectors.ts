@@ -6,12 +6,16 @@ import type { Campsite } from '../campsites/campsite';
 import { selectCampsiteById } from '../campsites/campsitesSelectors';
 import { selectItemMap, selectItems } from '../inventory/inventorySelectors';
 import { selectTaskSpares, selectTaskSummaries } from '../maintenance/maintenanceSelectors';
+import { listMeterEntries } from '../maintenance/meterLog';
+import { selectMeterSources } from '../maintenance/meterSelectors';
 import { selectRestockNeeds } from '../restock/restockSelectors';
 import { calculateEnergyBalance } from '../solar/energyBalance';
 import { selectForecastLatitude, selectSolarSetup } from '../solar/solarSelectors';
+import { selectActiveVehicles } from '../vehicles/vehiclesSelectors';
+import { calculateLoggedDistance } from './loggedDistance';
 import { calculateTripSun, listPowerFindings } from './powerFindings';
 import { listServiceFindings } from './serviceFindings';
-import { listSupplyFindings } from './supplyFindings';
+import { listExpiringItems, listSupplyFindings } from './supplyFindings';
 import { hasTripEnded } from './trip';
 import { tripDismissalTable, tripTable } from './tripCheckTables';
 import { createTripReport, type SectionResult } from './tripReport';
@@ -29,9 +33,28 @@ export function selectDestination(state: RootState): Campsite | undefined {
   return campsiteId ? selectCampsiteById(state, campsiteId) : undefined;
 }
 
+/** By vehicle id, the distance that its meter has logged on the current trip. Empty before the departure. */
+const selectLoggedDistances = createSelector(
+  [selectCurrentTrip, selectActiveVehicles, selectMeterSources, selectCurrentDate],
+  (trip, vehicles, sources, currentDate) => {
+    if (!trip || trip.distance === null || currentDate < trip.departureDate) return new Map<string, number>();
+    return new Map(
+      vehicles.map(({ id }) => [id, calculateLoggedDistance(trip, listMeterEntries(sources, id))]),
+    );
+  },
+);
+
 const selectTaskFindings = createSelector(
-  [selectCurrentTrip, selectTaskSummaries, selectTaskSpares, selectItemMap, selectCurrentDate],
-  (trip, ...inputs) => (trip ? listServiceFindings(trip, ...inputs) : []),
+  [
+    selectCurrentTrip,
+    selectTaskSummaries,
+    selectLoggedDistances,
+    selectTaskSpares,
+    selectItemMap,
+    selectCurrentDate,
+  ],
+  (trip, summaries, loggedDistances, spares, itemsById, currentDate) =>
+    trip ? listServiceFindings(trip, { summaries, loggedDistances, spares, itemsById, currentDate }) : [],
 );
 
 const selectServiceResult = createSelector(
@@ -42,13 +65,17 @@ const selectServiceResult = createSelector(
   }),
 );
 
+const selectExpiringItems = createSelector([selectCurrentTrip, selectItems], (trip, items) =>
+  trip ? listExpiringItems(trip, items) : [],
+);
+
 const selectSuppliesResult = createSelector(
-  [selectCurrentTrip, selectItems, selectRestockNeeds, selectTaskFindings],
-  (trip, items, needs, taskFindings): SectionResult => {
+  [selectItemMap, selectRestockNeeds, selectExpiringItems, selectTaskFindings],
+  (itemsById, needs, expiringItems, taskFindings): SectionResult => {
     const restockItems = needs.map((need) => need.item);
     return {
-      findings: trip ? listSupplyFindings(trip, items, restockItems, taskFindings) : [],
-      emptyStatus: items.length > 0 ? 'passed' : 'noData',
+      findings: listSupplyFindings(restockItems, expiringItems, taskFindings),
+      emptyStatus: itemsById.size > 0 ? 'passed' : 'noData',
     };
   },
 );

@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Package from 'lucide-react-native/icons/package';
 import Sun from 'lucide-react-native/icons/sun';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -13,7 +13,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { Trip } from '../trip';
 import { clearDismissals } from '../tripCheckCommands';
-import type { ReportEntry, TripReport } from '../tripReport';
+import { listReportEntries, type ReportEntry, type TripReport } from '../tripReport';
 import { FindingRow } from './FindingRow';
 import { SectionStatusRow } from './SectionStatusRow';
 
@@ -26,6 +26,7 @@ const SECTION_HEADERS = {
 export function ReportList({ trip, report }: { trip: Trip; report: TripReport }): ReactNode {
   const dispatch = useAppDispatch();
   const { formatNumber } = useFormatter();
+  const entries = useMemo(() => listReportEntries(report), [report]);
 
   function renderEntry({ item: entry }: { item: ReportEntry }): ReactElement {
     switch (entry.type) {
@@ -70,7 +71,7 @@ export function ReportList({ trip, report }: { trip: Trip; report: TripReport })
   );
   return (
     <List
-      data={report.entries}
+      data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
