@@ -1,8 +1,4 @@
-import { TABLES } from '../../src/app/tables';
-import { parseBackupText } from '../../src/features/backup/parseBackup';
-import { buildBackup } from '../builders/buildBackup';
-
-const { records: BACKUP_RECORDS } = parseBackupText(JSON.stringify(buildBackup()), TABLES);
+import { BACKUP_RECORDS } from './dataset';
 
 const createNothing = () => undefined;
 const createIdOf = (tableKey) => (random) => random.pickId(tableKey);

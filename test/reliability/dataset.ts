@@ -1,4 +1,6 @@
 import { TABLES } from '../../src/app/tables';
+import { parseBackupText } from '../../src/features/backup/parseBackup';
+import { buildBackup } from '../builders/buildBackup';
 import { buildCampsite } from '../builders/buildCampsite';
 import { buildItem } from '../builders/buildItem';
 import { buildServiceRecord, buildTask, buildTaskSpare } from '../builders/buildTask';
@@ -56,3 +58,5 @@ const PARTIAL_ROWS = {
 export const DATASET = Object.fromEntries(
   TABLES.map(({ key, schema }) => [key, (PARTIAL_ROWS[key] ?? []).map((row) => schema.parse(row))]),
 );
+
+export const { records: BACKUP_RECORDS } = parseBackupText(JSON.stringify(buildBackup()), TABLES);

@@ -9,7 +9,7 @@ import { importDocument } from '../support/backups';
 import { prepareDependencies } from '../support/prepareDependencies';
 import { COMMANDS } from './commands';
 import { createSeededApp } from './createSeededApp';
-import { DATASET } from './dataset';
+import { BACKUP_RECORDS, DATASET } from './dataset';
 import { dumpDatabase } from './dumpDatabase';
 
 const ARGUMENT_SEEDS = [1, 2, 3];
@@ -92,10 +92,15 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
   },
 );
 
-test('a fault in startup changes nothing and rejects', async () => {
+test.each([
+  ['startup', undefined],
+  ['a startup that restores a snapshot', BACKUP_RECORDS],
+])('a fault in %s changes nothing and rejects', async (_name, recoveredRecords) => {
   const dependencies = await prepareDependencies(DATASET);
 
-  const faults = await failEachStatement(dependencies.databaseFile, () => startApp(dependencies));
+  const faults = await failEachStatement(dependencies.databaseFile, () =>
+    startApp(dependencies, recoveredRecords),
+  );
 
   expect(findUnexpectedFaults(faults, (error) => error === INJECTED_ERROR)).toEqual([]);
 });

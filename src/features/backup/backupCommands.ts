@@ -1,17 +1,18 @@
 import { updateRow } from '../../database/rowQueries';
 import { SINGLETON_ID } from '../../lib/fieldSchemas';
 import { createCommand } from '../../store/createCommand';
-import { calculateReminderDate } from './backupStatus';
+import { calculateReminderDate, createExportedFields } from './backupStatus';
 import { backupStatusTable } from './backupTables';
 
 export const recordExport = createCommand(
   'backup/exportRecorded',
   ({ transaction, timestamp, currentDate }, exportedRevision: number) =>
-    updateRow(transaction, backupStatusTable, SINGLETON_ID, {
-      exportedRevision,
-      exportedAt: timestamp,
-      reminderDate: calculateReminderDate(currentDate),
-    }),
+    updateRow(
+      transaction,
+      backupStatusTable,
+      SINGLETON_ID,
+      createExportedFields(exportedRevision, timestamp, currentDate),
+    ),
 );
 
 export const recordDailySnapshot = createCommand(

@@ -3,6 +3,7 @@ import { compareStrings } from '../../lib/text';
 import { addLastDoneAt } from './lastDoneAt';
 
 export const BACKUP_SCHEMA_VERSION = 1;
+/** Limits an import, whose peak memory is 5 to 6 times the file size. */
 export const MAX_BACKUP_MEGABYTES = 50;
 
 /** The state of this installation, which is not the user's data. */

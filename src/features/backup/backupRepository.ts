@@ -1,8 +1,9 @@
 import type { Transaction } from '../../database/database';
-import { findRows, upsertRows } from '../../database/rowQueries';
+import { findRows, getRow, updateRow, upsertRows } from '../../database/rowQueries';
 import type { Table } from '../../database/table';
+import { SINGLETON_ID } from '../../lib/fieldSchemas';
 import type { LocalDate } from '../../lib/localDate';
-import { createInitialBackupStatus } from './backupStatus';
+import { createExportedFields, createInitialBackupStatus, isBeforeLastExport } from './backupStatus';
 import { backupStatusTable } from './backupTables';
 
 export async function insertMissingBackupStatus(
@@ -34,4 +35,20 @@ export async function createRevisionTrigger(
 /** Call it after `runWithoutChangeLog`, whose writes the revision trigger does not see. */
 export async function incrementRevision(transaction: Transaction): Promise<void> {
   await transaction.execute('UPDATE backup_status SET revision = revision + 1');
+}
+
+export interface RestoredFile {
+  exportedAt: string;
+  restoreDate: LocalDate;
+}
+
+/** Records a restored file as the last export, unless this installation has exported a later one. */
+export async function recordRestoredFile(
+  transaction: Transaction,
+  { exportedAt, restoreDate }: RestoredFile,
+): Promise<void> {
+  const status = await getRow(transaction, backupStatusTable, SINGLETON_ID);
+  if (isBeforeLastExport(status, exportedAt)) return;
+  const fields = createExportedFields(status.revision, exportedAt, restoreDate);
+  await updateRow(transaction, backupStatusTable, SINGLETON_ID, fields);
 }

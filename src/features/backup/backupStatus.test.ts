@@ -1,10 +1,13 @@
+import { buildBackup } from '../../../test/builders/buildBackup';
 import { buildItem } from '../../../test/builders/buildItem';
+import { exportDocument, importDocument } from '../../../test/support/backups';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { currentDateChanged } from '../../store/sessionSlice';
 import { stepItemQuantity } from '../inventory/inventoryCommands';
 import { dismissExportReminder } from './backupCommands';
-import { selectExportedAt, selectIsExportReminderDue } from './backupSelectors';
-import { exportBackup } from './backupThunks';
+import { selectExportedAt, selectHasUnexportedChanges, selectIsExportReminderDue } from './backupSelectors';
+import { exportBackup, loadSnapshot, restoreBackup, savePreImportSnapshot } from './backupThunks';
+import { listSnapshots } from './snapshotFiles';
 
 const INCREASE_RICE = stepItemQuantity({ itemId: 'item-Rice', delta: 1 });
 
@@ -61,8 +64,67 @@ test.each([
   expect(selectExportedAt(store.getState())).toBeNull();
 });
 
-test('refuses to export more than 50 MB, counted in UTF-8 bytes', async () => {
-  const { store } = await createTestStore({ items: [buildItem({ notes: '€'.repeat(17_000_000) })] });
+describe('data above 50 MB, counted in UTF-8 bytes', () => {
+  const DATASET = { items: [buildItem({ notes: '€'.repeat(17_000_000) })] };
 
-  expect(await store.dispatch(exportBackup())).toBe('tooLarge');
+  test('is exported whole', async () => {
+    const { items } = await exportDocument(await createTestStore(DATASET));
+
+    expect(items[0].notes).toHaveLength(17_000_000);
+  });
+
+  test('is not recorded as exported', async () => {
+    const { store } = await createTestStore(DATASET);
+
+    await store.dispatch(exportBackup());
+
+    expect(selectExportedAt(store.getState())).toBeNull();
+  });
+});
+
+describe('after a restore', () => {
+  function getExportStatus({ store }) {
+    const state = store.getState();
+    return { exportedAt: selectExportedAt(state), hasChanges: selectHasUnexportedChanges(state) };
+  }
+
+  test('the restored file is the last export', async () => {
+    const app = await createChangedApp();
+
+    await importDocument(app, buildBackup({ exportedAt: '2026-11-01T12:00:00Z' }));
+
+    expect(getExportStatus(app)).toEqual({ exportedAt: '2026-11-01T12:00:00Z', hasChanges: false });
+  });
+
+  test('an export that is later than the restored file remains the last one', async () => {
+    const app = await createChangedApp();
+    const { exportedAt } = await exportDocument(app);
+
+    await importDocument(app, buildBackup({ exportedAt: '2026-11-01T12:00:00Z' }));
+
+    expect(getExportStatus(app)).toEqual({ exportedAt, hasChanges: true });
+  });
+
+  test('a snapshot does not count as an export', async () => {
+    const app = await createChangedApp();
+    await app.store.dispatch(savePreImportSnapshot());
+    const [snapshot] = await listSnapshots(app.dependencies.snapshotDirectory);
+
+    await app.store.dispatch(restoreBackup(await app.store.dispatch(loadSnapshot(snapshot)), snapshot));
+
+    expect(getExportStatus(app)).toEqual({ exportedAt: null, hasChanges: true });
+  });
+
+  test('the reminder for a later change is due 30 days after the restore', async () => {
+    const app = await createChangedApp();
+    app.store.dispatch(currentDateChanged('2027-07-01'));
+
+    await importDocument(app, buildBackup({ exportedAt: '2026-11-01T12:00:00Z' }));
+    await app.store.dispatch(stepItemQuantity({ itemId: 'i1', delta: 1 }));
+
+    expect(['2027-07-30', '2027-07-31'].map((date) => isReminderDueOn(app.store, date))).toEqual([
+      false,
+      true,
+    ]);
+  });
 });

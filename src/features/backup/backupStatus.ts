@@ -41,6 +41,19 @@ export function createInitialBackupStatus(currentDate: LocalDate): BackupStatus 
   };
 }
 
+/** The fields to store when the data of `revision` is in a file that was exported at `exportedAt`. */
+export function createExportedFields(
+  revision: number,
+  exportedAt: string,
+  currentDate: LocalDate,
+): Partial<BackupStatus> {
+  return { exportedRevision: revision, exportedAt, reminderDate: calculateReminderDate(currentDate) };
+}
+
+export function isBeforeLastExport(status: BackupStatus, timestamp: string): boolean {
+  return status.exportedAt !== null && Date.parse(timestamp) < Date.parse(status.exportedAt);
+}
+
 export function hasUnexportedChanges(status: BackupStatus): boolean {
   return status.revision > status.exportedRevision;
 }

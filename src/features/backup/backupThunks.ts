@@ -1,5 +1,6 @@
-import { strToU8 } from 'fflate';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { toLocalDate } from '../../lib/localDate';
+import { selectCurrentDate } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/thunk';
 import { recordDailySnapshot, recordExport } from './backupCommands';
 import { getExportedTables, serializeBackup, type Backup } from './backupFormat';
@@ -59,19 +60,24 @@ export function saveDailySnapshotIfDue(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Saves no file that `pickBackup` would reject for its size. */
-export function exportBackup(): AppThunk<Promise<'saved' | 'canceled' | 'failed' | 'tooLarge'>> {
+/**
+ * Saves the data at any size. A file above `MAX_BACKUP_BYTE_COUNT` gives `savedOverLimit` and is not recorded
+ * as an export, because `pickBackup` rejects it.
+ */
+export function exportBackup(): AppThunk<Promise<'saved' | 'savedOverLimit' | 'canceled' | 'failed'>> {
   return async (dispatch, _getState, { dependencies, tables }) => {
     try {
       const backup = await dispatch(captureBackup());
       const text = serializeBackup(backup, tables);
-      if (strToU8(text).length > MAX_BACKUP_BYTE_COUNT) return 'tooLarge';
+      const isOverLimit = utf8fromStringLoose(text).length > MAX_BACKUP_BYTE_COUNT;
       const outcome = await dependencies.fileTransfer.saveFile({
         fileName: `rv-organizer-backup-${toLocalDate(backup.exportedAt)}.json`,
         mimeType: 'application/json',
         text,
       });
-      if (outcome === 'saved') await dispatch(recordExport(backup.revision));
+      if (outcome === 'canceled') return outcome;
+      if (isOverLimit) return 'savedOverLimit';
+      await dispatch(recordExport(backup.revision));
       return outcome;
     } catch {
       return 'failed';
@@ -102,9 +108,12 @@ export function restoreBackup(
   backup: Backup,
   sourceSnapshot?: Snapshot,
 ): AppThunk<Promise<'restored' | 'snapshotFailed' | 'writeFailed'>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     if (!(await dispatch(savePreImportSnapshot(sourceSnapshot)))) return 'snapshotFailed';
-    const { isCommitted } = await dispatch(replaceAllData(backup.records));
+    const sourceFile = sourceSnapshot
+      ? undefined
+      : { exportedAt: backup.exportedAt, restoreDate: selectCurrentDate(getState()) };
+    const { isCommitted } = await dispatch(replaceAllData(backup.records, sourceFile));
     return isCommitted ? 'restored' : 'writeFailed';
   };
 }

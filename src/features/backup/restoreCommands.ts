@@ -3,6 +3,7 @@ import { groupBy } from '../../lib/collections';
 import { commitTransaction, type CommandOutcome } from '../../store/commitTransaction';
 import type { AppThunk } from '../../store/thunk';
 import type { BackupRecords } from './backupFormat';
+import type { RestoredFile } from './backupRepository';
 import { getReplacedTables, replaceRecords } from './restoreRepository';
 
 /** A commit event has one entry per table, in which a later row overrides an earlier one. */
@@ -21,11 +22,14 @@ function mergeChanges(changes: TableChanges[]): TableChanges[] {
  * Dispatch it through `restoreBackup`, which saves a snapshot first. It passes `records` to the store
  * directly: `createCommand` would log each row and read it back, which triples the duration.
  */
-export function replaceAllData(records: BackupRecords): AppThunk<Promise<CommandOutcome<void>>> {
+export function replaceAllData(
+  records: BackupRecords,
+  sourceFile?: RestoredFile,
+): AppThunk<Promise<CommandOutcome<void>>> {
   return (dispatch, getState, { tables }) =>
     dispatch(
       commitTransaction('backup/dataReplaced', async (transaction) => {
-        const loggedChanges = await replaceRecords(transaction, tables, records);
+        const loggedChanges = await replaceRecords(transaction, tables, records, sourceFile);
         const replacements = getReplacedTables(tables, records).map(({ key }) => ({
           tableKey: key,
           deletedIds: Array.from(getState().tables[key]?.keys() ?? []),

@@ -5,18 +5,22 @@ import type { Table } from '../../database/table';
 import { runWithoutChangeLog } from '../../database/runWithoutChangeLog';
 import { clearAllChecks, insertMissingDepartureChecklist } from '../checklists/checklistRepository';
 import { getRestoredTables, type BackupRecords } from './backupFormat';
-import { incrementRevision } from './backupRepository';
+import { incrementRevision, recordRestoredFile, type RestoredFile } from './backupRepository';
 
 /** The stored settings stay when `records` has none. */
 export function getReplacedTables(tables: readonly Table[], records: BackupRecords): Table[] {
   return getRestoredTables(tables).filter(({ key }) => key !== 'settings' || records.settings?.length);
 }
 
-/** Replaces the user's data with `records`, and returns the rows that it wrote in addition to them. */
+/**
+ * Replaces the user's data with `records`, and returns the rows that it wrote in addition to them.
+ * `sourceFile` is undefined when `records` come from a snapshot.
+ */
 export async function replaceRecords(
   transaction: Transaction,
   tables: readonly Table[],
   records: BackupRecords,
+  sourceFile?: RestoredFile,
 ): Promise<TableChanges[]> {
   const replacedTables = getReplacedTables(tables, records);
 
@@ -30,5 +34,6 @@ export async function replaceRecords(
   await incrementRevision(transaction);
   await insertMissingDepartureChecklist(transaction);
   await clearAllChecks(transaction);
+  if (sourceFile) await recordRestoredFile(transaction, sourceFile);
   return drainChangeLog(transaction, tables);
 }

@@ -11,9 +11,9 @@ const OUTCOME_MESSAGES = {
   failed: 'The backup was not saved. Check the free storage, or choose another place.',
 };
 
-const TOO_LARGE_CONFIRMATION: Confirmation = {
-  title: 'No backup was saved',
-  message: `Your data is over ${MAX_BACKUP_MEGABYTES} MB, so the app could not import this backup again. Delete what you do not need, or go back to a snapshot from before a large import.`,
+const OVER_LIMIT_CONFIRMATION: Confirmation = {
+  title: 'Saved, but too large to import',
+  message: `The file holds all your data, but the app imports only up to ${MAX_BACKUP_MEGABYTES} MB. For a backup that you can restore, go back to a snapshot from before a large import, or delete what you do not need, and export again.`,
   confirmLabel: 'Snapshots',
   cancelLabel: 'Close',
 };
@@ -22,15 +22,15 @@ const TOO_LARGE_CONFIRMATION: Confirmation = {
 export function useExportBackup(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
   const { runTask } = useExclusiveTask();
 
   return () =>
     runTask(async () => {
       const outcome = await dispatch(exportBackup());
-      if (outcome === 'tooLarge') {
-        if (await confirm(TOO_LARGE_CONFIRMATION)) navigation.navigate('Backup');
+      if (outcome === 'savedOverLimit') {
+        if (await requestConfirmation(OVER_LIMIT_CONFIRMATION)) navigation.navigate('Backup');
       } else if (outcome !== 'canceled') {
         showToast({ message: OUTCOME_MESSAGES[outcome] });
       }

@@ -1,10 +1,9 @@
 import { buildBackup } from '../../builders/buildBackup';
+import { createSteps } from '../support/createSteps';
 import { chooseFile, getControl, openPreview, pressButton } from '../support/preview';
 
-async function openBackupScreen(page) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Snapshots/);
-}
+const openBackupScreen = createSteps('Settings', /^Snapshots/);
+const exportBackup = createSteps('Settings', /^Export backup/);
 
 async function pickDocument(page, document) {
   await openBackupScreen(page);
@@ -29,9 +28,22 @@ async function openOverdueExport(page) {
   const isNight = await getControl(page, 'switch', 'Night mode').isChecked();
   const fontScale = new URL(page.url()).searchParams.get('fontScale');
   await openPreview(page, { fontScale });
-  await importBackup(page);
+  await createSteps('Add item', { Name: 'Lentils' }, 'Save')(page);
+  await getControl(page, 'button', 'Increase Lentils').waitFor();
   await openPreview(page, { fontScale, now: '2027-06-14T18:17:00-06:00' });
   if (isNight) await getControl(page, 'switch', 'Night mode').click();
+}
+
+/** Pads the backup's JSON with 50 MB of whitespace, which is faster than storing that much data. */
+async function exportOverLimit(page) {
+  await page.evaluate(() => {
+    const { stringify } = JSON;
+    JSON.stringify = (value, ...options) => {
+      const json = stringify(value, ...options);
+      return value?.schemaVersion ? json + ' '.repeat(50_000_000) : json;
+    };
+  });
+  await exportBackup(page);
 }
 
 export const BACKUP_SCENARIOS = [
@@ -41,14 +53,8 @@ export const BACKUP_SCENARIOS = [
     run: (page) => pressButton(page, 'Restore a backup'),
     text: 'No snapshots yet',
   },
-  {
-    name: 'backup-exported',
-    async run(page) {
-      await pressButton(page, 'Settings');
-      await pressButton(page, /^Export backup/);
-    },
-    text: 'Last export: May 14, 2027',
-  },
+  { name: 'backup-exported', run: exportBackup, text: 'Last export: May 14, 2027' },
+  { name: 'backup-over-limit', run: exportOverLimit, text: 'Saved, but too large to import' },
   { name: 'backup-confirm', run: (page) => pickDocument(page, buildBackup()), text: 'Replace your data?' },
   {
     name: 'backup-invalid-file',

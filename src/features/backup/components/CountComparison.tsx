@@ -22,7 +22,7 @@ const ENTITY_LABELS = Object.entries({
   visits: 'Stays',
   solarProfiles: 'Solar profiles',
   loads: 'Solar loads',
-  checklistItems: 'Checklist items',
+  checklistItems: 'Checklist steps',
   checklistRuns: 'Completed checklists',
 });
 

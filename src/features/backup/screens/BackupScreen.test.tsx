@@ -43,13 +43,13 @@ test('shows the date of a saved export in Settings', async () => {
   expect(await screen.findByText('Last export: May 14, 2027')).toBeOnTheScreen();
 });
 
-test('shows a dialog when the data is too large to export', async () => {
+test('shows a dialog when the exported file is above the import limit', async () => {
   await renderApp({ campsites: [buildCampsite({ notes: 'a'.repeat(50_000_000) })] });
   await pressButton('Settings');
 
   await pressButton(/^Export backup/);
 
-  expect(await screen.findByRole('heading', { name: 'No backup was saved' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Saved, but too large to import' })).toBeOnTheScreen();
 });
 
 test('shows the current and incoming counts before an import', async () => {
