@@ -80,7 +80,10 @@ export function ItemEditScreen({ itemId, linkedTaskCount }: ItemEditScreenProps)
       if (!isCommitted) return false;
       form.reset(
         toItemFormInput({ ...NEW_ITEM_VALUES, category: values.category, binId: values.binId }, formatter),
+        // A reset otherwise unregisters the inputs, and `setFocus` would find none.
+        { keepFieldsRef: true },
       );
+      form.setFocus('name');
       setHasAddedItem(true);
       showToast({ message: `Added ${values.name}` });
       return true;
