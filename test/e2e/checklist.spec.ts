@@ -1,5 +1,5 @@
-import { createSteps } from './support/createSteps';
 import { expect, test } from '@playwright/test';
+import { createSteps } from './support/createSteps';
 import { openPreview, openTab } from './support/preview';
 
 test('dragging a handle reorders the checklist', async ({ page }) => {

@@ -4,7 +4,7 @@ import { createSteps } from './support/createSteps';
 import { chooseFile, getControl, openPreview, openTab, pressButton, pressControl } from './support/preview';
 
 /** For each preview locale: the text that the user types, and the text expected on screen. */
-const SEASONS = [
+const LOCALE_CASES = [
   {
     locale: 'us',
     input: { quantity: '1.5', trackWidth: '78.5', axleToCoupler: '168', distance: '1,200', cost: '64.50' },
@@ -21,7 +21,7 @@ function expectVisibleText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
-async function stockRig(page, { input, expected }) {
+async function addItem(page, { input, expected }) {
   await expectVisibleText(page, 'No items yet');
   await createSteps('Add item', { Name: 'Olive oil', Quantity: input.quantity }, 'Save')(page);
   await pressButton(page, 'Increase Olive oil');
@@ -97,31 +97,33 @@ async function restoreOnFreshInstall(page, { locale }, backupContent) {
   await pressButton(page, 'Back');
 }
 
-async function expectRestoredData(page, season) {
-  await expectVisibleText(page, season.expected.quantity);
+async function expectRestoredData(page, localeCase) {
+  await expectVisibleText(page, localeCase.expected.quantity);
   await openTab(page, 'Maintenance');
   await pressButton(page, /^Roof seals/);
-  await expectVisibleText(page, season.expected.cost);
+  await expectVisibleText(page, localeCase.expected.cost);
   await openTab(page, 'Camp Log');
   await expectVisibleText(page, 'Deer Creek');
   await openTab(page, 'Tools');
-  await levelTrailer(page, season);
+  await levelTrailer(page, localeCase);
 }
 
-for (const season of SEASONS) {
-  test(`a new user's season survives a restore with locale ${season.locale}`, async ({ page }) => {
-    await openPreview(page, { dataset: 'empty', locale: season.locale });
-    await stockRig(page, season);
-    await addTrailer(page, season);
-    await planTrip(page, season);
-    await levelTrailer(page, season);
+for (const localeCase of LOCALE_CASES) {
+  test(`data entered in each feature is restored on a fresh install with locale ${localeCase.locale}`, async ({
+    page,
+  }) => {
+    await openPreview(page, { dataset: 'empty', locale: localeCase.locale });
+    await addItem(page, localeCase);
+    await addTrailer(page, localeCase);
+    await planTrip(page, localeCase);
+    await levelTrailer(page, localeCase);
     await saveCampsite(page);
     await leaveCampsite(page);
-    await recordService(page, season);
+    await recordService(page, localeCase);
 
-    await restoreOnFreshInstall(page, season, await exportBackup(page));
+    await restoreOnFreshInstall(page, localeCase, await exportBackup(page));
 
-    await expectRestoredData(page, season);
+    await expectRestoredData(page, localeCase);
   });
 }
 
@@ -134,7 +136,7 @@ test.describe('tap counts from the tab', () => {
     await expect(getControl(page, 'button', /^Set Black beans, now 7/)).toBeVisible();
   });
 
-  test('2 taps save a site', async ({ page }) => {
+  test('2 taps save a campsite', async ({ page }) => {
     await openTab(page, 'Camp Log');
 
     await createSteps('Save here', 'Save')(page);
@@ -150,7 +152,7 @@ test.describe('tap counts from the tab', () => {
     await expect(getControl(page, 'button', /^Oil change.*Done today/)).toBeVisible();
   });
 
-  test('2 taps turn the light on', async ({ page }) => {
+  test('2 taps turn the torch on', async ({ page }) => {
     await openTab(page, 'Tools');
 
     await pressButton(page, /^Flashlight/);

@@ -5,7 +5,7 @@ export interface ChecklistTemplate {
   labels: readonly string[];
 }
 
-const CABIN_STEPS = [
+const CABIN_LABELS = [
   'Loose items stowed',
   'Cabinets and fridge latched',
   'Vents and windows closed',
@@ -18,32 +18,32 @@ const CABIN_STEPS = [
   'Compartments locked',
   'Fire out',
 ];
-const FINAL_TOWING_STEPS = ['Lights and brakes tested', 'Chocks out last', 'Walk-around done'];
+const FINAL_TOWING_LABELS = ['Lights and brakes tested', 'Chocks out last', 'Walk-around done'];
 
 export const CHECKLIST_TEMPLATES: readonly ChecklistTemplate[] = [
-  { title: 'Departure: motorhome or van', labels: [...CABIN_STEPS, 'Walk-around done'] },
+  { title: 'Departure: motorhome or van', labels: [...CABIN_LABELS, 'Walk-around done'] },
   {
     title: 'Departure: travel trailer',
     labels: [
-      ...CABIN_STEPS,
+      ...CABIN_LABELS,
       'Coupler latched and pinned',
       'Tongue jack up',
       'Chains crossed',
       'Breakaway cable on the vehicle',
       'Trailer cord plugged in',
-      ...FINAL_TOWING_STEPS,
+      ...FINAL_TOWING_LABELS,
     ],
   },
   {
     title: 'Departure: fifth wheel',
     labels: [
-      ...CABIN_STEPS,
+      ...CABIN_LABELS,
       'Jaws seen closed',
       'Handle locked',
       'Cord and breakaway cable on',
       'Pull test done',
       'Legs fully up',
-      ...FINAL_TOWING_STEPS,
+      ...FINAL_TOWING_LABELS,
     ],
   },
   {

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { nameSchema } from '../../../lib/fieldSchemas';
 import { useAppDispatch } from '../../../store/hooks';

@@ -12,7 +12,7 @@ import { useFormatter } from '../../../ui/useFormatter';
 import { DEPARTURE_CHECKLIST_ID } from '../checklist';
 import { addChecklist, addChecklistItems } from '../checklistEditCommands';
 import { selectChecklists } from '../checklistSelectors';
-import { type ChecklistTemplate } from '../checklistTemplates';
+import type { ChecklistTemplate } from '../checklistTemplates';
 
 interface TemplateSheetProps {
   template: ChecklistTemplate;

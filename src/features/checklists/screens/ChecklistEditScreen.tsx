@@ -23,25 +23,27 @@ import { ReorderableItems } from '../components/ReorderableItems';
 interface ChecklistActionsProps {
   checklist: Checklist;
   itemCount: number;
-  onDeleted: () => void;
+  onDelete: () => void;
 }
 
-function ChecklistActions({ checklist, itemCount, onDeleted }: ChecklistActionsProps): ReactNode {
+function ChecklistActions({ checklist, itemCount, onDelete }: ChecklistActionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirm();
   const { formatCount } = useFormatter();
-  const runCount = useAppSelector((state) => selectChecklistRuns(state, checklist.id).length);
+  const hasRuns = useAppSelector((state) => selectChecklistRuns(state, checklist.id).length > 0);
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function confirmAndDelete(): Promise<void> {
-    const runSuffix = runCount === 0 ? '' : ` and ${formatCount(runCount, 'completed run')}`;
+    const stepsText = `its ${formatCount(itemCount, 'step')}`;
     const isConfirmed = await requestConfirmation({
       title: `Delete ${checklist.name}?`,
-      message: `This deletes the list and its ${formatCount(itemCount, 'step')}${runSuffix}.`,
+      message: hasRuns
+        ? `This deletes the list, ${stepsText} and its history.`
+        : `This deletes the list and ${stepsText}.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await dispatch(deleteChecklist(checklist.id))).isCommitted) onDeleted();
+    if (isConfirmed) onDelete();
   }
 
   return (
@@ -70,10 +72,19 @@ export function ChecklistEditScreen({ route, navigation }: RouteProps<'Checklist
   const { checklistId } = route.params;
   const dispatch = useAppDispatch();
   const { system } = useDependencies();
-  const checklist = useAppSelector((state) => selectChecklistById(state, checklistId));
-  const items = useAppSelector((state) => selectChecklistItems(state, checklistId));
+  const storedChecklist = useAppSelector((state) => selectChecklistById(state, checklistId));
+  const storedItems = useAppSelector((state) => selectChecklistItems(state, checklistId));
+  // A list that is deleted here stays on screen until the back transition ends.
+  const [deletedRows, setDeletedRows] = useState<{ checklist?: Checklist; items: ChecklistItem[] }>();
+  const { checklist, items } = deletedRows ?? { checklist: storedChecklist, items: storedItems };
   const [itemSheet, setItemSheet] = useState<{ item?: ChecklistItem }>();
   if (!checklist) return <MissingRecordScreen recordName="list" />;
+
+  async function deleteAndGoBack(): Promise<void> {
+    setDeletedRows({ checklist, items });
+    if ((await dispatch(deleteChecklist(checklistId))).isCommitted) navigation.goBack();
+    else setDeletedRows(undefined);
+  }
 
   async function moveItem(item: ChecklistItem, targetIndex: number): Promise<void> {
     const { isCommitted } = await dispatch(moveChecklistItem({ itemId: item.id, targetIndex }));
@@ -92,7 +103,7 @@ export function ChecklistEditScreen({ route, navigation }: RouteProps<'Checklist
         </Text>
         <ReorderableItems items={items} onMove={moveItem} onEdit={(item) => setItemSheet({ item })} />
         {checklistId !== DEPARTURE_CHECKLIST_ID && (
-          <ChecklistActions checklist={checklist} itemCount={items.length} onDeleted={navigation.goBack} />
+          <ChecklistActions checklist={checklist} itemCount={items.length} onDelete={deleteAndGoBack} />
         )}
       </ScrollArea>
       {itemSheet && (

@@ -107,6 +107,19 @@ test('a template creates a named list and selects it', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Fridge door ajar' })).toBeOnTheScreen();
 });
 
+test('deleting a list returns to the Departure list', async () => {
+  await openChecklist();
+  await pressButton('Lists and templates');
+  await pressButton(/^Winterizing/);
+  await pressButton('Add list');
+  await pressButton('Edit list');
+
+  await pressButton('Delete list');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('checkbox', { name: 'Gas off' })).toBeOnTheScreen();
+});
+
 test('the Departure list shows an overdue task', async () => {
   await openChecklist({
     maintenanceTasks: [buildTask({ name: 'Lug nuts', intervalDays: 1, initialDoneAt: '2027-05-01' })],
