@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 import { useAppDispatch } from '../../store/hooks';
@@ -22,6 +23,8 @@ import type { SolarInputs } from './solarSetup';
 interface SolarInputsForm {
   form: Form<InputsFormInput, InputsFormOutput>;
   hasErrors: boolean;
+  /** Makes the stored inputs the fallback for invalid text. Pass it as each field's `onFocus`. */
+  startEdit: () => void;
   /** Stores `value` and `otherChanges`, and shows `value` in its field. */
   setInput: (name: NumberInputName, value: number, otherChanges?: Partial<SolarInputs>) => void;
 }
@@ -43,6 +46,18 @@ export function useSolarInputsForm(): SolarInputsForm {
   const { reset, subscribe, getValues } = form;
   useUnsavedChangesGuard(hasErrors);
 
+  const startEdit = useCallback(() => {
+    fallbackInputsRef.current = selectSolarInputs(store.getState());
+  }, [store]);
+
+  useFocusEffect(
+    useCallback(() => {
+      // Android's back button hides the keyboard and keeps the focus, so the next edit has no focus event.
+      const subscription = Keyboard.addListener('keyboardDidHide', startEdit);
+      return () => subscription.remove();
+    }, [startEdit]),
+  );
+
   useFocusEffect(
     useCallback(() => {
       // Another tab can change the inputs while this screen is blurred.
@@ -52,16 +67,11 @@ export function useSolarInputsForm(): SolarInputsForm {
         reset(toInputsFormInput(inputs, formatter));
       }
 
-      let previousName: NumberInputName | undefined;
       return subscribe({
         formState: { values: true },
         callback({ name: changedName, type, values }) {
           if (type !== 'change') return;
           const name = changedName as NumberInputName;
-          // A change of another field starts a new edit, so the earlier edits become the fallback.
-          if (name !== previousName) fallbackInputsRef.current = selectSolarInputs(store.getState());
-          previousName = name;
-
           const { success, data } = fieldSchemas[name].safeParse(values[name]);
           const fallbackInputs = fallbackInputsRef.current;
           const changes: Partial<SolarInputs> = { [name]: success ? data : fallbackInputs[name] };
@@ -80,5 +90,5 @@ export function useSolarInputsForm(): SolarInputsForm {
     void dispatch(updateSolarInputs(changes));
   }
 
-  return { form, hasErrors, setInput };
+  return { form, hasErrors, startEdit, setInput };
 }

@@ -22,7 +22,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { formatWithUnit } = useFormatter();
-  const { form, hasErrors, setInput } = useSolarInputsForm();
+  const { form, hasErrors, startEdit, setInput } = useSolarInputsForm();
   const voltage = useAppSelector((state) => selectSolarInputs(state).voltage);
   const dodPct = useAppSelector((state) => selectSolarInputs(state).dodPct);
   const overnightAh = useAppSelector((state) => selectSolarAnalysis(state).overnightAh);
@@ -38,6 +38,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
       <ScrollArea>
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="batteryAh"
           label="Battery capacity"
           suffix="Ah"
@@ -62,6 +63,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
         />
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="dodPct"
           label="Usable depth of discharge"
           suffix="%"
@@ -70,6 +72,7 @@ export function BatteryScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Rea
         />
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="startChargePct"
           label="Starting charge"
           suffix="%"

@@ -35,7 +35,7 @@ function describeBreakEven({ remedies }: SolarAnalysis, { formatWithUnit }: Form
 export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const formatter = useFormatter();
-  const { form, hasErrors, setInput } = useSolarInputsForm();
+  const { form, hasErrors, startEdit, setInput } = useSolarInputsForm();
   const estimateText = useAppSelector((state) => describeEstimate(selectSolarInputs(state), formatter));
   const panelHint = useAppSelector((state) => describeBreakEven(selectSolarAnalysis(state), formatter));
   const [isEstimateOpen, setIsEstimateOpen] = useState(false);
@@ -51,6 +51,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
       <ScrollArea>
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="panelW"
           label="Panel watts"
           suffix="W"
@@ -59,6 +60,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
         />
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="sunHours"
           label="Peak sun hours"
           suffix="h"
@@ -74,6 +76,7 @@ export function PanelsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): Reac
         />
         <FormNumberField
           form={form}
+          onFocus={startEdit}
           name="efficiencyPct"
           label="Efficiency"
           suffix="%"
