@@ -25,7 +25,7 @@ const CITY_SECTION_FEATURE_CODE = 'PPLX';
 /** The least population of a labelled town, indexed by zoom. */
 const MIN_LABEL_POPULATIONS = [Infinity, 5_000_000, 1_000_000, 250_000, 50_000, 15_000, 2_000];
 
-/** A section of a city ranks below every town, so that a site is described by the city itself. */
+/** A section of a city ranks below every town, so that a campsite is described by the city itself. */
 function getRankedPopulation({ featureCode, population }: GeoNamesRecord): number {
   return featureCode === CITY_SECTION_FEATURE_CODE ? -1 : population;
 }

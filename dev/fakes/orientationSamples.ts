@@ -1,5 +1,6 @@
 import { toRadians } from '../../src/lib/angles';
 import { STANDARD_GRAVITY } from '../../src/lib/motionSamples';
+import { clampNumber } from '../../src/lib/numbers';
 import type { MagnetometerSample, MotionSample } from '../../src/platform/MotionSource';
 
 /** Degrees. Pitch is positive with the top edge high, roll with the right edge high; heading is magnetic. */
@@ -21,7 +22,7 @@ export function createOrientationSamples(
   const pitch = toRadians(orientation.pitch);
   const heading = toRadians(orientation.heading);
   // Rotation about the phone's y axis that lifts its x axis by `roll` above the horizon.
-  const bank = Math.asin(Math.max(-1, Math.min(1, Math.sin(toRadians(orientation.roll)) / Math.cos(pitch))));
+  const bank = Math.asin(clampNumber(Math.sin(toRadians(orientation.roll)) / Math.cos(pitch), -1, 1));
 
   function toDeviceAxes(north: number, up: number): MotionSample {
     const right = -north * Math.sin(heading);

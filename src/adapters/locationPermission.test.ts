@@ -14,7 +14,7 @@ afterEach(() => jest.useRealTimers());
 describe.each([
   ['android', 'undetermined'],
   ['ios', 'denied'],
-])('on %s', (os, refusedPermission) => {
+])('on %s', (os, deniedPermission) => {
   test('hasPermission shows no prompt', async () => {
     const { source, showPrompt } = createSource(os, { permission: 'undetermined' });
 
@@ -27,7 +27,7 @@ describe.each([
     const { libraries, source } = createSource(os, { permission: 'precise' });
     const hadPermission = await source.hasPermission();
 
-    libraries.status.permission = refusedPermission;
+    libraries.status.permission = deniedPermission;
 
     expect([hadPermission, await source.hasPermission()]).toEqual([true, false]);
   });
@@ -42,27 +42,27 @@ describe.each([
   });
 
   test.each([
-    [refusedPermission, 'PERMISSION_DENIED'],
+    [deniedPermission, 'PERMISSION_DENIED'],
     ['approximate', 'APPROXIMATE_ONLY'],
-  ])('maps the prompt result %s to %s', async (promptAnswer, errorCode) => {
+  ])('maps the prompt result %s to %s', async (promptResult, errorCode) => {
     const { libraries, source } = createSource(os, { permission: 'undetermined' });
-    libraries.promptAnswer = promptAnswer;
+    libraries.promptResult = promptResult;
 
     expect(await source.getCurrentFix()).toEqual({ errorCode });
   });
 
   test('returns SERVICES_DISABLED when the system switch is off', async () => {
-    const { source } = createSource(os, { isEnabled: false, permission: refusedPermission });
+    const { source } = createSource(os, { isEnabled: false, permission: deniedPermission });
 
     expect(await source.getCurrentFix()).toEqual({ errorCode: 'SERVICES_DISABLED' });
   });
 
-  test('starts the 30 s deadline after the prompt is answered', async () => {
+  test('starts the 30 s timeout after the prompt closes', async () => {
     const { libraries, source, showPrompt } = createSource(os, { permission: 'undetermined' });
-    const answerPrompt = showPrompt.getMockImplementation();
+    const resolvePrompt = showPrompt.getMockImplementation();
     showPrompt.mockImplementation(async (...parameters) => {
       await new Promise((resolve) => setTimeout(resolve, 25_000));
-      answerPrompt(...parameters);
+      resolvePrompt(...parameters);
     });
 
     const result = source.getCurrentFix();
@@ -92,7 +92,7 @@ test('returns PERMISSION_DENIED when Android cannot show the prompt', async () =
   expect(await source.getCurrentFix()).toEqual({ errorCode: 'PERMISSION_DENIED' });
 });
 
-test('does not call requestAuthorization again after a refusal on iOS', async () => {
+test('does not call requestAuthorization again after a denial on iOS', async () => {
   const { source, showPrompt } = createSource('ios', { permission: 'denied' });
 
   await source.getCurrentFix();

@@ -2,7 +2,7 @@ import type Geolocation from '@react-native-community/geolocation';
 import type { PermissionsAndroid } from 'react-native';
 import type { LocationStatus, Spec as StatusModule } from '../../modules/device/src/NativeLocationStatus';
 import type { LocationErrorCode } from '../platform/LocationSource';
-import type { PhoneOs } from './phoneOs';
+import type { PhoneOs } from '../platform/PhoneOs';
 
 export interface LocationLibraries {
   geolocation: typeof Geolocation;
@@ -23,15 +23,15 @@ export function getStatusErrorCode({ isEnabled, permission }: LocationStatus): L
 function showIosPrompt(geolocation: typeof Geolocation): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, IOS_PROMPT_TIMEOUT_MS);
-    function handleAnswer(): void {
+    function handleResponse(): void {
       clearTimeout(timer);
       resolve();
     }
-    geolocation.requestAuthorization(handleAnswer, handleAnswer);
+    geolocation.requestAuthorization(handleResponse, handleResponse);
   });
 }
 
-/** Shows the permission prompt if an answer can change the status, and returns the resulting status. */
+/** Shows the permission prompt if it can change the status, and returns the resulting status. */
 export async function requestLocationPermission(
   { geolocation, permissionsAndroid, statusModule }: LocationLibraries,
   os: PhoneOs,

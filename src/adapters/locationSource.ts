@@ -1,12 +1,12 @@
 import type { GeolocationResponse } from '@react-native-community/geolocation';
 import type { LocationFix, LocationResult, LocationSource } from '../platform/LocationSource';
 import { getStatusErrorCode, requestLocationPermission, type LocationLibraries } from './locationPermission';
-import type { PhoneOs } from './phoneOs';
+import type { PhoneOs } from '../platform/PhoneOs';
 import { shareSubscription, type Subscribe } from './sharedSubscription';
 
 const FIX_TIMEOUT_MS = 30_000;
 const MAX_FIX_AGE_MS = 5_000;
-/** The first fixes can come from cell towers. A worse fix than this is returned only at the deadline. */
+/** The first fixes can come from cell towers. A less accurate fix is returned only at the timeout. */
 const TARGET_ACCURACY_M = 50;
 
 // The library's defaults are the network provider, a fix of any age and a 100 m distance filter.
@@ -29,15 +29,15 @@ function waitForFix(watchFixes: Subscribe<LocationResult>): Promise<LocationResu
   return new Promise((resolve) => {
     let bestFix: LocationFix | undefined;
     const timer = setTimeout(
-      () => finish(bestFix ? { fix: bestFix } : { errorCode: 'TIMEOUT' }),
+      () => finishWait(bestFix ? { fix: bestFix } : { errorCode: 'TIMEOUT' }),
       FIX_TIMEOUT_MS,
     );
     const unsubscribe = watchFixes((result) => {
-      if (!result.fix || result.fix.accuracy <= TARGET_ACCURACY_M) finish(result);
+      if (!result.fix || result.fix.accuracy <= TARGET_ACCURACY_M) finishWait(result);
       else if (!bestFix || result.fix.accuracy <= bestFix.accuracy) bestFix = result.fix;
     });
 
-    function finish(result: LocationResult): void {
+    function finishWait(result: LocationResult): void {
       clearTimeout(timer);
       unsubscribe();
       resolve(result);

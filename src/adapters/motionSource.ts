@@ -1,7 +1,7 @@
 import type { Spec as MotionModule } from '../../modules/device/src/NativeMotion';
 import { normalizeAccelerometerSample, normalizeMagnetometerSample } from '../lib/motionSamples';
 import type { MotionSource } from '../platform/MotionSource';
-import type { PhoneOs } from './phoneOs';
+import type { PhoneOs } from '../platform/PhoneOs';
 import { shareNativeEvent } from './sharedSubscription';
 
 export function createMotionSource(motionModule: MotionModule, os: PhoneOs): MotionSource {

@@ -59,7 +59,7 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     expect(pending.map(({ id }) => id)).toEqual(['in1h']);
   });
 
-  test('keeps the 64 soonest notifications', async () => {
+  test('keeps the 64 earliest notifications', async () => {
     const { pending, scheduler } = createScheduler(os);
 
     await scheduler.replaceSchedule(Array.from({ length: 70 }, (_, index) => buildNotification(70 - index)));

@@ -1,6 +1,6 @@
 import type * as NotifyKit from 'react-native-notify-kit';
 import type { NotificationScheduler, ScheduledNotification } from '../platform/NotificationScheduler';
-import type { PhoneOs } from './phoneOs';
+import type { PhoneOs } from '../platform/PhoneOs';
 
 /** The iOS limit. Which notifications it drops beyond that is not dependable. */
 const MAX_PENDING_COUNT = 64;
@@ -26,9 +26,11 @@ export function createNotificationScheduler(notifyKit: typeof NotifyKit, os: Pho
   async function writeSchedule(notifications: ScheduledNotification[]): Promise<void> {
     await notifee.cancelTriggerNotifications();
     await notifee.createChannel(CHANNEL);
-    const soonest = [...notifications].sort((a, b) => a.timestamp - b.timestamp).slice(0, MAX_PENDING_COUNT);
+    const earliestNotifications = [...notifications]
+      .sort((left, right) => left.timestamp - right.timestamp)
+      .slice(0, MAX_PENDING_COUNT);
 
-    for (const { id, title, body, timestamp } of soonest) {
+    for (const { id, title, body, timestamp } of earliestNotifications) {
       // The library throws on a time that has passed since the caller computed it.
       if (timestamp <= Date.now()) continue;
       const bodyText = toNotificationText(body, os);

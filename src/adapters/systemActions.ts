@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Share, type Linking } from 'react-native';
 import type { MapLocation, SystemActions } from '../platform/SystemActions';
-import type { PhoneOs } from './phoneOs';
+import type { PhoneOs } from '../platform/PhoneOs';
 
 interface SystemLibraries {
   clipboard: { setString(text: string): void };

@@ -6,7 +6,7 @@ export function createFakeLocationLibraries(initialStatus = {}) {
   const fake = {
     status: { isEnabled: true, permission: 'precise', ...initialStatus },
     /** The permission that results from a prompt. */
-    promptAnswer: 'precise',
+    promptResult: 'precise',
     countWatches: () => watches.size,
     emitPosition({ accuracy = 5, latitude = 37.9, ageMs = 0 } = {}) {
       const position = { coords: { latitude, longitude: -111.4, accuracy }, timestamp: Date.now() - ageMs };
@@ -17,14 +17,14 @@ export function createFakeLocationLibraries(initialStatus = {}) {
     statusModule: { getStatus: async () => ({ ...fake.status }) },
     permissionsAndroid: {
       requestMultiple: jest.fn(async () => {
-        fake.status.permission = fake.promptAnswer;
+        fake.status.permission = fake.promptResult;
       }),
     },
     geolocation: {
       setRNConfiguration: jest.fn(),
       requestAuthorization: jest.fn((onGranted, onDenied) => {
-        fake.status.permission = fake.promptAnswer;
-        (fake.promptAnswer === 'denied' ? onDenied : onGranted)();
+        fake.status.permission = fake.promptResult;
+        (fake.promptResult === 'denied' ? onDenied : onGranted)();
       }),
       watchPosition: jest.fn((onPosition, onError) => {
         watches.set(nextWatchId, { onPosition, onError });

@@ -8,10 +8,10 @@ export async function renderTool(toolName, dataset = {}, configure = undefined) 
   const { dependencies } = await renderApp(dataset, configure);
   await openTab('Tools');
   await pressButton(new RegExp(`^${toolName}`));
-  const emitOrientation = createMotionDriver(dependencies.motion);
+  const emitSamples = createMotionDriver(dependencies.motion);
   return {
     ...dependencies,
-    holdPhone: (orientation, durationMs) => act(() => emitOrientation(orientation, durationMs)),
+    emitOrientation: (orientation, durationMs) => act(() => emitSamples(orientation, durationMs)),
     setIsInForeground: (value) => act(() => dependencies.appLifecycle.setIsInForeground(value)),
   };
 }

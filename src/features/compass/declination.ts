@@ -21,7 +21,7 @@ export function calculateDeclination(
   };
 }
 
-/** Says which north a heading refers to. */
+/** Names the reference of a heading: magnetic or true north. */
 export function describeNorth(declination: Declination | undefined): string {
   if (!declination) return 'Magnetic north';
   const wholeDegrees = Math.round(Math.abs(declination.degrees));

@@ -1,25 +1,8 @@
-import { z } from 'zod';
-import { singletonIdSchema, timestampSchema } from '../../lib/fieldSchemas';
 import { sumNumbers } from '../../lib/numbers';
 import { createLowPassFilter } from '../../lib/sensorFilters';
 import type { Vector } from '../../lib/vector';
 import type { MotionSample } from '../../platform/MotionSource';
-import { calculateTilt, isLyingFlat, MAX_ANGLE, type Tilt } from './tilt';
-
-const angleSchema = z.number().min(-MAX_ANGLE).max(MAX_ANGLE);
-
-export const levelCalibrationSchema = z.object({
-  id: singletonIdSchema,
-  pitchOffset: angleSchema,
-  rollOffset: angleSchema,
-});
-
-export const hitchPositionSchema = z.object({
-  id: singletonIdSchema,
-  /** Uncalibrated, so that calibrating during a stay does not move the target. */
-  rawPitch: angleSchema,
-  savedAt: timestampSchema,
-});
+import { calculateTilt, isLyingFlat, type Tilt } from './tilt';
 
 /** The uncalibrated tilt of a resting phone. */
 export interface Measurement extends Tilt {

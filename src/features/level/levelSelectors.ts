@@ -23,7 +23,7 @@ export const selectOffset = createSelector([selectCalibration], (calibration): T
   roll: calibration?.rollOffset ?? 0,
 }));
 
-/** The vehicles that people sleep in, and tow vehicles whose owner entered dimensions. */
+/** The active vehicles, except generators and tow vehicles without dimensions. */
 export const selectLevelVehicles = createSelector([selectActiveVehicles], (vehicles) =>
   vehicles.filter(
     (vehicle) => vehicle.type !== 'generator' && (vehicle.type !== 'towVehicle' || hasDimensions(vehicle)),

@@ -3,7 +3,7 @@ import {
   calculateHitchError,
   createHitchStep,
   hasDimensions,
-  listSpokenSteps,
+  listAnnouncedSteps,
   MAX_CORRECTABLE_ANGLE,
   type StepOptions,
 } from './levelingSteps';
@@ -16,7 +16,7 @@ export interface LevelSummary {
 }
 
 /** Null while the sensor starts, and when the reading is usable. */
-export function describeProblem(reading: LevelReading | null, hasTimedOut: boolean): string | null {
+export function describeReadingError(reading: LevelReading | null, hasTimedOut: boolean): string | null {
   if (hasTimedOut) return 'No reading';
   return reading && !reading.isFlat ? 'Lay the phone flat' : null;
 }
@@ -34,7 +34,7 @@ export function summarizeReading(
   }
   if (isLevel(reading)) return { text: 'Level', hasAmounts: false };
   if (vehicle && hasDimensions(vehicle) && isWithinLimit(reading, MAX_CORRECTABLE_ANGLE))
-    return { text: listSpokenSteps(reading, vehicle, options).join('. '), hasAmounts: true };
+    return { text: listAnnouncedSteps(reading, vehicle, options).join('. '), hasAmounts: true };
 
   const sentences = (['roll', 'pitch'] as const)
     .filter((axis) => reading[axis] !== 0)

@@ -1,5 +1,5 @@
 import { defineTable } from '../../database/table';
-import { hitchPositionSchema, levelCalibrationSchema } from './calibration';
+import { hitchPositionSchema, levelCalibrationSchema } from './calibrationSchemas';
 import { levelSettingsSchema } from './levelSettings';
 
 export const levelCalibrationTable = defineTable({

@@ -16,7 +16,7 @@ import { formatAngle, isWithinLimit, LEVEL_TOLERANCE, type Tilt } from './tilt';
 
 /** Beyond this angle in degrees, blocks and jacks are not a safe way to level. */
 export const MAX_CORRECTABLE_ANGLE = 10;
-/** A coupler must return closer to its height than a floor to level. */
+/** In degrees. Tighter than `LEVEL_TOLERANCE`, because the coupler must clear the hitch ball. */
 export const HITCH_TOLERANCE = 0.1;
 
 export type MeasuredVehicle = Vehicle & VehicleDimensions;
@@ -122,7 +122,7 @@ export function createHitchStep(hitchError: number, vehicle: Vehicle, options: S
 }
 
 /** The steps that need action, as sentences for a screen reader. */
-export function listSpokenSteps(tilt: Tilt, vehicle: MeasuredVehicle, options: StepOptions): string[] {
+export function listAnnouncedSteps(tilt: Tilt, vehicle: MeasuredVehicle, options: StepOptions): string[] {
   if (isTrailer(vehicle.type))
     return createTrailerSteps(tilt, vehicle, options).flatMap((step) => (step.part ? step.title : []));
   return createWheelSteps(tilt, vehicle, options).flatMap((step) =>

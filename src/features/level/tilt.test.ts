@@ -34,7 +34,7 @@ test('clamps an angle beyond 45° and marks the phone as not flat', () => {
   expect(readTilt(-70, 0)).toEqual({ pitch: -45, roll: 0, isFlat: false });
 });
 
-test('does not call a face-down phone level', () => {
+test('isLevel is false for a face-down phone', () => {
   expect(isLevel(createLevelReading({ x: 0, y: 0, z: -9.81 }, NO_OFFSET, null))).toBe(false);
 });
 

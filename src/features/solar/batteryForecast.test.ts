@@ -90,16 +90,19 @@ describe('for any setup, latitude and date', () => {
 });
 
 describe('with the sun up from 06:00 to 18:00', () => {
-  function analyze(inputs, load) {
+  function analyzeWithDefaultSun(inputs, load) {
     return analyzeSetup(buildSolarSetup(inputs, load), DEFAULT_DAILY_SUN);
   }
 
   test('a runtime of 3.3 days first depletes on night 3', () => {
-    expect(analyze({}, {}).forecast.depletion).toMatchObject({ period: 'night', dayIndex: 2 });
+    expect(analyzeWithDefaultSun({}, {}).forecast.depletion).toMatchObject({ period: 'night', dayIndex: 2 });
   });
 
   test('a sustainable setup depletes when the night load exceeds the usable energy', () => {
-    const { balance, forecast } = analyze({ panelW: 400 }, { watts: 75, hoursPerDay: 12, schedule: 'night' });
+    const { balance, forecast } = analyzeWithDefaultSun(
+      { panelW: 400 },
+      { watts: 75, hoursPerDay: 12, schedule: 'night' },
+    );
 
     expect(balance.verdict).toBe('sustainable');
     expect(forecast.depletion).toEqual({
@@ -114,14 +117,15 @@ describe('with the sun up from 06:00 to 18:00', () => {
     ['afternoon', 200, 3],
     ['morning', 75, 2],
   ])('a daytime load depletes in the %s', (period, watts, sunEventOffsetHours) => {
-    const { forecast } = analyze({ sunHours: 0 }, { watts, hoursPerDay: 12, schedule: 'day' });
+    const { forecast } = analyzeWithDefaultSun({ sunHours: 0 }, { watts, hoursPerDay: 12, schedule: 'day' });
 
     expect(forecast.depletion).toMatchObject({ period, sunEventOffsetHours });
   });
 
   test('a battery that becomes exactly empty at sunrise is not depleted', () => {
     expect(
-      analyze({ panelW: 400 }, { watts: 50, hoursPerDay: 12, schedule: 'night' }).forecast.depletion,
+      analyzeWithDefaultSun({ panelW: 400 }, { watts: 50, hoursPerDay: 12, schedule: 'night' }).forecast
+        .depletion,
     ).toBeNull();
   });
 
@@ -131,7 +135,7 @@ describe('with the sun up from 06:00 to 18:00', () => {
     [50, 0],
     [20, 0],
   ])('startChargePct %d with dodPct 50 starts at %d Wh', (startChargePct, expectedWh) => {
-    expect(analyze({ startChargePct }, {}).forecast.startChargeWh).toBe(expectedWh);
+    expect(analyzeWithDefaultSun({ startChargePct }, {}).forecast.startChargeWh).toBe(expectedWh);
   });
 
   test.each([
@@ -143,7 +147,7 @@ describe('with the sun up from 06:00 to 18:00', () => {
   ])(
     'a 50 W load with schedule %s for %d h draws %d Wh at noon and %d Wh at midnight',
     (schedule, hoursPerDay, noonWh, midnightWh) => {
-      const { day } = analyze({}, { watts: 50, hoursPerDay, schedule });
+      const { day } = analyzeWithDefaultSun({}, { watts: 50, hoursPerDay, schedule });
 
       expect([day[0].loadWh, day[12].loadWh]).toEqual([noonWh, midnightWh]);
     },
@@ -159,7 +163,7 @@ describe('with the sun up from 06:00 to 18:00', () => {
     ],
     ['a surplus', {}, { watts: 20 }, []],
   ])('lists the remedies for %s', (_description, inputs, load, expectedRemedies) => {
-    expect(analyze(inputs, load).remedies).toEqual(expectedRemedies);
+    expect(analyzeWithDefaultSun(inputs, load).remedies).toEqual(expectedRemedies);
   });
 });
 

@@ -99,7 +99,7 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
   },
   { name: 'unsupported', query: { sensors: 'none' }, text: 'Compass not supported' },
   {
-    name: 'site',
+    name: 'campsite',
     async run(page) {
       await pressButton(page, /^Point me to a site/);
       await pressControl(page, 'radio', /^Calf Creek/);

@@ -62,7 +62,11 @@ export const SOLAR_SCENARIOS = [
     run: createSteps(...ESTIMATE_STEPS, 'My position'),
     text: 'Location permission is off',
   },
-  { name: 'solar-estimate-site', run: createSteps(...ESTIMATE_STEPS, 'Saved site'), text: 'Choose a site' },
+  {
+    name: 'solar-estimate-campsite',
+    run: createSteps(...ESTIMATE_STEPS, 'Saved site'),
+    text: 'Choose a site',
+  },
   { name: 'solar-loads-empty', query: EMPTY, run: createSteps(...SETUP_STEPS), text: 'No loads yet' },
   {
     name: 'solar-loads',

@@ -12,7 +12,7 @@ interface CompassDialProps {
   size: number;
   /** Degrees to add to the magnetic heading; 0 without a position. */
   declination: number;
-  /** The true bearing to a site, which replaces the north needle with an arrow. */
+  /** The true bearing to the target campsite, which replaces the north needle with an arrow. */
   targetBearing: number | null;
 }
 
@@ -55,7 +55,7 @@ function RotatingRose({
   );
 }
 
-/** Without a heading the dial is blank, because an unrotated rose would claim north. */
+/** Without a heading the dial is blank, because an unrotated rose would indicate a heading of 0°. */
 function DialFace({ size, declination, targetBearing }: CompassDialProps): ReactNode {
   const heading = useAppSelector(selectMagneticHeading);
   if (heading === null) return <Dial size={size} faceRadius={FACE_RADIUS} />;

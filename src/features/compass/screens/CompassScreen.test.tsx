@@ -6,7 +6,7 @@ import { listRenderedTexts, renderTool } from '../../../../test/support/renderTo
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function pointToCalfCreek() {
+async function renderWithTarget() {
   const tool = await renderTool('Compass', { campsites: [buildCampsite({ name: 'Calf Creek' })] });
   await pressButton(/^Point me to a site/);
   await pressControl('radio', /^Calf Creek/);
@@ -15,9 +15,9 @@ async function pointToCalfCreek() {
 }
 
 test('shows magnetic north without a position, and does not ask for one', async () => {
-  const { holdPhone, location } = await renderTool('Compass');
+  const { emitOrientation, location } = await renderTool('Compass');
 
-  await holdPhone({ heading: 302 });
+  await emitOrientation({ heading: 302 });
 
   expect(screen.getByText('302° NW')).toBeOnTheScreen();
   expect(screen.getByText('Magnetic north')).toBeOnTheScreen();
@@ -25,11 +25,11 @@ test('shows magnetic north without a position, and does not ask for one', async 
 });
 
 test('shows true north after "Use my position"', async () => {
-  const { holdPhone } = await renderTool('Compass');
+  const { emitOrientation } = await renderTool('Compass');
 
   await pressButton(/^Use my position/);
   await screen.findByText('True north · declination 10° E');
-  await holdPhone({ heading: 302 });
+  await emitOrientation({ heading: 302 });
 
   expect(screen.getByText('312° NW')).toBeOnTheScreen();
 });
@@ -55,34 +55,34 @@ test('explains a denied permission', async () => {
 });
 
 test('filters across north without passing through south', async () => {
-  const { holdPhone } = await renderTool('Compass');
-  await holdPhone({ heading: 355 });
+  const { emitOrientation } = await renderTool('Compass');
+  await emitOrientation({ heading: 355 });
 
-  await holdPhone({ heading: 5 }, 120);
+  await emitOrientation({ heading: 5 }, 120);
 
   expect(screen.getByText(/^(35\d|\d)° N$/)).toBeOnTheScreen();
 });
 
 test('shows the calibration hint while the accuracy is low', async () => {
-  const { holdPhone } = await renderTool('Compass');
+  const { emitOrientation } = await renderTool('Compass');
 
-  await holdPhone({ heading: 90, magnetometer: { accuracy: 'low' } });
+  await emitOrientation({ heading: 90, magnetometer: { accuracy: 'low' } });
 
   expect(screen.getByText('The compass needs calibrating')).toBeOnTheScreen();
 });
 
 test('shows no heading for the zero field of an uncalibrated iPhone', async () => {
-  const { holdPhone } = await renderTool('Compass');
+  const { emitOrientation } = await renderTool('Compass');
 
-  await holdPhone({ magnetometer: { x: 0, y: 0, z: 0, accuracy: 'unreliable' } });
+  await emitOrientation({ magnetometer: { x: 0, y: 0, z: 0, accuracy: 'unreliable' } });
 
   expect(screen.getByText('No reading')).toBeOnTheScreen();
   expect(screen.queryByText(/°/)).toBeNull();
 });
 
 test('says "No reading" when samples stop', async () => {
-  const { holdPhone } = await renderTool('Compass');
-  await holdPhone({ heading: 90 });
+  const { emitOrientation } = await renderTool('Compass');
+  await emitOrientation({ heading: 90 });
 
   await act(() => jest.advanceTimersByTime(1500));
 
@@ -96,25 +96,25 @@ test('says "Compass not supported" without a magnetometer', async () => {
 });
 
 test('a change of heading renders only the heading readout', async () => {
-  const { holdPhone } = await pointToCalfCreek();
-  await holdPhone({ heading: 10 });
+  const { emitOrientation } = await renderWithTarget();
+  await emitOrientation({ heading: 10 });
 
-  const renderedTexts = await listRenderedTexts(() => holdPhone({ heading: 80 }));
+  const renderedTexts = await listRenderedTexts(() => emitOrientation({ heading: 80 }));
 
   expect(renderedTexts).toEqual(['90° E', 'True north · declination 10° E']);
 });
 
-test('points to a site with an arrow, its distance and its bearing', async () => {
-  const { holdPhone } = await pointToCalfCreek();
+test('points to a campsite with an arrow, its distance and its bearing', async () => {
+  const { emitOrientation } = await renderWithTarget();
 
-  await holdPhone({ heading: 0 });
+  await emitOrientation({ heading: 0 });
 
   expect(screen.getByRole('img', { name: 'Arrow to the site' })).toBeOnTheScreen();
   expect(screen.getByText('7.4 mi away at 178° S')).toBeOnTheScreen();
 });
 
 test('updates the distance as the position changes', async () => {
-  const { location } = await pointToCalfCreek();
+  const { location } = await renderWithTarget();
 
   await act(() => location.moveTo(37.7936, -111.4046));
 
@@ -122,8 +122,8 @@ test('updates the distance as the position changes', async () => {
 });
 
 test('shows no arrow within the error of the GPS', async () => {
-  const { holdPhone, location } = await pointToCalfCreek();
-  await holdPhone({ heading: 0 });
+  const { emitOrientation, location } = await renderWithTarget();
+  await emitOrientation({ heading: 0 });
 
   await act(() => location.moveTo(37.79365, -111.4146));
 
@@ -132,7 +132,7 @@ test('shows no arrow within the error of the GPS', async () => {
 });
 
 test('releases the sensors, the GPS and keep-awake in the background', async () => {
-  const { motion, location, display, setIsInForeground } = await pointToCalfCreek();
+  const { motion, location, display, setIsInForeground } = await renderWithTarget();
   const countListeners = () => [
     motion.accelerometer.countListeners(),
     motion.magnetometer.countListeners(),

@@ -19,7 +19,7 @@ interface TorchToggleProps {
 export function TorchToggle({ size, isOn, onPress }: TorchToggleProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable role="switch" aria-checked={isOn} aria-label="Flashlight" onPress={() => onPress()}>
+    <Touchable role="switch" aria-checked={isOn} aria-label="Flashlight" onPress={onPress}>
       <Dial size={size} faceRadius={FACE_RADIUS}>
         {isOn && <Circle r={FACE_RADIUS} fill={colors.accent} fillOpacity={0.35} />}
         <Circle

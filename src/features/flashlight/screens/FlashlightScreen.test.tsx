@@ -36,7 +36,7 @@ test('falls back to a white screen light at full brightness when the torch fails
   expect(display.setBrightness.mock.calls).toEqual([[1]]);
 });
 
-test('says so when the torch does not turn off', async () => {
+test('shows a toast when the torch does not turn off', async () => {
   const { torch } = await renderTool('Flashlight');
   await pressControl('switch', 'Flashlight');
   torch.isAvailable = false;
@@ -81,11 +81,11 @@ test.each([
   ['on "Turn off"', () => pressButton('Turn off')],
   ['on the back button', ({ backButton }) => act(() => backButton.press())],
   ['in the background', ({ setIsInForeground }) => setIsInForeground(false)],
-])('restores the brightness and releases keep-awake %s', async (_situation, endLight) => {
+])('restores the brightness and releases keep-awake %s', async (_situation, endScreenLight) => {
   const tool = await renderTool('Flashlight');
   await pressButton('Screen light');
 
-  await endLight(tool);
+  await endScreenLight(tool);
 
   expect(tool.display.restoreBrightness).toHaveBeenCalledTimes(1);
   expect(tool.display.setKeepAwake.mock.calls).toEqual([[true], [false]]);

@@ -3,40 +3,40 @@ import { useAppSelector } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { selectHitchPitch, selectLevelVehicle } from '../levelSelectors';
 import { selectHasTimedOut, selectLevelReading } from '../levelSlice';
-import { describeProblem, summarizeReading } from '../levelSummary';
+import { describeReadingError, summarizeReading } from '../levelSummary';
 import { isWithinLimit, type Tilt } from '../tilt';
 import { useStepOptions } from '../useStepOptions';
 
 const SETTLE_DURATION_MS = 1500;
-/** New amounts are spoken only after the vehicle has moved by more than this many degrees. */
-const MIN_SPOKEN_CHANGE = 0.25;
+/** New amounts are announced only after the vehicle has moved by more than this many degrees. */
+const MIN_ANNOUNCED_CHANGE = 0.25;
 
-/** Has a screen reader speak the result once it has settled, and again only after a real change. */
+/** Announces the result after it has been stable for `SETTLE_DURATION_MS`, and again only when it changes. */
 export function LevelAnnouncer(): null {
   const { system } = useDependencies();
   const reading = useAppSelector(selectLevelReading);
-  const problem = describeProblem(reading, useAppSelector(selectHasTimedOut));
+  const errorText = describeReadingError(reading, useAppSelector(selectHasTimedOut));
   const vehicle = useAppSelector(selectLevelVehicle);
   const hitchPitch = useAppSelector(selectHitchPitch);
   const options = useStepOptions();
-  const spokenRef = useRef<{ text?: string; tilt?: Tilt; hitchPitch?: number | null }>({});
+  const lastAnnouncementRef = useRef<{ text?: string; tilt?: Tilt; hitchPitch?: number | null }>({});
 
   const summary = reading?.isFlat ? summarizeReading(reading, vehicle, hitchPitch, options) : undefined;
-  const text = problem ?? summary?.text;
+  const text = errorText ?? summary?.text;
   const tilt = summary?.hasAmounts && reading ? reading : undefined;
 
   const announceResult = useEffectEvent((message: string) => {
-    const spoken = spokenRef.current;
+    const lastAnnouncement = lastAnnouncementRef.current;
     const isSmallChange =
       tilt &&
-      spoken.tilt &&
-      spoken.hitchPitch === hitchPitch &&
+      lastAnnouncement.tilt &&
+      lastAnnouncement.hitchPitch === hitchPitch &&
       isWithinLimit(
-        { pitch: tilt.pitch - spoken.tilt.pitch, roll: tilt.roll - spoken.tilt.roll },
-        MIN_SPOKEN_CHANGE,
+        { pitch: tilt.pitch - lastAnnouncement.tilt.pitch, roll: tilt.roll - lastAnnouncement.tilt.roll },
+        MIN_ANNOUNCED_CHANGE,
       );
-    if (message === spoken.text || isSmallChange) return;
-    spokenRef.current = { text: message, tilt, hitchPitch };
+    if (message === lastAnnouncement.text || isSmallChange) return;
+    lastAnnouncementRef.current = { text: message, tilt, hitchPitch };
     system.announceMessage(message);
   });
 

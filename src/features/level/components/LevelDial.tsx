@@ -11,7 +11,7 @@ import { Text } from '../../../ui/Text';
 import { RADIUS, useTheme } from '../../../ui/theme';
 import { useSmoothedValue } from '../../../ui/useSmoothedValue';
 import { selectHasTimedOut, selectLevelReading } from '../levelSlice';
-import { describeProblem } from '../levelSummary';
+import { describeReadingError } from '../levelSummary';
 import { isLevel, type LevelReading } from '../tilt';
 import { BUBBLE_RADIUS, BubbleShape, LevelVial, VIAL_RADIUS } from './LevelVial';
 
@@ -53,7 +53,7 @@ function StatusLabel({ label, tone }: { label: string; tone: 'success' | 'warnin
 
 export function LevelDial({ size }: { size: number }): ReactNode {
   const reading = useAppSelector(selectLevelReading);
-  const problem = describeProblem(reading, useAppSelector(selectHasTimedOut));
+  const errorText = describeReadingError(reading, useAppSelector(selectHasTimedOut));
   const isVehicleLevel = reading !== null && isLevel(reading);
   return (
     <View style={styles.container}>
@@ -73,7 +73,7 @@ export function LevelDial({ size }: { size: number }): ReactNode {
         {reading?.isFlat && <Bubble size={size} reading={reading} />}
       </View>
       {isVehicleLevel && <StatusLabel label="Level" tone="success" />}
-      {problem && <StatusLabel label={problem} tone="warning" />}
+      {errorText && <StatusLabel label={errorText} tone="warning" />}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function LevelSetup({ vehicle, onOpenSheet }: LevelSetupProps): ReactNode
   const { blockHeightCm, lengthUnit, formatter } = useStepOptions();
   const hitchPosition = useAppSelector(selectHitchPosition);
   const hasOtherVehicles = useAppSelector(selectLevelVehicles).length > 1;
-  const blockHeight = formatter.formatNumber(blockHeightCm / CM_PER_LENGTH_UNIT[lengthUnit], 2);
+  const blockHeight = formatter.formatWithUnit(blockHeightCm / CM_PER_LENGTH_UNIT[lengthUnit], lengthUnit, 2);
 
   return (
     <RowCard>
@@ -43,7 +43,7 @@ export function LevelSetup({ vehicle, onOpenSheet }: LevelSetupProps): ReactNode
         <ListRow
           icon={Layers}
           title="Block height"
-          detail={`${blockHeight} ${lengthUnit} for each layer`}
+          detail={`${blockHeight} for each layer`}
           onPress={() => onOpenSheet('blockHeight')}
         />
       )}

@@ -23,18 +23,18 @@ function advanceTime(durationMs) {
 }
 
 test('says to raise the left 2 in at 1.5° of roll on a 78 in track', async () => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
 
-  await holdPhone({ roll: 1.5 });
+  await emitOrientation({ roll: 1.5 });
 
   expect(screen.getByText('Raise left 2 in')).toBeOnTheScreen();
   expect(screen.getByText('2 blocks high')).toBeOnTheScreen();
 });
 
-test('shows the angles and invites dimensions when there is no vehicle', async () => {
-  const { holdPhone } = await renderTool('Level');
+test('shows the angles and prompts for dimensions when there is no vehicle', async () => {
+  const { emitOrientation } = await renderTool('Level');
 
-  await holdPhone({ pitch: -0.8 });
+  await emitOrientation({ pitch: -0.8 });
 
   expect(screen.getByText('−0.8°')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Add your rig's dimensions/ })).toBeOnTheScreen();
@@ -46,16 +46,16 @@ test.each([
   [{ pitch: 60 }, 'Lay the phone flat'],
   [{ roll: 12 }, /^Too steep for blocks/],
 ])('at %j says %s', async (orientation, expected) => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
 
-  await holdPhone(orientation);
+  await emitOrientation(orientation);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('says "No reading" and shows no angle when samples stop', async () => {
-  const { holdPhone } = await renderTool('Level');
-  await holdPhone({ pitch: 1 });
+  const { emitOrientation } = await renderTool('Level');
+  await emitOrientation({ pitch: 1 });
 
   await advanceTime(1500);
 
@@ -70,10 +70,10 @@ test('says "Level not supported" without an accelerometer', async () => {
 });
 
 test('a change of roll renders only the dial, the roll readout and the steps', async () => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
-  await holdPhone({ pitch: 1, roll: 1.5 });
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
+  await emitOrientation({ pitch: 1, roll: 1.5 });
 
-  const renderedTexts = await listRenderedTexts(() => holdPhone({ pitch: 1, roll: 2.2 }));
+  const renderedTexts = await listRenderedTexts(() => emitOrientation({ pitch: 1, roll: 2.2 }));
 
   expect(renderedTexts).toEqual([
     ...['Front of rig', 'Roll', '2.2°', 'Right high'],
@@ -83,10 +83,10 @@ test('a change of roll renders only the dial, the roll readout and the steps', a
 });
 
 test('samples that leave the reading unchanged render nothing', async () => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
-  await holdPhone({ roll: 1.5 });
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
+  await emitOrientation({ roll: 1.5 });
 
-  expect(await listRenderedTexts(() => holdPhone({ roll: 1.52 }))).toEqual([]);
+  expect(await listRenderedTexts(() => emitOrientation({ roll: 1.52 }))).toEqual([]);
 });
 
 test.each([
@@ -104,32 +104,32 @@ test.each([
 });
 
 test('reads again after returning to the foreground', async () => {
-  const { holdPhone, setIsInForeground } = await renderTool('Level');
+  const { emitOrientation, setIsInForeground } = await renderTool('Level');
   await setIsInForeground(false);
   await setIsInForeground(true);
 
-  await holdPhone({ roll: 2 });
+  await emitOrientation({ roll: 2 });
 
   expect(screen.getByText('2.0°')).toBeOnTheScreen();
 });
 
 test('plays tones after "Sound off" is pressed, and never vibrates', async () => {
-  const { holdPhone, tones, haptics } = await renderTool('Level');
+  const { emitOrientation, tones, haptics } = await renderTool('Level');
   await pressButton('Sound off');
   await screen.findByText('Sound on');
 
-  await holdPhone({ roll: 0.2 });
+  await emitOrientation({ roll: 0.2 });
   await advanceTime(100);
 
   expect(tones.playTone).toHaveBeenCalledWith('level');
   expect(haptics.trigger).not.toHaveBeenCalled();
 });
 
-test('a screen reader hears each settled result once, and neither passing values nor small drifts', async () => {
-  const { holdPhone, system } = await renderTool('Level', WITH_TRAILER);
+test('announces only stable results that differ from the previous one', async () => {
+  const { emitOrientation, system } = await renderTool('Level', WITH_TRAILER);
 
   for (const roll of [1.5, 1.5, 1.5, 1.7, 1.7, 1.7, 1.2, 0.8, 0.2, 0.2, 0.4, 0.4]) {
-    await holdPhone({ roll });
+    await emitOrientation({ roll });
     await advanceTime(1000);
   }
 
@@ -138,13 +138,13 @@ test('a screen reader hears each settled result once, and neither passing values
 
 describe('two-position calibration', () => {
   async function measureTwice(firstOrientation, secondOrientation) {
-    const { holdPhone } = await renderTool('Level');
+    const { emitOrientation } = await renderTool('Level');
     await pressButton('Calibrate');
     await pressButton(/^Two-position/);
     await pressButton('Measure');
-    await holdPhone(firstOrientation);
+    await emitOrientation(firstOrientation);
     await pressButton('Measure again');
-    await holdPhone(secondOrientation);
+    await emitOrientation(secondOrientation);
   }
 
   test.each([2, 0])('on a %d° slope with a 0.8° bias stores 0.8°', async (slope) => {
@@ -161,48 +161,48 @@ describe('two-position calibration', () => {
 });
 
 test('zeroing makes the current tilt read 0.0°', async () => {
-  const { holdPhone } = await renderTool('Level');
+  const { emitOrientation } = await renderTool('Level');
   await pressButton('Calibrate');
   await pressButton(/^Set current reading as zero/);
 
   await pressButton('Set as zero');
-  await holdPhone({ pitch: 1.4, roll: -2 });
+  await emitOrientation({ pitch: 1.4, roll: -2 });
   await screen.findByText(/^Calibrated/);
-  await holdPhone({ pitch: 1.4, roll: -2 });
+  await emitOrientation({ pitch: 1.4, roll: -2 });
 
   expect(screen.getAllByText('0.0°')).toHaveLength(2);
 });
 
 test('resetting the calibration shows the raw tilt again', async () => {
-  const { holdPhone } = await renderTool('Level', {
+  const { emitOrientation } = await renderTool('Level', {
     levelCalibration: [{ id: 'singleton', pitchOffset: 1, rollOffset: 0 }],
   });
   await pressButton('Calibrate');
 
   await pressButton('Reset calibration');
   await screen.findByText('Calibration reset');
-  await holdPhone({ pitch: 1.4 });
+  await emitOrientation({ pitch: 1.4 });
 
   expect(screen.getByText('1.4°')).toBeOnTheScreen();
 });
 
 test('guides the tongue back to the pitch that was saved at unhitching', async () => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
   await pressButton(/^Hitch height/);
   await pressButton('Save this height');
-  await holdPhone({ pitch: 1 });
+  await emitOrientation({ pitch: 1 });
   await screen.findByText('Hitch height saved');
 
   await pressButton(/^Hitch height/);
   await pressButton('Guide me back');
-  await holdPhone({ pitch: 0 });
+  await emitOrientation({ pitch: 0 });
 
   expect(screen.getByText('Raise tongue 4¼ in')).toBeOnTheScreen();
 });
 
 test("counts layers of the user's block height", async () => {
-  const { holdPhone } = await renderTool('Level', WITH_TRAILER);
-  await holdPhone({ roll: 3 });
+  const { emitOrientation } = await renderTool('Level', WITH_TRAILER);
+  await emitOrientation({ roll: 3 });
 
   await pressButton(/^Block height/);
   await fillFields({ 'Block height': '1,5' });
@@ -213,11 +213,11 @@ test("counts layers of the user's block height", async () => {
 
 test('shows the lift at each wheel after a van is chosen', async () => {
   const van = { ...TRAILER, id: 'van', name: 'Sprinter', type: 'van' };
-  const { holdPhone } = await renderTool('Level', {
+  const { emitOrientation } = await renderTool('Level', {
     vehicles: [TRAILER, van],
     levelSettings: [{ ...WITH_SOUND.levelSettings[0], vehicleId: TRAILER.id }],
   });
-  await holdPhone({ pitch: 1, roll: 1.5 });
+  await emitOrientation({ pitch: 1, roll: 1.5 });
 
   await pressButton(/^Trailer/);
   await pressControl('radio', /^Sprinter/);

@@ -13,7 +13,7 @@ import { useScreenSize } from '../../../ui/useScreenSize';
 import { AngleReadouts } from '../components/AngleReadouts';
 import { BlockHeightSheet } from '../components/BlockHeightSheet';
 import { CalibrationSheet } from '../components/CalibrationSheet';
-import { DimensionsInvitation } from '../components/DimensionsInvitation';
+import { DimensionsPrompt } from '../components/DimensionsPrompt';
 import { HitchSheet } from '../components/HitchSheet';
 import { LevelActions } from '../components/LevelActions';
 import { LevelAnnouncer } from '../components/LevelAnnouncer';
@@ -65,7 +65,7 @@ function Level(): ReactNode {
         {vehicle && (hasDimensions(vehicle) || isRecallingHitch) ? (
           <LevelingGuide vehicle={vehicle} />
         ) : (
-          <DimensionsInvitation vehicle={vehicle} />
+          <DimensionsPrompt vehicle={vehicle} />
         )}
         {isCompact && actions}
         {vehicle && !isRecallingHitch && <LevelSetup vehicle={vehicle} onOpenSheet={setSheetName} />}

@@ -4,7 +4,7 @@ import { Notice } from '../../../ui/Notice';
 import type { SolarAnalysis } from '../solarAnalysis';
 import { describeDepletionPeriod } from '../solarText';
 
-/** Shows what the verdict hides: a depletion under "Sustainable", and less than one day of storage. */
+/** Warns of a depletion under a `sustainable` verdict, and of `daysWithoutSun` below 1. */
 export function BatteryWarning({ analysis: { balance, forecast } }: { analysis: SolarAnalysis }): ReactNode {
   const isBatterySmall = balance.daysWithoutSun !== null && balance.daysWithoutSun < 1;
   if (balance.verdict === 'sustainable' && forecast.depletion) {

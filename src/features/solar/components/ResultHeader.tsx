@@ -38,7 +38,7 @@ function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
   return <Badge label={describeVerdict(balance, useFormatter())} {...VERDICT_BADGES[balance.verdict]} />;
 }
 
-/** The Solar tab's answer. */
+/** The verdict and the runtime, in the header of the Solar tab. */
 export function ResultHeader({ balance }: { balance: EnergyBalance }): ReactNode {
   const formatter = useFormatter();
   const isNarrow = useSafeAreaFrame().width < MIN_HERO_SCREEN_WIDTH;

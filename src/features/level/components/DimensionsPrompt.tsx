@@ -7,7 +7,7 @@ import { ListRow } from '../../../ui/ListRow';
 import type { Vehicle } from '../../vehicles/vehicle';
 import { FridgeBadge } from './LevelingGuide';
 
-export function DimensionsInvitation({ vehicle }: { vehicle: Vehicle | undefined }): ReactNode {
+export function DimensionsPrompt({ vehicle }: { vehicle: Vehicle | undefined }): ReactNode {
   const navigation = useAppNavigation();
   return (
     <>
