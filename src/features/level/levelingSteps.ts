@@ -113,7 +113,7 @@ export function calculateHitchError(pitch: number, hitchPitch: number): number {
 
 export function createHitchStep(hitchError: number, vehicle: Vehicle, options: StepOptions): LevelingStep {
   if (Math.abs(hitchError) <= HITCH_TOLERANCE)
-    return { title: 'At hitch height', detail: 'Ready to back the tow vehicle in', part: null };
+    return { title: 'At hitch height', detail: 'Ready to hitch up', part: null };
   return {
     title: describeJackMove(hitchError, vehicle, options),
     detail: 'Back to hitch height',

@@ -74,7 +74,7 @@ export const estimateFormSchema = z.object({
   latitude: z.string().transform((text, context) => {
     const result = parseCoordinate(text, 'lat');
     if (result.status === 'parsed') return result.value;
-    context.addIssue('Enter a latitude between −90 and 90, like 38.5');
+    context.addIssue('Enter a latitude between −90 and 90');
     return z.NEVER;
   }),
   date: localDateSchema,

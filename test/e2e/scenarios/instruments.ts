@@ -1,5 +1,5 @@
 import { createSteps } from '../support/createSteps';
-import { fillFields, getControl, pressButton, pressControl } from '../support/preview';
+import { getControl, pressButton, pressControl } from '../support/preview';
 
 /** Returns scenarios that open the tool's tile on the Tools tab and then run their own steps. */
 function createToolScenarios(tileName, scenarios) {
@@ -34,7 +34,14 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   { name: 'not-flat', query: { pitch: 70 }, text: 'Lay the phone flat' },
   { name: 'no-reading', query: { sensors: 'silent' }, text: 'No reading' },
   { name: 'unsupported', query: { sensors: 'none' }, text: 'Level not supported' },
-  { name: 'sound', run: createSteps('Sound off'), text: 'Sound on' },
+  {
+    name: 'sound',
+    async run(page) {
+      await page.getByText('Raise left').waitFor();
+      await pressButton(page, 'Sound off');
+    },
+    text: 'Sound on',
+  },
   { name: 'calibrate', run: createSteps('Calibrate'), text: 'Two-position calibration' },
   { name: 'calibrate-first', run: createSteps('Calibrate', /^Two-position/), text: 'Step 1 of 2' },
   {
@@ -53,8 +60,18 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
     run: createSteps('Calibrate', /^Set current/),
     text: 'The rig must already be level',
   },
+  {
+    name: 'calibrate-reset',
+    run: createSteps('Calibrate', /^Set current/, 'Set as zero', 'Calibrate'),
+    text: 'Reset calibration',
+  },
   { name: 'vehicle-picker', run: openVehiclePicker, text: 'No dimensions yet' },
   { name: 'hitch-save', run: createSteps(/^Hitch height/), text: 'Save this height' },
+  {
+    name: 'hitch-saved',
+    run: createSteps(/^Hitch height/, 'Save this height', /^Hitch height/),
+    text: 'Guide me back',
+  },
   {
     name: 'hitch-recall',
     run: createSteps(/^Hitch height/, 'Save this height', /^Hitch height/, 'Guide me back'),
@@ -62,11 +79,7 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   },
   {
     name: 'block-height-error',
-    async run(page) {
-      await pressButton(page, /^Block height/);
-      await fillFields(page, { 'Block height': '40' });
-      await pressButton(page, 'Save');
-    },
+    run: createSteps(/^Block height/, { 'Block height': '40' }, 'Save'),
     text: 'Enter 10 or less',
   },
 ]);
@@ -82,6 +95,12 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
       await pressButton(page, /^Use my position/);
     },
     text: 'Location permission is off',
+  },
+  {
+    name: 'locating',
+    query: { dataset: 'empty', location: 'pending' },
+    run: createSteps(/^Use my position/),
+    text: 'This can take 30 seconds',
   },
   {
     name: 'stale-position',

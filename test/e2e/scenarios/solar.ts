@@ -63,6 +63,12 @@ export const SOLAR_SCENARIOS = [
     text: 'Location permission is off',
   },
   {
+    name: 'solar-estimate-locating',
+    query: { location: 'pending' },
+    run: createSteps(...ESTIMATE_STEPS, 'My position'),
+    text: 'Finding your position',
+  },
+  {
     name: 'solar-estimate-campsite',
     run: createSteps(...ESTIMATE_STEPS, 'Saved site'),
     text: 'Choose a site',
@@ -84,7 +90,7 @@ export const SOLAR_SCENARIOS = [
   },
   {
     name: 'solar-load-presets',
-    run: createSteps(/^Loads/, 'Add load', 'Choose an appliance'),
+    run: createSteps(/^Loads/, 'Add load', 'Choose a device'),
     text: 'Furnace fan',
   },
   { name: 'solar-load-edit', run: createSteps(/^Loads/, 'Edit Lights'), text: 'Delete load' },
@@ -100,6 +106,7 @@ export const SOLAR_SCENARIOS = [
     text: 'No profiles yet',
   },
   { name: 'solar-profiles', run: createSteps(/^Profiles/), text: 'In use' },
+  { name: 'solar-profiles-extreme', query: EXTREME, run: createSteps(/^Profiles/), text: 'In use' },
   { name: 'solar-profile-save', run: createSteps(/^Profiles/, 'Save current setup'), text: 'Keep the name' },
   { name: 'solar-profile-edit', run: createSteps(/^Profiles/, 'Edit Weekend setup'), text: 'Delete profile' },
   {

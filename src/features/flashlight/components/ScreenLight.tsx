@@ -47,9 +47,7 @@ function ScreenLightSurface({ isFallback, onClose }: ScreenLightProps): ReactNod
     >
       <ThemeContext value={controlTheme}>
         <Card>
-          {isFallback && (
-            <Text variant="detail">The flashlight is not available, so the screen is your light.</Text>
-          )}
+          {isFallback && <Text variant="detail">The flashlight is not available. Use this instead.</Text>}
           <ScreenLightControls />
           <Button label="Turn off" icon={Power} onPress={onClose} />
         </Card>

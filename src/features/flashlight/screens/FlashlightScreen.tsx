@@ -50,7 +50,7 @@ export function FlashlightScreen(): ReactNode {
       await torch.setTorch(!isTorchOn);
     } catch {
       if (isTorchOn)
-        showToast({ message: "The flashlight did not turn off. Use your phone's quick controls." });
+        showToast({ message: 'The flashlight did not turn off. Use your phone’s quick controls.' });
       else setScreenLightMode('fallback');
     }
   }
@@ -70,7 +70,7 @@ export function FlashlightScreen(): ReactNode {
               {isTorchOn ? 'Light on' : 'Light off'}
             </Text>
             <Text variant="detail" color="textMuted" isCentered>
-              {isTorchOn ? 'It stays on while you use the other tabs' : offHint}
+              {isTorchOn ? 'It stays on in other tabs' : offHint}
             </Text>
           </View>
           <TorchToggle size={toggleSize} isOn={isTorchOn} onPress={toggleTorch} />

@@ -17,7 +17,7 @@ export function DimensionsPrompt({ vehicle }: { vehicle: Vehicle | undefined }):
       <RowCard>
         <ListRow
           icon={Ruler}
-          title="Add your rig's dimensions"
+          title="Add your rig’s dimensions"
           detail="See how many blocks each side needs"
           onPress={() => navigation.navigate('VehicleEdit', vehicle && { vehicleId: vehicle.id })}
         />

@@ -9,17 +9,23 @@ import type { LevelingStep } from '../levelingSteps';
 import { VehicleTopView } from './VehicleTopView';
 
 function StepRow({ step, stepNumber }: { step: LevelingStep; stepNumber: number }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const { isNarrow } = useScreenSize();
   return (
     <View accessible style={styles.step}>
-      <View style={[styles.number, { backgroundColor: colors.primaryTint, borderColor: colors.tintBorder }]}>
+      <View
+        style={[
+          styles.number,
+          hasLargeText && styles.largeNumber,
+          { backgroundColor: colors.primaryTint, borderColor: colors.tintBorder },
+        ]}
+      >
         {step.part ? (
           <Text variant="badge" color="primary">
             {stepNumber}
           </Text>
         ) : (
-          <Icon icon={Check} size={15} color="success" />
+          <Icon icon={Check} size={hasLargeText ? 22 : 15} color="success" />
         )}
       </View>
       <View style={styles.fill}>
@@ -70,5 +76,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.badge,
   },
+  largeNumber: { minWidth: 36, minHeight: 36 },
   fill: { flex: 1 },
 });

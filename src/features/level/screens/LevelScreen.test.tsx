@@ -37,7 +37,7 @@ test('shows the angles and prompts for dimensions when there is no vehicle', asy
   await emitOrientation({ pitch: -0.8 });
 
   expect(screen.getByText('−0.8°')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Add your rig's dimensions/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Add your rig’s dimensions/ })).toBeOnTheScreen();
 });
 
 test.each([

@@ -27,14 +27,14 @@ function PresetButton({ form }: { form: LoadForm }): ReactNode {
   return (
     <>
       <Button
-        label="Choose an appliance"
+        label="Choose a device"
         variant="secondary"
         icon={ListPlus}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <OptionSheet
-          title="Typical appliances"
+          title="Typical devices"
           options={LOAD_PRESETS.map((preset) => ({
             value: preset,
             label: preset.name,

@@ -35,12 +35,13 @@ export const LoadRow = memo(function LoadRow({
   const { formatNumber } = formatter;
   const { hasLargeText } = useTheme();
   const loadWh = calculateLoadWh(load);
+  const usageText = describeLoadUsage(load, formatter);
   const share = load.isEnabled && totalLoadWh > 0 ? loadWh / totalLoadWh : 0;
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       <ToggleRow
         title={load.name}
-        detail={describeLoadUsage(load, formatter)}
+        detail={hasLargeText ? undefined : usageText}
         isChecked={load.isEnabled}
         onChange={(isEnabled) => dispatch(updateLoad({ loadId: load.id, changes: { isEnabled } }))}
         action={
@@ -53,6 +54,11 @@ export const LoadRow = memo(function LoadRow({
         }
       />
       <View style={[styles.share, !hasLargeText && styles.shareRow]}>
+        {hasLargeText && (
+          <Text variant="detail" color="textMuted">
+            {usageText}
+          </Text>
+        )}
         <View style={!hasLargeText && styles.bar}>
           <ProgressBar fraction={share} />
         </View>

@@ -42,7 +42,13 @@ function VerdictBadge({ balance }: { balance: EnergyBalance }): ReactNode {
 export function ResultHeader({ balance }: { balance: EnergyBalance }): ReactNode {
   const formatter = useFormatter();
   const isNarrow = useSafeAreaFrame().width < MIN_HERO_SCREEN_WIDTH;
+  const { hasLargeText } = useTheme();
   const runtime = formatRuntime(balance, formatter);
+  const daysWithoutSunText = balance.daysWithoutSun !== null && (
+    <Text variant="detail" color="onHeaderMuted">
+      {formatter.formatFixed(balance.daysWithoutSun, 1)} days with no sun
+    </Text>
+  );
   return (
     <View>
       <VerdictBadge balance={balance} />
@@ -54,13 +60,10 @@ export function ResultHeader({ balance }: { balance: EnergyBalance }): ReactNode
           <Text variant="label" color="onHeader">
             Runtime
           </Text>
-          {balance.daysWithoutSun !== null && (
-            <Text variant="detail" color="onHeaderMuted">
-              {formatter.formatFixed(balance.daysWithoutSun, 1)} days with no sun
-            </Text>
-          )}
+          {!hasLargeText && daysWithoutSunText}
         </View>
       </View>
+      {hasLargeText && daysWithoutSunText}
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function SunHoursSheet({ onEstimate, onClose }: SunHoursSheetProps): Reac
           form={form}
           name="latitude"
           label="Latitude"
-          hint="South is negative."
+          hint="In degrees; south is negative."
           // The decimal pad of iOS has no minus key.
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}

@@ -130,7 +130,7 @@ describe('loads', () => {
     await openSolarRow('Loads');
     await pressButton('Add load');
 
-    await pressButton('Choose an appliance');
+    await pressButton('Choose a device');
     await pressControl('radio', /^12 V fridge, small/);
 
     expect(await screen.findByText(/860 Wh out/)).toBeOnTheScreen();
