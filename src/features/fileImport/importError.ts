@@ -83,7 +83,7 @@ export class ImportError extends Error {
 
   /** `location` names where the fault is, in the user's words: `line 12`. */
   constructor(reason: FailureReason, location?: string) {
-    super(`Import failed with reason ${reason}`);
+    super(`Import failed with reason ${reason}${location ? ` at location ${location}` : ''}`);
     const { title, message } = FAILURE_TEXTS[reason];
     this.reason = reason;
     this.userText = { title, message: location ? `The problem is in ${location}. ${message}` : message };

@@ -11,6 +11,7 @@ test.each([
   ['a byte order mark', `\ufeff${CLEAN_CSV}`],
   ['UTF-16', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le')],
   ['mixed line ends', CLEAN_CSV.replace('\n', '\r\n')],
+  ['carriage returns as line ends', CLEAN_CSV.replace(/\n/g, '\r')],
   ['tabs', CLEAN_CSV.replace(/,/g, '\t')],
   ['semicolons and decimal commas', SEMICOLON_CSV],
   ['a delimiter hint', `sep=;\n${SEMICOLON_CSV}`],
@@ -77,6 +78,12 @@ test.each([
     'Check the columns',
   ],
   ['20,001 records', `Name\n${'Rice\n'.repeat(20_001)}`, 'The limit is 20,000'],
+  ['100,000 records', `Name\n${'Rice\n'.repeat(100_000)}`, 'The limit is 20,000'],
+  [
+    '20,100 records of three lines',
+    `Name,Notes\n${'Rice,"a\nb\nc"\n'.repeat(20_100)}`,
+    'The limit is 20,000',
+  ],
   ['201 columns', `Name${',x'.repeat(200)}\nRice`, 'The limit is 200 columns'],
 ])('gives a message for a file with %s', async (_title, content, expected) => {
   expect((await parseItems(content)).errorMessage).toContain(expected);
@@ -84,4 +91,9 @@ test.each([
 
 test('accepts exactly 20,000 records', async () => {
   expect((await parseItems(`Name\n${'Rice\n'.repeat(20_000)}`)).records).toHaveLength(20_000);
+});
+
+test('counts a record with quoted line breaks once', async () => {
+  const { records } = await parseItems(`Name,Notes\n${'Rice,"a\nb\nc"\n'.repeat(15_000)}`);
+  expect(records).toHaveLength(15_000);
 });

@@ -3,6 +3,7 @@ import { groupBy } from '../../../lib/collections';
 import { ImportError, MAX_COLUMN_COUNT, MAX_RECORD_COUNT } from '../importError';
 import type { ImportFormat, SourceRow, SourceTable } from '../importFormat';
 import { detectLayout, getDataRows, MAX_HEADER_INDEX } from './columnLayout';
+import { removeTrailingEmptyRows, sliceLines } from './csvLines';
 
 /** The comma is last and so loses a tie, because it is also a decimal mark and common in text. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -10,6 +11,10 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const NON_DATA_LINE = /^(?:sep=.?|```\w*)$/;
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_ROW_COUNT = 50;
+/** This many rows exceed `MAX_RECORD_COUNT` after any title rows and a header. */
+const EXCESS_ROW_COUNT = MAX_HEADER_INDEX + MAX_RECORD_COUNT + 2;
+/** Enough to contain `EXCESS_ROW_COUNT` rows when every second line is empty. */
+const HEAD_LINE_COUNT = 2 * EXCESS_ROW_COUNT;
 
 interface ParsedRows {
   rows: SourceRow[];
@@ -27,7 +32,7 @@ function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
 function parseRows(text: string, delimiter: string, maxRowCount: number): ParsedRows {
   const result: ParsedRows = { rows: [], malformedRowNumber: null };
   let rowNumber = 0;
-  Papa.parse<string[]>(removeSpaceBeforeQuotes(text, delimiter), {
+  Papa.parse<string[]>(removeSpaceBeforeQuotes(text.replace(/\r\n?/g, '\n'), delimiter), {
     delimiter,
     newline: '\n',
     step({ data: cells, errors }, parser) {
@@ -65,16 +70,24 @@ function selectDelimiter(format: ImportFormat, text: string): string {
 /** A truncated file ends without a line break, in the only row that lacks cells. */
 function markTruncatedRow(text: string, rows: SourceRow[], dataRows: readonly SourceRow[]): void {
   const lastRow = dataRows[dataRows.length - 1];
-  if (!lastRow || dataRows.length < 2 || text.endsWith('\n')) return;
+  if (!lastRow || dataRows.length < 2 || /[\r\n]/.test(text.slice(-1))) return;
   if (dataRows.every((row) => row === lastRow || row.cells.length > lastRow.cells.length)) {
     rows[rows.length - 1] = { ...lastRow, skipReason: 'The file ends in the middle of this row' };
   }
 }
 
-export function readCsv(format: ImportFormat, fileText: string): SourceTable {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const maxRowCount = MAX_HEADER_INDEX + MAX_RECORD_COUNT + 2;
-  const { rows, malformedRowNumber } = parseRows(text, selectDelimiter(format, text), maxRowCount);
+/** Parses the head of `text` first, so that a file far past the record limit is not processed whole. */
+function parseFileRows(format: ImportFormat, text: string): ParsedRows {
+  const headText = sliceLines(text, HEAD_LINE_COUNT);
+  const delimiter = selectDelimiter(format, headText);
+  const headRows = parseRows(headText, delimiter, EXCESS_ROW_COUNT);
+  const isFinal = headText.length === text.length || headRows.rows.length === EXCESS_ROW_COUNT;
+  return isFinal ? headRows : parseRows(removeTrailingEmptyRows(text), delimiter, EXCESS_ROW_COUNT);
+}
+
+export function readCsv(format: ImportFormat, text: string): SourceTable {
+  const { rows, malformedRowNumber } = parseFileRows(format, text);
+  if (rows.length === EXCESS_ROW_COUNT) throw new ImportError('tooManyRecords');
   if (malformedRowNumber !== null) throw new ImportError('unbalancedQuote', `row ${malformedRowNumber}`);
 
   const layout = detectLayout(format, rows);

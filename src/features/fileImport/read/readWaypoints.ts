@@ -17,7 +17,6 @@ const FIELDS: readonly ImportField[] = [
   ...EXTENSION_FIELDS,
 ];
 
-const WAYPOINT_START_TAG = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/g;
 const GPX_TEXT_ELEMENTS = new Set(['name', 'desc', 'cmt']);
 const KML_TEXT_ELEMENTS = new Set(['name', 'description']);
 const PATH_ELEMENTS = new Set(['trk', 'rte', 'LineString', 'Polygon', 'Track']);
@@ -116,13 +115,25 @@ function toKmlRow(waypoint: Waypoint, index: number): SourceRow {
   };
 }
 
+/** Stops at the first start tag past the limit, so that the rest of the file is not scanned. */
+function exceedsRecordLimit(xmlTexts: readonly string[]): boolean {
+  const waypointStartTag = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/g;
+  let tagCount = 0;
+  for (const xml of xmlTexts) {
+    while (waypointStartTag.test(xml)) {
+      tagCount += 1;
+      if (tagCount > MAX_RECORD_COUNT) return true;
+    }
+  }
+  return false;
+}
+
 /** Reads the waypoints of one GPX or KML document, or of the KML documents of an archive. */
 export async function readWaypoints(
   xmlTexts: readonly string[],
   onProgress: ProgressCallback,
 ): Promise<SourceTable> {
-  const startTags = xmlTexts.flatMap((xml) => xml.match(WAYPOINT_START_TAG) ?? []);
-  if (startTags.length > MAX_RECORD_COUNT) throw new ImportError('tooManyRecords');
+  if (exceedsRecordLimit(xmlTexts)) throw new ImportError('tooManyRecords');
 
   const document: WaypointDocument = { rootName: '', waypoints: [], hasPath: false, hasNetworkLink: false };
   for (const [index, xml] of xmlTexts.entries()) {
