@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
 import { FieldRow } from '../../../ui/fields/Field';
-import { FormDateField, FormNumberField, FormTextField } from '../../../ui/forms/FormFields';
+import { FormDateField, FormTextField } from '../../../ui/forms/FormFields';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { useZodForm } from '../../../ui/forms/useZodForm';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -16,6 +16,7 @@ import { countNights } from '../openVisit';
 import type { Visit } from '../visit';
 import { createEndVisitFormSchema, toVisitFormInput } from '../visitForm';
 import { FormRatingField } from './FormRatingField';
+import { VisitCostField } from './VisitCostField';
 
 /** Ends and rates an open visit. */
 export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () => void }): ReactNode {
@@ -68,13 +69,7 @@ export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () =>
           maxDate={status?.maxDepartureDate}
           isOptional
         />
-        <FormNumberField
-          form={form}
-          name="cost"
-          label="Total cost"
-          suffix={formatter.getCurrencySymbol()}
-          nextName="notes"
-        />
+        <VisitCostField form={form} name="cost" nextName="notes" />
       </FieldRow>
       <FormTextField form={form} name="notes" label="Notes" multiline />
     </Sheet>

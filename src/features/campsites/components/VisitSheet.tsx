@@ -19,6 +19,7 @@ import { createVisitValues, type Visit, type VisitValues } from '../visit';
 import { createVisitFormSchema, toVisitFormInput } from '../visitForm';
 import { FormRatingField } from './FormRatingField';
 import { OpenVisitToggle } from './OpenVisitToggle';
+import { VisitCostField } from './VisitCostField';
 
 interface VisitSheetProps {
   campsite: Campsite;
@@ -90,13 +91,7 @@ export function VisitSheet({ campsite, visit, onClose }: VisitSheetProps): React
           autoCorrect={false}
           nextName="cost"
         />
-        <FormNumberField
-          form={form}
-          name="cost"
-          label="Total cost"
-          suffix={formatter.getCurrencySymbol()}
-          nextName="notes"
-        />
+        <VisitCostField form={form} name="cost" nextName="notes" />
       </FieldRow>
       <FormRatingField form={form} name="rating" />
       <FormTextField form={form} name="notes" label="Notes" multiline />
