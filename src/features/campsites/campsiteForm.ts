@@ -116,7 +116,7 @@ export function createNewCampsiteInput(
     cellSignal: false,
     stayLimitNights: '',
     notes: '',
-    // A campsite that is saved in passing must not start to count nights.
+    // Saving a campsite does not imply an overnight visit.
     firstVisit: { date: currentDate, isOpen: false },
   };
 }

@@ -9,7 +9,7 @@ import { selectCampsiteVisits } from '../campsitesSelectors';
 import type { Visit } from '../visit';
 import { VisitSheet } from './VisitSheet';
 
-/** The campsite's page lists all visits. */
+/** The detail screen lists all visits. */
 const MAX_DATE_COUNT = 11;
 
 export function VisitDatesField({ campsite }: { campsite: Campsite }): ReactNode {

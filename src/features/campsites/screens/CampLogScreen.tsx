@@ -1,4 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../../../lib/text';
@@ -8,6 +9,7 @@ import { Button, ButtonRow } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SearchField } from '../../../ui/fields/SearchField';
 import { FloatingButton } from '../../../ui/FloatingButton';
+import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -28,18 +30,33 @@ function CampLogSummary(): ReactNode {
   ]);
 }
 
-function SearchBar(): ReactNode {
+function MapButton(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <IconButton
+      variant="header"
+      icon={MapIcon}
+      label="Show map"
+      onPress={() => navigation.navigate('CampsiteMap')}
+    />
+  );
+}
+
+function CampsiteSearchField(): ReactNode {
   const dispatch = useAppDispatch();
   const query = useAppSelector((state) => selectCampsiteFilters(state).query);
   return (
+    <SearchField label="Search sites" value={query} onChangeText={(text) => dispatch(queryChanged(text))} />
+  );
+}
+
+function SearchBar(): ReactNode {
+  return (
     <View style={styles.searchBar}>
       <View style={styles.searchField}>
-        <SearchField
-          label="Search sites"
-          value={query}
-          onChangeText={(text) => dispatch(queryChanged(text))}
-        />
+        <CampsiteSearchField />
       </View>
+      <MapButton />
       <CampLogMenu />
     </View>
   );

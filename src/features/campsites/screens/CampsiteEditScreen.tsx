@@ -18,7 +18,7 @@ import { CampsiteFields } from '../components/CampsiteFields';
 import { VisitDatesField } from '../components/VisitDatesField';
 import { useCampsiteForm } from '../useCampsiteForm';
 
-/** This screen and the campsite's page below it. */
+/** This screen and the detail screen below it in the stack. */
 const CAMPSITE_SCREEN_COUNT = 2;
 
 interface CampsiteEditorProps {

@@ -28,7 +28,7 @@ function CampsiteLocation({ campsite }: { campsite: Campsite }): ReactNode {
   );
 }
 
-/** The full-screen map of one campsite and the current position. It opens from the campsite's page. */
+/** The full-screen map of one campsite and the current position. It opens from the detail screen. */
 export function CampsiteLocationScreen({ campsiteId }: { campsiteId: string }): ReactNode {
   const campsite = useAppSelector((state) => selectCampsiteById(state, campsiteId));
   return campsite ? <CampsiteLocation campsite={campsite} /> : <MissingRecordScreen recordName="site" />;

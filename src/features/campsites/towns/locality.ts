@@ -37,12 +37,22 @@ function findNearestTown(grid: TownGrid, point: LatLon): Town | undefined {
   return undefined;
 }
 
+function formatTownName(townData: TownData, town: Town): string {
+  return `${town.name}, ${townData.regionNames[town.regionIndex]}`;
+}
+
+/** The town that `describeLocality` names: `Moab, UT`. */
+export function findNearestTownName(townData: TownData, point: LatLon): string | undefined {
+  const town = findNearestTown(townData.allTowns, point);
+  return town && formatTownName(townData, town);
+}
+
 /** `12 mi NW of Moab, UT`, or `Moab, UT` within a mile of the town's center. */
 export function describeLocality(townData: TownData, point: LatLon, unit: DistanceUnit): string {
   const town = findNearestTown(townData.allTowns, point);
   if (!town) return 'Far from any town';
 
-  const townName = `${town.name}, ${townData.regionNames[town.regionIndex]}`;
+  const townName = formatTownName(townData, town);
   const distanceM = getDistance(town, point);
   if (distanceM < IN_TOWN_DISTANCE_M) return townName;
 
