@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import { expandMap } from './scenarios/map';
 import { getControl, openPreview, openTab, pressButton } from './support/preview';
 
 test.use({ hasTouch: true });
@@ -14,7 +13,8 @@ async function openCampLog(page) {
 
 async function openFullScreenMap(page) {
   await openCampLog(page);
-  await expandMap(page);
+  await pressButton(page, 'Expand map');
+  await getControl(page, 'button', 'Show all sites').waitFor();
 }
 
 function getMapText(page, text) {

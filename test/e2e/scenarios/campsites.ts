@@ -14,6 +14,11 @@ async function openEditForm(page) {
   await pressButton(page, 'Edit site');
 }
 
+async function openVisitSheet(page) {
+  await openCampsite(page, 'Willow Springs');
+  await pressButton(page, /^Apr 21, 2027/);
+}
+
 async function startVisitElsewhere(page) {
   await openCampsite(page, 'Fruita');
   await pressButton(page, 'Start stay');
@@ -32,10 +37,10 @@ const SCENARIOS = [
   {
     name: 'extreme',
     query: { dataset: 'extreme', location: 'timeout' },
-    run: (page) => getControl(page, 'button', 'Expand map').waitFor(),
+    run: (page) => page.getByText('of Waitangi').waitFor(),
     text: 'Past the stay limit',
   },
-  { name: 'stay-unconfirmed', query: { dataset: 'extreme' }, text: 'Still at Grand' },
+  { name: 'visit-unconfirmed', query: { dataset: 'extreme' }, text: 'Still at Grand' },
   {
     name: 'extreme-rows',
     query: { dataset: 'extreme' },
@@ -56,16 +61,17 @@ const SCENARIOS = [
     run: (page) => pressControl(page, 'radio', 'Nearest'),
     text: 'Location permission is off',
   },
+  { name: 'town-search', run: (page) => fillFields(page, { 'Search sites': 'moab' }), text: 'Devils Garden' },
   { name: 'no-matches', run: (page) => fillFields(page, { 'Search sites': 'kayak' }), text: 'No matches' },
   { name: 'menu', run: (page) => pressButton(page, 'Add, import or export sites'), text: 'Import or export' },
-  { name: 'stay-ended', run: (page) => pressButton(page, 'End stay'), text: 'Stay ended after 10 nights' },
+  { name: 'visit-ended', run: (page) => pressButton(page, 'End stay'), text: 'Stay ended after 10 nights' },
   {
-    name: 'stay-superseded',
+    name: 'visit-superseded',
     run: startVisitElsewhere,
     text: 'When did you leave Calf Creek?',
   },
   {
-    name: 'end-stay-sheet',
+    name: 'end-visit-sheet',
     async run(page) {
       await startVisitElsewhere(page);
       await pressButton(page, 'Set the date');
@@ -132,17 +138,17 @@ const SCENARIOS = [
     },
     text: 'and its 2 stays',
   },
-  { name: 'page-open-stay', run: (page) => openCampsite(page, 'Calf Creek'), text: 'Open in Maps' },
-  { name: 'page-stays', run: (page) => openCampsite(page, 'Willow Springs'), text: 'Open in Maps' },
-  { name: 'page-no-stays', run: (page) => openCampsite(page, 'City of Rocks'), text: 'Not rated yet' },
+  { name: 'detail-open-visit', run: (page) => openCampsite(page, 'Calf Creek'), text: 'Open in Maps' },
+  { name: 'detail-visits', run: (page) => openCampsite(page, 'Willow Springs'), text: 'Open in Maps' },
+  { name: 'detail-no-visits', run: (page) => openCampsite(page, 'City of Rocks'), text: 'Not rated yet' },
   {
-    name: 'page-extreme',
+    name: 'detail-extreme',
     query: { dataset: 'extreme' },
     run: (page) => openCampsite(page, 'Grand Staircase'),
     text: 'Weak GPS fix',
   },
   {
-    name: 'page-map',
+    name: 'detail-map',
     async run(page) {
       await openCampsite(page, 'Willow Springs');
       await pressButton(page, 'Expand map');
@@ -150,13 +156,22 @@ const SCENARIOS = [
     },
     text: '108 mi away',
   },
+  { name: 'visit-sheet', run: openVisitSheet, text: 'Site number' },
   {
-    name: 'stay-sheet',
+    name: 'visit-sheet-new',
     async run(page) {
-      await openCampsite(page, 'Willow Springs');
-      await pressButton(page, /^Apr 21, 2027/);
+      await openCampsite(page, 'City of Rocks');
+      await pressButton(page, /^Add stay/);
     },
-    text: 'Site number',
+    text: 'New stay',
+  },
+  {
+    name: 'visit-delete',
+    async run(page) {
+      await openVisitSheet(page);
+      await pressButton(page, 'Delete stay');
+    },
+    text: 'Delete the stay of Apr 21?',
   },
 ];
 

@@ -1,6 +1,6 @@
 import { chooseFile, pressButton, pressControl } from '../support/preview';
 
-const SITES_CSV = `Id,Location,Name,Category,Description,Latitude,Longitude,Water,Electricity,Sanitation dump station
+const CAMPSITES_CSV = `Id,Location,Name,Category,Description,Latitude,Longitude,Water,Electricity,Sanitation dump station
 1,Utah,Gemini Bridges Road,Wild Camping,Level pads,38.65661,-109.67773,No,No,No
 2,Utah,Goose Island Campground,Campground,On the river,38.60972,-109.55806,Potable,Yes,Yes
 3,Utah,Valley of the Gods,Wild Camping,Washboard road,37.27261,-109.81689,Non-Potable,No,No
@@ -32,18 +32,18 @@ function createImportSteps(kind, fileName, content, nextSteps = undefined) {
   };
 }
 
-const createSitesSteps = (nextSteps) =>
-  createImportSteps('sites', 'iOverlander Utah.csv', SITES_CSV, nextSteps);
+const createCampsiteImportSteps = (nextSteps) =>
+  createImportSteps('sites', 'iOverlander Utah.csv', CAMPSITES_CSV, nextSteps);
 
 export const FILE_IMPORT_SCENARIOS = [
-  { name: 'files-sites', run: (page) => openFileImport(page, 'sites'), text: 'Export as GPX' },
+  { name: 'files-campsites', run: (page) => openFileImport(page, 'sites'), text: 'Export as GPX' },
   {
     name: 'files-items-empty',
     query: { dataset: 'empty' },
     run: (page) => openFileImport(page, 'items'),
     text: 'Bring in your gear list',
   },
-  { name: 'files-review-sites', run: createSitesSteps(), text: 'Import 4 sites' },
+  { name: 'files-review-campsites', run: createCampsiteImportSteps(), text: 'Import 4 sites' },
   {
     name: 'files-review-items',
     run: createImportSteps('items', 'Gear.csv', ITEMS_CSV),
@@ -56,20 +56,20 @@ export const FILE_IMPORT_SCENARIOS = [
   },
   {
     name: 'files-review-skipped',
-    run: createSitesSteps((page) => pressControl(page, 'radio', 'Skipped 2')),
+    run: createCampsiteImportSteps((page) => pressControl(page, 'radio', 'Skipped 2')),
     text: 'These are left out',
   },
   {
     name: 'files-review-duplicates',
-    run: createSitesSteps(async (page) => {
+    run: createCampsiteImportSteps(async (page) => {
       await pressButton(page, 'Import 4 sites');
-      await chooseFile(page, 'Import another file', 'iOverlander Utah.csv', SITES_CSV);
+      await chooseFile(page, 'Import another file', 'iOverlander Utah.csv', CAMPSITES_CSV);
     }),
     text: 'Duplicates 4',
   },
   {
     name: 'files-columns',
-    run: createSitesSteps((page) => pressButton(page, /^Columns/)),
+    run: createCampsiteImportSteps((page) => pressButton(page, /^Columns/)),
     text: 'Use these columns',
   },
   {
@@ -96,6 +96,11 @@ export const FILE_IMPORT_SCENARIOS = [
     text: 'Day first',
   },
   {
+    name: 'files-question-decimal',
+    run: createImportSteps('items', 'Spares.csv', 'Name;Quantity\nScrews;1,500\n'),
+    text: 'Decimal comma',
+  },
+  {
     name: 'files-encoding',
     run: createImportSteps(
       'items',
@@ -118,7 +123,7 @@ export const FILE_IMPORT_SCENARIOS = [
       await setTimeoutHandle.evaluate((startTimer) => {
         window.setTimeout = (callback, delayMs) => (delayMs === 0 ? 0 : startTimer(callback, delayMs));
       });
-      await chooseFile(page, 'Choose a file', 'iOverlander Utah.csv', SITES_CSV);
+      await chooseFile(page, 'Choose a file', 'iOverlander Utah.csv', CAMPSITES_CSV);
       await page.getByText('Reading the file').first().waitFor();
       // The audits need zero-delay timers.
       await setTimeoutHandle.evaluate((startTimer) => {
@@ -130,12 +135,12 @@ export const FILE_IMPORT_SCENARIOS = [
   {
     name: 'files-failed',
     query: { database: 'full' },
-    run: createSitesSteps((page) => pressButton(page, 'Import 4 sites')),
+    run: createCampsiteImportSteps((page) => pressButton(page, 'Import 4 sites')),
     text: 'Nothing was imported',
   },
   {
     name: 'files-finished',
-    run: createSitesSteps((page) => pressButton(page, 'Import 4 sites')),
+    run: createCampsiteImportSteps((page) => pressButton(page, 'Import 4 sites')),
     text: '4 sites added',
   },
 ];

@@ -1,7 +1,7 @@
 import { getControl, pressButton } from '../support/preview';
 
-export async function expandMap(page) {
-  await pressButton(page, 'Expand map');
+async function openMap(page) {
+  await pressButton(page, 'Show map');
   await getControl(page, 'button', 'Show all sites').waitFor();
 }
 
@@ -15,32 +15,38 @@ async function zoomOutFully(page) {
   await page.getByRole('button', { name: 'Zoom out', disabled: true }).waitFor();
 }
 
-async function saveTwoSitesHere(page) {
+async function saveTwoCampsitesHere(page) {
   await pressButton(page, 'Save here');
   await pressButton(page, 'Save');
   await page.getByText('1 site').waitFor();
   await pressButton(page, 'Save here');
   await pressButton(page, /^New site/);
   await pressButton(page, 'Save');
+  await page.getByText('2 sites', { exact: true }).waitFor();
+  await page.getByText(/^Saved /).waitFor({ state: 'hidden' });
 }
 
 const SCENARIOS = [
-  { name: 'card', run: waitForPosition, text: 'of Escalante' },
+  // The sample dataset has an open visit, which hides the card in a compact layout.
+  { name: 'card', query: { dataset: 'usual' }, run: waitForPosition },
   {
     name: 'card-zoomed',
+    query: { dataset: 'usual' },
     async run(page) {
       await waitForPosition(page);
-      await pressButton(page, /^Map marker: \d\d sites/);
+      await getControl(page, 'button', /^Map marker: \d{2,} sites/)
+        .first()
+        .click();
       await getControl(page, 'button', 'Show all sites').waitFor();
     },
   },
-  { name: 'full', run: expandMap, text: 'Salt Lake City' },
-  { name: 'many-sites', query: { dataset: 'usual' }, run: expandMap },
-  { name: 'antimeridian', query: { dataset: 'extreme', location: 'denied' }, run: expandMap },
+  { name: 'full', run: openMap, text: 'Salt Lake City' },
+  { name: 'many-campsites', query: { dataset: 'usual' }, run: openMap },
+  { name: 'antimeridian', query: { dataset: 'extreme', location: 'denied' }, run: openMap },
   {
     name: 'position',
     async run(page) {
-      await expandMap(page);
+      await openMap(page);
       await pressButton(page, 'Center on my position');
     },
     text: '50 mi',
@@ -48,15 +54,15 @@ const SCENARIOS = [
   {
     name: 'world',
     async run(page) {
-      await expandMap(page);
+      await openMap(page);
       await zoomOutFully(page);
     },
   },
   {
-    name: 'same-spot',
+    name: 'same-position',
     query: { dataset: 'empty' },
     async run(page) {
-      await saveTwoSitesHere(page);
+      await saveTwoCampsitesHere(page);
       await pressButton(page, 'Map marker: 2 sites');
     },
     text: '2 sites here',

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { NoMatches } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import type { Campsite } from '../campsite';
 import { selectOpenVisitStatuses } from '../campsitesSelectors';
 import { filtersCleared, selectCampsiteFilters, selectSortOrder } from '../campsitesSlice';
@@ -23,9 +23,9 @@ const Overview = memo(function Overview(): ReactNode {
   const navigation = useAppNavigation();
   const statuses = useAppSelector(selectOpenVisitStatuses);
   const expandMap = useCallback(() => navigation.navigate('CampsiteMap'), [navigation]);
-  const { isShort } = useScreenSize();
-  // On a short screen, an open visit and the map together would leave no space for the first row.
-  const hasMap = !isShort || statuses.length === 0;
+  const isCompact = useIsCompact();
+  // In a compact layout, an open visit and the map together would leave no space for the first row.
+  const hasMap = !isCompact || statuses.length === 0;
   return (
     <View style={styles.overview}>
       {statuses.map((status) => (

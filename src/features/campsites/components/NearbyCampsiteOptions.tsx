@@ -39,7 +39,7 @@ export function NearbyCampsiteOptions({
       <ListRow
         icon={MapPinPlus}
         title="New site"
-        detail="Saves this spot on its own"
+        detail="Saves this spot separately"
         onPress={onCreateCampsite}
       />
     </RowCard>

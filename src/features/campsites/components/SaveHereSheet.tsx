@@ -64,7 +64,13 @@ export function SaveHereSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       title="Save here"
       onClose={onClose}
-      footer={<Button label="Enter coordinates" onPress={openNewCampsite} />}
+      footer={
+        <Button
+          label="Enter coordinates"
+          variant={result?.errorCode ? 'primary' : 'secondary'}
+          onPress={openNewCampsite}
+        />
+      }
     >
       <LocationRequestStatus errorCode={result?.errorCode} onRetry={retryRequest} />
       {result?.errorCode === 'TIMEOUT' && lastFix && (

@@ -87,3 +87,9 @@ test('keeps unrounded coordinates when only the name is edited', async () => {
   await screen.findByRole('heading', { name: 'Lower Falls' });
   expect(query('SELECT lat, accuracy_m FROM campsites')).toEqual([{ lat: 37.12345678, accuracy_m: 8 }]);
 });
+
+test('offers no second visit while one is unconfirmed', async () => {
+  await openCampsiteDetail(buildCampsite(), [buildVisit({ date: '2027-04-24', isOpen: true })]);
+  await screen.findByRole('button', { name: 'Edit site' });
+  expect(screen.queryByRole('button', { name: 'Start stay' })).not.toBeOnTheScreen();
+});

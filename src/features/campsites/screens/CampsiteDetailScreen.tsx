@@ -17,12 +17,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { useFormatter } from '../../../ui/useFormatter';
 import type { Campsite } from '../campsite';
 import { startVisit } from '../campsitesCommands';
-import {
-  selectActiveVisitStatus,
-  selectCampsiteById,
-  selectCampsiteVisits,
-  selectOpenVisitStatuses,
-} from '../campsitesSelectors';
+import { selectCampsiteById, selectCampsiteVisits, selectOpenVisitStatuses } from '../campsitesSelectors';
 import { CampsiteFeaturesCard } from '../components/CampsiteFeaturesCard';
 import { CampsiteLocationCard } from '../components/CampsiteLocationCard';
 import { MapFrame } from '../components/MapFrame';
@@ -86,7 +81,12 @@ function CampsiteDetail({ campsite }: { campsite: Campsite }): ReactNode {
   const navigation = useAppNavigation();
   const localityText = useLocalityText(campsite);
   const visits = useAppSelector((state) => selectCampsiteVisits(state, campsiteId));
-  const hasActiveVisit = useAppSelector((state) => selectActiveVisitStatus(state, campsiteId) !== undefined);
+  // An unconfirmed visit may still be running, and a second one would restart the count toward the stay limit.
+  const canStartVisit = useAppSelector((state) =>
+    selectOpenVisitStatuses(state).every(
+      (status) => status.campsite.id !== campsiteId || status.state === 'superseded',
+    ),
+  );
   const [sheet, setSheet] = useState<{ visit?: Visit }>();
 
   const footer = (
@@ -97,7 +97,7 @@ function CampsiteDetail({ campsite }: { campsite: Campsite }): ReactNode {
         icon={Pencil}
         onPress={() => navigation.navigate('CampsiteEdit', { campsiteId })}
       />
-      {!hasActiveVisit && (
+      {canStartVisit && (
         <Button label="Start stay" icon={Tent} onPress={() => dispatch(startVisit(campsiteId))} />
       )}
     </ButtonRow>

@@ -7,6 +7,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Notice } from '../../../ui/Notice';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
 import { SectionHeader } from '../../../ui/SectionHeader';
+import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { ToggleRow } from '../../../ui/ToggleRow';
 import { assignColumn, listColumns, type Column } from '../columns';
@@ -36,9 +37,15 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
   function renderColumn({ item: column, index }: { item: Column; index: number }): ReactElement {
     const label = fieldOptions.find(({ value }) => value === column.field)?.label ?? IGNORED_LABEL;
     const matchText = column.field ? `Imported as ${label}` : label;
-    const badge = (
-      <View style={styles.badge}>
-        <Badge label={label} isSolid={column.field !== null} />
+    const matchLabel = (
+      <View style={styles.matchLabel}>
+        {column.field ? (
+          <Badge label={label} isSolid />
+        ) : (
+          <Text variant="detail" color="textMuted">
+            {label}
+          </Text>
+        )}
       </View>
     );
     return (
@@ -46,7 +53,7 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
         <ListRow
           title={column.title}
           detail={hasLargeText ? `${matchText}\n${column.sample}` : column.sample}
-          trailing={hasLargeText ? undefined : badge}
+          trailing={hasLargeText ? undefined : matchLabel}
           onPress={() => setEditedColumn(column)}
         />
       </CardRow>
@@ -84,5 +91,5 @@ export function ColumnMatch({ format, table, onChange }: ColumnMatchProps): Reac
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: 6, paddingBottom: 8 },
-  badge: { maxWidth: '45%' },
+  matchLabel: { maxWidth: '45%' },
 });

@@ -3,9 +3,9 @@ import { useAppSelector } from '../../../store/hooks';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Text } from '../../../ui/Text';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { FileIllustration } from './illustrations';
 import type { ImportTarget } from './importTargets';
-import { useIsCompact } from './useIsCompact';
 
 export function ImportIntroduction<Values>({ target }: { target: ImportTarget<Values> }): ReactNode {
   const isCompact = useIsCompact();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../../ui/useIsCompact';
 
 interface ReviewFrameProps {
   fileName: string;

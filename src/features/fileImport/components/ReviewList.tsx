@@ -83,4 +83,4 @@ export function ReviewList<Values extends NamedValues>({
   return <List data={entries} ListHeaderComponent={listHeader} renderItem={renderEntry} />;
 }
 
-const styles = StyleSheet.create({ header: { gap: 10, paddingBottom: 10 } });
+const styles = StyleSheet.create({ header: { gap: 10, paddingTop: 6, paddingBottom: 10 } });

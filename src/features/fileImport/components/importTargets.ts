@@ -64,7 +64,7 @@ export const CAMPSITE_TARGET: ImportTarget<CampsiteValues> = {
   ],
   noun: 'site',
   collectionName: 'Camp Log',
-  heading: 'Bring in your spots',
+  heading: 'Bring in your sites',
   sourcesText: 'GPX, KML, KMZ or CSV from Garmin, Gaia, Google My Maps or iOverlander.',
   duplicateText: 'These have the name and coordinates of a saved site, so they are not added again.',
 };

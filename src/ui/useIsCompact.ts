@@ -1,5 +1,5 @@
-import { useTheme } from '../../../ui/theme';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useTheme } from './theme';
+import { useScreenSize } from './useScreenSize';
 
 /** True when a short screen or large text leaves no vertical space for decoration above the content. */
 export function useIsCompact(): boolean {
