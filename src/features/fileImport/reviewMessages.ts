@@ -4,7 +4,7 @@ import type { Conventions, ImportFormat, SourceTable } from './importFormat';
 export const QUESTION_TITLES: Record<ConventionName, string> = {
   coordinateOrder: 'Which number comes first?',
   dateOrder: 'Does the day or the month come first?',
-  decimalMark: 'Which mark is the decimal one?',
+  decimalMark: 'Decimal point or decimal comma?',
 };
 
 export const ANSWER_LABELS: Record<Conventions[ConventionName], string> = {

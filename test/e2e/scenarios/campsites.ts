@@ -171,7 +171,7 @@ const SCENARIOS = [
       await openVisitSheet(page);
       await pressButton(page, 'Delete stay');
     },
-    text: 'Delete the stay of Apr 21?',
+    text: 'Delete this stay?',
   },
 ];
 

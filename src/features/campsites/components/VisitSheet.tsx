@@ -54,8 +54,8 @@ export function VisitSheet({ campsite, visit, onClose }: VisitSheetProps): React
 
   async function confirmAndDelete({ id, date }: Visit): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Delete the stay of ${formatter.formatDate(date)}?`,
-      message: `Its nights, cost and notes go with it. ${campsite.name} stays in your log.`,
+      title: 'Delete this stay?',
+      message: `The stay of ${formatter.formatDate(date)} will be removed with its nights, cost and notes. The site is kept.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

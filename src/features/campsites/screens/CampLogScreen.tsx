@@ -115,6 +115,6 @@ export function CampLogScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  searchBar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   searchField: { flex: 1 },
 });

@@ -33,8 +33,7 @@ type ImportState = ImportOutcome | { status: 'reviewing' } | { status: 'running'
 const FAILURE_MESSAGES = {
   snapshotFailed:
     'The safety snapshot before an import could not be saved. Free up some space and try again.',
-  commitFailed:
-    'The import could not be saved, and your data is as it was. Free up some space and try again.',
+  commitFailed: 'Free up some space and try again.',
 };
 
 /** Shows what the import adds and leaves out, and runs it. */

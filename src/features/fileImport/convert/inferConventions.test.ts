@@ -26,7 +26,12 @@ test.each([
     'Name,Expiry\nA,3/4/28\nB,13/4/28\nC,4/13/28',
     'Does the day or the month come first?',
   ],
-  ['a mark before three digits', parseItems, 'Name;Quantity\nScrews;1,500', 'Which mark is the decimal one?'],
+  [
+    'a mark before three digits',
+    parseItems,
+    'Name;Quantity\nScrews;1,500',
+    'Decimal point or decimal comma?',
+  ],
 ])('asks about %s', async (_title, parse, content, expected) => {
   expect((await parse(content)).errorMessage).toContain(expected);
 });
