@@ -13,7 +13,7 @@ export interface Formatter {
   formatWithUnit(value: number, unit: string, maxDecimalCount?: number): string;
   /** Initial text of a number field, which `parseDecimal` reads back unchanged. Null is blank. */
   formatInput(value: number | null): string;
-  /** `1 night`, `2 nights`. */
+  /** `1 night`, `2 nights`, with a no-break space. */
   formatCount(count: number, singular: string, plural?: string): string;
   formatCurrency(amount: number): string;
   /** Feet or meters below 0.1 mi or 1 km, one decimal below 10. */
@@ -85,7 +85,7 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
   }
 
   function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-    return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+    return formatWithUnit(count, count === 1 ? singular : plural);
   }
 
   /** `Intl` places the symbol and sign. The separators are the phone's, which can differ from its language's. */
@@ -116,9 +116,7 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
     const minuteCount = Math.max(1, Math.floor(durationMs / 60_000));
     const hourCount = Math.floor(minuteCount / 60);
     if (hourCount === 0) return formatWithUnit(minuteCount, 'min');
-    return hourCount < 48
-      ? formatWithUnit(hourCount, 'h')
-      : formatWithUnit(Math.floor(hourCount / 24), 'days');
+    return hourCount < 48 ? formatWithUnit(hourCount, 'h') : formatCount(Math.floor(hourCount / 24), 'day');
   }
 
   return {

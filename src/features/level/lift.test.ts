@@ -17,8 +17,8 @@ test.each([
 
 test.each([
   [1, 2.54, 'No block'],
-  [5.19, 2.54, '2 blocks high'],
-  [5.19, 3.81, '1 block high'],
+  [5.19, 2.54, '2\u00A0blocks high'],
+  [5.19, 3.81, '1\u00A0block high'],
 ])('describes %d cm on blocks of %d cm as "%s"', (liftCm, blockHeightCm, expected) => {
   expect(describeLayers(liftCm, blockHeightCm, formatter)).toBe(expected);
 });

@@ -30,7 +30,7 @@ function planTaskReminders(tasks, { time = '12:00', dueSoonDays = 7, meter, mete
 
 test('plans 9:00 on the first Due Soon day and on the due date', () => {
   expect(planTaskReminders([{ initialDoneAt: CURRENT_DATE }])).toMatchObject([
-    { timestamp: new Date('2027-06-06T09:00').getTime(), body: 'Oil change: due in 7 days' },
+    { timestamp: new Date('2027-06-06T09:00').getTime(), body: 'Oil change: due in 7\u00A0days' },
     { timestamp: new Date('2027-06-13T09:00').getTime(), body: 'Oil change: due today' },
   ]);
 });
@@ -43,7 +43,7 @@ test('merges the events of one date into one notification', () => {
 
   expect(reminders[0]).toMatchObject({
     title: '2 tasks need attention',
-    body: 'Tires: due today\nSeals: due in 7 days',
+    body: 'Tires: due today\nSeals: due in 7\u00A0days',
   });
 });
 

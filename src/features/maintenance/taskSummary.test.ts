@@ -28,10 +28,10 @@ function getSummary(taskFields, options = {}) {
 
 describe('by date', () => {
   test.each([
-    ['2027-04-13', 'overdue', '1 day overdue'],
+    ['2027-04-13', 'overdue', '1\u00A0day overdue'],
     ['2027-04-14', 'dueSoon', 'Due today'],
-    ['2027-04-21', 'dueSoon', '7 days left'],
-    ['2027-04-22', 'onTrack', '8 days left'],
+    ['2027-04-21', 'dueSoon', '7\u00A0days left'],
+    ['2027-04-22', 'onTrack', '8\u00A0days left'],
   ])('a 30-day task last done on %s is %s: %s', (initialDoneAt, expectedStatus, expectedText) => {
     const summary = getSummary({ initialDoneAt });
 
