@@ -24,6 +24,17 @@ async function openVehiclePicker(page) {
   await pressButton(page, /Choose the rig to level/);
 }
 
+async function waitForToastToClose(page, text) {
+  await page.getByText(text).waitFor();
+  await page.getByText(text).waitFor({ state: 'hidden' });
+}
+
+async function reopenHitchSheet(page) {
+  await createSteps(/^Hitch height/, 'Save this height')(page);
+  await waitForToastToClose(page, 'Hitch height saved');
+  await pressButton(page, /^Hitch height/);
+}
+
 const LEVEL_SCENARIOS = createToolScenarios('Level', [
   { name: 'trailer', text: 'Raise left 2 in' },
   { name: 'reached', query: { pitch: 0.2, roll: -0.1 }, text: 'Sides are level' },
@@ -62,19 +73,26 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   },
   {
     name: 'calibrate-reset',
-    run: createSteps('Calibrate', /^Set current/, 'Set as zero', 'Calibrate'),
+    async run(page) {
+      await createSteps('Calibrate', /^Set current/, 'Set as zero')(page);
+      await waitForToastToClose(page, 'Calibrated:');
+      await pressButton(page, 'Calibrate');
+    },
     text: 'Reset calibration',
   },
   { name: 'vehicle-picker', run: openVehiclePicker, text: 'No dimensions yet' },
   { name: 'hitch-save', run: createSteps(/^Hitch height/), text: 'Save this height' },
   {
     name: 'hitch-saved',
-    run: createSteps(/^Hitch height/, 'Save this height', /^Hitch height/),
+    run: reopenHitchSheet,
     text: 'Guide me back',
   },
   {
     name: 'hitch-recall',
-    run: createSteps(/^Hitch height/, 'Save this height', /^Hitch height/, 'Guide me back'),
+    async run(page) {
+      await reopenHitchSheet(page);
+      await pressButton(page, 'Guide me back');
+    },
     text: 'At hitch height',
   },
   {
@@ -84,23 +102,25 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   },
 ]);
 
+async function requestPosition(page) {
+  await page.getByText('302° NW').waitFor();
+  await pressButton(page, /^Use my position/);
+}
+
 const COMPASS_SCENARIOS = createToolScenarios('Compass', [
   { name: 'true-north', text: '312° NW' },
   { name: 'magnetic', query: { dataset: 'empty' }, text: '302° NW' },
   {
     name: 'denied',
     query: { dataset: 'empty', location: 'denied' },
-    async run(page) {
-      await page.getByText('302° NW').waitFor();
-      await pressButton(page, /^Use my position/);
-    },
+    run: requestPosition,
     text: 'Location permission is off',
   },
   {
     name: 'locating',
     query: { dataset: 'empty', location: 'pending' },
-    run: createSteps(/^Use my position/),
-    text: 'This can take 30 seconds',
+    run: requestPosition,
+    text: 'Up to 30 seconds',
   },
   {
     name: 'stale-position',

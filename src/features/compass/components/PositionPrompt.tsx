@@ -18,7 +18,7 @@ export function PositionPrompt({ fix, isLocating, errorCode, requestFix }: Compa
         <ListRow
           icon={LocateFixed}
           title="Finding your position"
-          detail="This can take 30 seconds"
+          detail="Up to 30&nbsp;seconds"
           trailing={<Spinner label="Finding your position" />}
         />
       ) : (

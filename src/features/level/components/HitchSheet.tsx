@@ -12,6 +12,11 @@ import { useTiltCapture } from '../useTiltCapture';
 import { CaptureButton } from './CaptureButton';
 import { PhonePlacement } from './PhonePlacement';
 
+const SAVE_INSTRUCTION =
+  'When the coupler has just cleared the hitch, lay the phone on the floor, top edge to the front. Remember the spot for when you leave.';
+const RECALL_INSTRUCTION =
+  'Lay the phone on the same spot as before, top edge to the front. It guides the jack back to the saved height.';
+
 export function HitchSheet({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -48,7 +53,7 @@ export function HitchSheet({ onClose }: { onClose: () => void }): ReactNode {
         </>
       }
     >
-      <PhonePlacement instruction="Save the height when the coupler has just cleared the hitch. When you leave, lay the phone on the same spot and it guides the jack back." />
+      <PhonePlacement instruction={hitchPosition ? RECALL_INSTRUCTION : SAVE_INSTRUCTION} />
     </Sheet>
   );
 }
