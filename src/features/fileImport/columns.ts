@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import type { ColumnLayout, ImportField, SourceTable } from './importFormat';
 import { getDataRows, getHeaders } from './read/columnLayout';
 import { acceptsManyColumns } from './read/matchHeaders';
@@ -27,7 +28,7 @@ export function listColumns(table: SourceTable): Column[] {
     return {
       index,
       title: shortenText(headers[index] ?? '') || `Column ${index + 1}`,
-      sample: shortenText(values.slice(0, 2).join(' · ')) || 'Empty',
+      sample: shortenText(joinDetails(values.slice(0, 2))) || 'Empty',
       field,
     };
   });

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { pickChangedFields } from '../../../lib/collections';
+import { joinDetails } from '../../../lib/text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { Button } from '../../../ui/Button';
@@ -53,7 +54,7 @@ export function EndVisitSheet({ visit, onClose }: { visit: Visit; onClose: () =>
   return (
     <Sheet
       title={campsiteName ?? 'Your stay'}
-      subtitle={`Arrived ${formatter.formatDate(visit.date)} · ${nightsText}`}
+      subtitle={joinDetails([`Arrived ${formatter.formatDate(visit.date)}`, nightsText])}
       onClose={onClose}
       hasUnsavedChanges={form.formState.isDirty}
       footer={<Button label="End stay" onPress={endVisit} />}

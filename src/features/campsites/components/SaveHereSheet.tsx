@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useNow } from '../../../navigation/useNow';
 import type { LocationFix } from '../../../platform/LocationSource';
@@ -78,7 +79,10 @@ export function SaveHereSheet({ onClose }: { onClose: () => void }): ReactNode {
           <ListRow
             icon={History}
             title="Use last known position"
-            detail={`${formatAge(now - lastFix.timestamp)} old · accurate to ${formatMeters(lastFix.accuracy)}`}
+            detail={joinDetails([
+              `${formatAge(now - lastFix.timestamp)} old`,
+              `accurate to ${formatMeters(lastFix.accuracy)}`,
+            ])}
             onPress={() => setAcceptedLastFix(lastFix)}
           />
         </RowCard>

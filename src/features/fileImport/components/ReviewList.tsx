@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../lib/text';
 import { CardRow } from '../../../ui/Card';
 import { Chip, ChipGroup } from '../../../ui/Chip';
 import { List } from '../../../ui/List';
@@ -46,7 +47,7 @@ export function ReviewList<Values extends NamedValues>({
     const location = describeRowNumber(table, entry.number);
     return entry.name === null
       ? { title: location, detail: entry.reason }
-      : { title: entry.name, detail: `${location} · ${entry.reason}` };
+      : { title: entry.name, detail: joinDetails([location, entry.reason]) };
   }
 
   function renderEntry({ item, index }: { item: Values | SkippedRow; index: number }): ReactElement {
