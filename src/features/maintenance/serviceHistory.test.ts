@@ -36,6 +36,12 @@ test('the CSV lists each record in the display unit, then the total', () => {
   ]);
 });
 
+test('the CSV total is blank when no record has a cost', () => {
+  const entries = [{ task: buildTask(), record: buildServiceRecord({ cost: null }) }];
+
+  expect(createHistoryCsv({ ...buildHistory(), entries }).text).toContain('Total,,,,,');
+});
+
 test('a task named like a formula stays text in the CSV', () => {
   expect(createHistoryCsv(buildHistory({ taskName: '=1+1' })).text).toContain(`2027-05-01,"'=1+1",`);
 });

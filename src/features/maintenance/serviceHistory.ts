@@ -23,7 +23,9 @@ export interface ServiceHistory {
   currentDate: LocalDate;
 }
 
-export function calculateTotalCost(entries: readonly HistoryEntry[]): number {
+/** Null when no record has a cost, since 0 would claim that the work was free. */
+export function calculateTotalCost(entries: readonly HistoryEntry[]): number | null {
+  if (entries.every(({ record }) => record.cost === null)) return null;
   return roundToDecimals(sumNumbers(entries.map(({ record }) => record.cost ?? 0)), 3);
 }
 

@@ -40,10 +40,9 @@ td p, footer { font-size: 9.5pt; }
 footer { margin-top: 1.5rem; color: #586156; }
 @media print { body { max-width: none; margin: 0; padding: 0 2px; } }`;
 
-/** The total of `entries`. Without any cost it is a dash, since 0 would claim that the work was free. */
 function formatCost(entries: readonly HistoryEntry[], { formatCurrency }: Formatter): string {
-  const hasCost = entries.some(({ record }) => record.cost !== null);
-  return hasCost ? formatCurrency(calculateTotalCost(entries)) : MISSING_VALUE;
+  const totalCost = calculateTotalCost(entries);
+  return totalCost === null ? MISSING_VALUE : formatCurrency(totalCost);
 }
 
 function formatOdometer(

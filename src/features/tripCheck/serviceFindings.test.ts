@@ -8,6 +8,14 @@ function buildDueTask(overrides = {}) {
   return buildTask({ intervalDays: 30, initialDoneAt: '2027-04-22', ...overrides });
 }
 
+/** Due at 45,000 mi. */
+const METER_TASK = buildDueTask({
+  vehicleId: 'vehicle-Truck',
+  intervalDays: 365,
+  meterInterval: 5000,
+  initialOdometer: 40_000,
+});
+
 test.each([
   ['before the current date', '2027-04-13', ['overdue']],
   ['before the departure', '2027-04-19', ['date']],
@@ -31,14 +39,7 @@ test.each([
     const dataset = {
       vehicles: [buildVehicle()],
       meterReadings: [buildMeterReading({ value: 44_400 })],
-      maintenanceTasks: [
-        buildDueTask({
-          vehicleId: 'vehicle-Truck',
-          intervalDays: 365,
-          meterInterval: 5000,
-          initialOdometer: 40_000,
-        }),
-      ],
+      maintenanceTasks: [METER_TASK],
     };
 
     const store = await createTripStore(dataset, { distance, distanceUnit });
@@ -73,14 +74,7 @@ test.each([
         buildMeterReading({ value: 44_350 }),
         buildMeterReading({ kind: 'increment', value: 500, date: '2027-05-13' }),
       ],
-      maintenanceTasks: [
-        buildDueTask({
-          vehicleId: 'vehicle-Truck',
-          intervalDays: 365,
-          meterInterval: 5000,
-          initialOdometer: 40_000,
-        }),
-      ],
+      maintenanceTasks: [METER_TASK],
     };
 
     const store = await createTripStore(dataset, { departureDate: '2027-05-12', distance });

@@ -46,7 +46,7 @@ function describeDateInTrip(date: LocalDate, trip: Trip, { formatDate }: Formatt
 
 function describeMissingSpare({ item, missingQuantity }: MissingSpare, { formatNumber }: Formatter): string {
   const shortage =
-    item.quantity === 0 ? `no ${item.name}` : `${item.name} ${formatNumber(missingQuantity)} short`;
+    item.quantity === 0 ? `no ${item.name}` : `${item.name}: ${formatNumber(missingQuantity)} short`;
   return item.binId === null ? shortage : `${shortage} in bin ${item.binId}`;
 }
 

@@ -50,6 +50,17 @@ export const MAINTENANCE_SCENARIOS = [
     text: 'Going by days only',
   },
   {
+    name: 'maintenance-detail-reading-mismatch',
+    run: createSteps(/^Oil change/, /^Update meter/, { Odometer: '4,830' }, 'Save', 'Save anyway'),
+    text: 'One may be mistyped',
+  },
+  {
+    name: 'maintenance-detail-archived',
+    query: EXTREME,
+    run: createSteps('My rig', /^Sold/, /^Tire check/),
+    text: 'Jun 13, 2025',
+  },
+  {
     name: 'maintenance-record-edit',
     run: createSteps(/^Tire check/, /^Apr 19/),
     text: 'Edit service record',
@@ -104,6 +115,17 @@ export const MAINTENANCE_SCENARIOS = [
   { name: 'maintenance-templates-no-vehicle', query: EMPTY, run: createSteps('Templates'), text: 'any rig' },
   { name: 'maintenance-reminders-off', run: createSteps('Reminders'), text: 'Remind me' },
   { name: 'maintenance-reminders-on', run: enableReminders, text: 'Coming up' },
+  {
+    name: 'maintenance-reminders-empty',
+    query: EMPTY,
+    async run(page) {
+      await createSteps('Add task', { Name: 'Seals', 'Interval in days': '1' }, /^Last completed/)(page);
+      await pressControl(page, 'radio', 'May 10, 2027');
+      await pressButton(page, 'Save');
+      await enableReminders(page);
+    },
+    text: 'Nothing to remind you of yet',
+  },
   {
     name: 'maintenance-reminders-denied',
     query: { notifications: 'denied' },

@@ -26,6 +26,14 @@ export const VEHICLES_SCENARIOS = [
     },
     text: 'Enter 30 or more',
   },
+  {
+    name: 'vehicles-new-generator',
+    async run(page) {
+      await createSteps('My rig', 'Add vehicle')(page);
+      await pressControl(page, 'radio', 'Generator');
+    },
+    text: 'Current reading',
+  },
   { name: 'vehicles-edit', run: createSteps('My rig', /^Trailer/, 'Edit'), text: 'Axle to coupler' },
   {
     name: 'vehicles-trip-sheet',
@@ -75,6 +83,12 @@ export const VEHICLES_SCENARIOS = [
     query: EMPTY,
     run: createVan(/^Service history/),
     text: 'No service yet',
+  },
+  {
+    name: 'vehicles-history-no-cost',
+    query: EMPTY,
+    run: createVan('Add task', { Name: 'Seals' }, 'Save', 'Mark Seals done', 'Mark done', /^Service history/),
+    text: 'Save to print',
   },
   {
     name: 'vehicles-history-extreme',

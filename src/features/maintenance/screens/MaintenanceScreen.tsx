@@ -10,6 +10,7 @@ import { SignpostIllustration } from '../../../ui/illustrations/SignpostIllustra
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useTheme } from '../../../ui/theme';
+import { useScreenSize } from '../../../ui/useScreenSize';
 import { selectActiveVehicles } from '../../vehicles/vehiclesSelectors';
 import { DashboardChips } from '../components/DashboardChips';
 import { StatusCounters } from '../components/StatusCounters';
@@ -48,6 +49,7 @@ function EmptyDashboard(): ReactNode {
 function Dashboard(): ReactNode {
   const navigation = useAppNavigation();
   const { hasLargeText } = useTheme();
+  const { isShort } = useScreenSize();
   const summaries = useAppSelector(selectTaskSummaries);
   const vehicles = useAppSelector(selectActiveVehicles);
   const [status, setStatus] = useState<TaskStatus | null>(null);
@@ -82,7 +84,7 @@ function Dashboard(): ReactNode {
     <StatusCounters counts={countByStatus(vehicleSummaries)} selectedStatus={status} onSelect={setStatus} />
   );
   const listHeader = (
-    <View style={styles.listHeader}>
+    <View style={[styles.listHeader, entries.length === 0 && styles.emptyListHeader]}>
       {hasLargeText && counters}
       <DashboardChips vehicleId={vehicleId} onSelectVehicle={setSelectedVehicleId} />
     </View>
@@ -90,7 +92,7 @@ function Dashboard(): ReactNode {
   const statusText = status === null ? '' : ` that are ${TASK_STATUS_LABELS[status]}`;
   const emptyState = (
     <EmptyState
-      illustration={<SignpostIllustration />}
+      illustration={!isShort && !hasLargeText && <SignpostIllustration />}
       title="No matches"
       message={`${vehicle ? `${vehicle.name} has` : 'You have'} no tasks${statusText}.`}
     >
@@ -120,4 +122,4 @@ export function MaintenanceScreen(): ReactNode {
   return hasTasks ? <Dashboard /> : <EmptyDashboard />;
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: 8 } });
+const styles = StyleSheet.create({ listHeader: { gap: 8 }, emptyListHeader: { paddingBottom: 20 } });

@@ -44,13 +44,16 @@ export function ServiceHistoryScreen({ vehicle }: { vehicle: Vehicle }): ReactNo
     );
   }
 
-  const headerContent = (
-    <HeaderValue text={formatter.formatCurrency(calculateTotalCost(entries))}>
-      <Text variant="detail" color="onHeaderMuted">
-        {`in ${formatter.formatCount(entries.length, 'record')}`}
-      </Text>
-    </HeaderValue>
-  );
+  const totalCost = calculateTotalCost(entries);
+  const countText = formatter.formatCount(entries.length, 'record');
+  const headerContent =
+    totalCost === null ? (
+      <HeaderValue text={countText} />
+    ) : (
+      <HeaderValue text={formatter.formatCurrency(totalCost)}>
+        <Text variant="detail" color="onHeaderMuted">{`in ${countText}`}</Text>
+      </HeaderValue>
+    );
   const footer = (
     <ButtonRow>
       <Button label="Save CSV" variant="secondary" onPress={() => saveHistory(createHistoryCsv(history))} />

@@ -39,9 +39,10 @@ export function VehicleDetailScreen({ vehicle }: { vehicle: Vehicle }): ReactNod
   const entries = useMemo(() => createTaskEntries(summaries), [summaries]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const totalCost = calculateTotalCost(history);
   const historyText = joinDetails([
     formatter.formatCount(history.length, 'record'),
-    formatter.formatCurrency(calculateTotalCost(history)),
+    totalCost !== null && formatter.formatCurrency(totalCost),
   ]);
   const listHeader = (
     <View style={styles.listHeader}>

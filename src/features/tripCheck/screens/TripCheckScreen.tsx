@@ -2,7 +2,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../../lib/text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -54,7 +53,7 @@ function ReportScreen({ trip }: { trip: Trip }): ReactNode {
           {describeReport(report, formatter)}
         </Text>
         <Text variant="detail" color="onHeaderMuted" numberOfLines={3}>
-          {joinDetails([describeTrip(trip, distanceUnit, formatter), destination?.name])}
+          {describeTrip(trip, distanceUnit, formatter)}
         </Text>
       </View>
       <IconButton
@@ -68,6 +67,7 @@ function ReportScreen({ trip }: { trip: Trip }): ReactNode {
   return (
     <Screen
       title="Trip check"
+      subtitle={destination?.name}
       headerContent={summary}
       footer={<Button label={checklistLabel} onPress={() => navigation.navigate('Checklist')} />}
     >

@@ -92,7 +92,7 @@ export function TripEditScreen(): ReactNode {
             name="distance"
             label="Distance"
             suffix={distanceUnit}
-            hint="Optional, there and back."
+            hint="Optional, round trip"
           />
         </FieldRow>
         <Controller
