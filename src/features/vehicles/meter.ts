@@ -66,9 +66,8 @@ export function toDisplayValue({ value, unit }: MeterValue, distanceUnit: Distan
   return { value: roundMeterValue(converted), unit: converted.unit };
 }
 
-/** The space is non-breaking, so that a line break never separates the value from its unit. */
-export function formatMeterValue(meterValue: MeterValue, { formatNumber }: Formatter): string {
-  return `${formatNumber(roundMeterValue(meterValue))}\u00A0${meterValue.unit}`;
+export function formatMeterValue(meterValue: MeterValue, { formatWithUnit }: Formatter): string {
+  return formatWithUnit(roundMeterValue(meterValue), meterValue.unit);
 }
 
 /** Oldest first. */
