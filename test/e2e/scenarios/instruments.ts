@@ -25,8 +25,9 @@ async function openVehiclePicker(page) {
 }
 
 async function waitForToastToClose(page, text) {
-  await page.getByText(text).waitFor();
-  await page.getByText(text).waitFor({ state: 'hidden' });
+  const toast = page.getByRole('alert').getByText(text);
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
 }
 
 async function reopenHitchSheet(page) {

@@ -49,7 +49,7 @@ export const SOLAR_SCENARIOS = [
   {
     name: 'solar-estimate',
     run: createSteps(...ESTIMATE_STEPS, { Latitude: '-43.5' }),
-    text: /^Use .* sun hours/,
+    text: 'Use 1.9 sun hours',
   },
   {
     name: 'solar-estimate-error',
