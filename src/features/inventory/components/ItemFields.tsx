@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useStore } from 'react-redux';
 import { normalizeText } from '../../../lib/text';
 import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/rootReducer';
 import { Chip, ChipRow } from '../../../ui/Chip';
 import { Disclosure } from '../../../ui/Disclosure';
 import { FieldRow } from '../../../ui/fields/Field';
@@ -22,10 +24,16 @@ const MAX_SUGGESTION_COUNT = 8;
 
 function DuplicateNameNotice({ form, itemId }: { form: ItemForm; itemId?: string }): ReactNode {
   const normalizedName = normalizeText(useWatch({ control: form.control, name: 'name' }));
-  const duplicate = useAppSelector((state) =>
-    selectItemIndex(state).find((entry) => entry.normalizedName === normalizedName && entry.id !== itemId),
+  const store = useStore<RootState>();
+  // Read only when the name changes: a subscription would find the item that this form has just added.
+  const duplicate = useMemo(
+    () =>
+      selectItemIndex(store.getState()).find(
+        (entry) => entry.normalizedName === normalizedName && entry.id !== itemId,
+      ),
+    [store, normalizedName, itemId],
   );
-  if (!duplicate || form.formState.isSubmitting) return null;
+  if (!duplicate) return null;
   const binSuffix = duplicate.binId === null ? '' : `, in bin ${duplicate.binId}`;
   return <Notice message={`You already have “${duplicate.name}”${binSuffix}. Saving keeps both.`} />;
 }
