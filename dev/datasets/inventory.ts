@@ -19,7 +19,7 @@ const SAMPLE_ITEMS: Record<Item['category'], SampleItem[]> = {
     ['Black beans', 6, 'cans', 2, 'B3', 420],
     ['Coffee', 1, 'bag', 1, 'B1'],
     ['Oat milk', 3, 'cartons', 1, 'B2', -3],
-    ['Olive oil', 0.75, 'l', 0.25, 'B1'],
+    ['Olive oil', 0.75, 'liters', 0.25, 'B1'],
     ['Pasta', 4, 'boxes', 1, 'B3'],
     ['Rice', 2, 'lb', 1, 'B3'],
     ['Tortillas', 2, 'packs', 0, 'Fridge', 9],

@@ -13,7 +13,7 @@ const OUTCOME_MESSAGES = {
 
 const OVER_LIMIT_CONFIRMATION: Confirmation = {
   title: 'Saved, but too large to import',
-  message: `The file holds all your data, but the app imports only up to ${MAX_BACKUP_MEGABYTES} MB. For a backup that you can restore, go back to a snapshot from before a large import, or delete what you do not need, and export again.`,
+  message: `The file holds all your data, but the app imports only up to ${MAX_BACKUP_MEGABYTES}\u00A0MB. For a backup that you can restore, go back to a snapshot from before a large import, or delete what you do not need, and export again.`,
   confirmLabel: 'Snapshots',
   cancelLabel: 'Close',
 };

@@ -1,5 +1,5 @@
 import { createSteps } from '../support/createSteps';
-import { fillFields, pressButton } from '../support/preview';
+import { fillFields, getControl, pressButton } from '../support/preview';
 
 /** Makes a built-in throw while the item form renders a name with a diacritic. */
 async function injectRenderError(page) {
@@ -32,6 +32,14 @@ export const APP_SCENARIOS = [
   { name: 'app-render-error', run: injectRenderError, text: 'Something went wrong' },
 
   { name: 'settings', run: (page) => pressButton(page, 'Settings'), text: 'Distance unit' },
+  {
+    name: 'settings-end',
+    async run(page) {
+      await pressButton(page, 'Settings');
+      await getControl(page, 'button', /^About/).scrollIntoViewIfNeeded();
+    },
+    text: 'Files from other apps',
+  },
   {
     name: 'settings-unit',
     run: createSteps('Settings', /^Distance unit/),

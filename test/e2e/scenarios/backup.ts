@@ -28,8 +28,10 @@ async function openOverdueExport(page) {
   const isNight = await getControl(page, 'switch', 'Night mode').isChecked();
   const fontScale = new URL(page.url()).searchParams.get('fontScale');
   await openPreview(page, { fontScale });
-  await createSteps('Add item', { Name: 'Lentils' }, 'Save')(page);
-  await getControl(page, 'button', 'Increase Lentils').waitFor();
+  await importBackup(page);
+  await openPreview(page, { fontScale });
+  await createSteps(/^Lentils/, { Quantity: '4' }, 'Save')(page);
+  await getControl(page, 'button', /^Set Lentils, now 4/).waitFor();
   await openPreview(page, { fontScale, now: '2027-06-14T18:17:00-06:00' });
   if (isNight) await getControl(page, 'switch', 'Night mode').click();
 }
@@ -73,6 +75,13 @@ export const BACKUP_SCENARIOS = [
     query: { database: 'corrupt' },
     isStartup: true,
     text: 'No snapshots yet',
+  },
+  {
+    name: 'backup-database-start-empty',
+    query: { database: 'corrupt' },
+    isStartup: true,
+    run: createSteps('Start with an empty app'),
+    text: 'Start with an empty app?',
   },
   { name: 'backup-database-newer', query: { database: 'newer' }, isStartup: true, text: 'Update the app' },
   {

@@ -11,13 +11,18 @@ const SAMPLE_LABELS = [
   'Lights and brakes work',
 ];
 
-function openChecklist(page, ...buttonNames) {
-  return createSteps(/^Departure checklist/, ...buttonNames)(page);
+function openChecklist(page, ...steps) {
+  return createSteps(/^Departure checklist/, ...steps)(page);
 }
 
 async function checkItems(page, labels) {
   await openChecklist(page);
   for (const label of labels) await pressControl(page, 'checkbox', label);
+}
+
+async function deleteLastUncheckedItem(page) {
+  await checkItems(page, ['Gas off', 'Jacks up']);
+  await createSteps('Edit list', 'Edit Hitch secure', 'Delete step', 'Delete', 'Back')(page);
 }
 
 async function editArrivalList(page, ...buttonNames) {
@@ -38,6 +43,18 @@ export const CHECKLISTS_SCENARIOS = [
     run: (page) => openChecklist(page, 'Edit list', 'Edit Awning in'),
     text: 'Delete step',
   },
+  {
+    name: 'checklist-duplicate-step',
+    run: (page) => openChecklist(page, 'Edit list', 'Add step', { Step: 'Gas off' }, 'Save'),
+    text: 'This step is already on the list',
+  },
+  {
+    name: 'checklist-delete-step',
+    run: (page) => openChecklist(page, 'Edit list', 'Edit Awning in', 'Delete step'),
+    text: 'It will be removed from this list.',
+  },
+  { name: 'checklist-finish', query: { dataset: 'empty' }, run: deleteLastUncheckedItem, text: '2 of 2' },
+  { name: 'checklist-rename-list', run: (page) => editArrivalList(page, 'Rename list'), text: /^Name$/ },
   {
     name: 'checklist-delete-list',
     run: (page) => editArrivalList(page, 'Delete list'),

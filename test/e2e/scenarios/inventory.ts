@@ -38,6 +38,24 @@ export const INVENTORY_SCENARIOS = [
     text: 'Applies to its 3 items',
   },
   {
+    name: 'inventory-merge-bins',
+    async run(page) {
+      await selectBin(page);
+      await createSteps('Rename bin', { Bin: 'B1' }, 'Rename')(page);
+    },
+    text: 'Merge into B1?',
+  },
+  {
+    name: 'inventory-item-added',
+    run: createSteps('Add item', { Name: 'Lentils', Notes: 'Red' }, 'Save and add another'),
+    text: 'Added Lentils',
+  },
+  {
+    name: 'inventory-item-restock-error',
+    run: createSteps(/^Coffee/, 'More', { 'Restock to': '1' }, 'Save'),
+    text: 'Enter more than the low-stock threshold',
+  },
+  {
     name: 'inventory-quantity-sheet',
     run: (page) => getControl(page, 'button', /^Black beans/).click({ delay: 700 }),
     text: 'Quantity',
@@ -82,6 +100,24 @@ export const INVENTORY_SCENARIOS = [
       await pressControl(page, 'checkbox', /^Drinking water/);
     },
     text: 'Add 1 item',
+  },
+  {
+    name: 'inventory-packing-shopping',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await createSteps('Start from a packing list', 'Select all')(page);
+      await pressControl(page, 'switch', /^I still need to buy these/);
+    },
+    text: 'Add 10 items',
+  },
+  {
+    name: 'restock-bought',
+    query: { dataset: 'empty' },
+    async run(page) {
+      await createSteps('Add item', { Name: 'Rice', Quantity: '0' }, 'Save', /^Restock/)(page);
+      await pressControl(page, 'checkbox', /^Rice/);
+    },
+    text: 'Everything is bought',
   },
   {
     name: 'restock-filled',

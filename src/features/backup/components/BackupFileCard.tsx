@@ -52,7 +52,7 @@ export function BackupFileCard({ isBusy, onImport, children }: BackupFileCardPro
       <ListRow
         icon={FileDown}
         title="Import backup"
-        detail={isBusy ? 'Working…' : `Restore from a file of up to ${MAX_BACKUP_MEGABYTES} MB`}
+        detail={isBusy ? 'Working…' : `Restore from a file of up to ${MAX_BACKUP_MEGABYTES}\u00A0MB`}
         onPress={onImport}
       />
       {children}

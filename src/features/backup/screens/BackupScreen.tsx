@@ -28,8 +28,8 @@ export function BackupScreen(): ReactNode {
             onSelect={openSnapshot}
           />
           <Text variant="detail" color="textMuted">
-            The last 7 daily snapshots are kept, and the last 3 from before an import. They stay on this
-            phone, so only an exported backup survives losing it.
+            The last 7 daily snapshots are kept, and the last 3 from before an import. If you lose this phone
+            you lose them too, so export a backup as well.
           </Text>
         </Section>
       </ScrollArea>
