@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Screen } from '../ui/Screen';
-import { ThemeContext, useTheme } from '../ui/theme';
+import { ScreenThemeContext, useTheme } from '../ui/theme';
 import { RenderErrorState } from './RenderErrorState';
 
 function ScreenErrorFallback(props: FallbackProps): ReactNode {
@@ -18,8 +18,8 @@ export function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
   const deferredTheme = useDeferredValue(theme);
   return (
-    <ThemeContext value={useIsFocused() ? theme : deferredTheme}>
+    <ScreenThemeContext value={useIsFocused() ? theme : deferredTheme}>
       <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>
-    </ThemeContext>
+    </ScreenThemeContext>
   );
 }

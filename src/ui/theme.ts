@@ -107,8 +107,14 @@ export function createTheme(isNight: boolean, systemFontScale: number): Theme {
 
 export const ThemeContext = createContext<Theme>(createTheme(true, 1));
 
+/**
+ * Overrides the theme for one screen. A nested `ThemeContext` would not do: when the outer value changes,
+ * React renders the consumers below the inner provider too.
+ */
+export const ScreenThemeContext = createContext<Theme | null>(null);
+
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  return use(ScreenThemeContext) ?? use(ThemeContext);
 }
 
 /** A color token that has a matching `<tone>Tint` background. */

@@ -4,9 +4,6 @@ import { StyleSheet, View } from 'react-native';
 /** Shows `content` as the layer `id`, or removes the layer when `content` is null. */
 export const OverlayContext = createContext<(id: string, content: ReactNode) => void>(() => undefined);
 
-/** The renderer ignores the props that it does not know; `inert` also stops keyboard focus. */
-const COVERED_PROPS = { 'aria-hidden': true, inert: true };
-
 /**
  * Renders sheets and dialogs above `children`, in the app's own window. A `Modal` opens another window,
  * which covers toasts and, on iOS, cannot be presented beside a second one.
@@ -25,7 +22,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <OverlayContext value={setLayer}>
-      <View collapsable={false} style={styles.content} {...(layers.size > 0 && COVERED_PROPS)}>
+      <View collapsable={false} style={styles.content} aria-hidden={layers.size > 0}>
         {children}
       </View>
       {Array.from(layers, ([id, content], index) => (
@@ -33,7 +30,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           key={id}
           collapsable={false}
           style={StyleSheet.absoluteFill}
-          {...(index < layers.size - 1 && COVERED_PROPS)}
+          aria-hidden={index < layers.size - 1}
         >
           {content}
         </View>
