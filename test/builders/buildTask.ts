@@ -10,6 +10,7 @@ export function buildTask(overrides = {}) {
     initialDoneAt: null,
     initialOdometer: null,
     initialOdometerUnit: 'mi',
+    initialOdometerEnteredAt: null,
     notes: null,
     createdAt: '2027-01-01T12:00:00.000Z',
     ...overrides,

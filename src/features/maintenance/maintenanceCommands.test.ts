@@ -10,7 +10,7 @@ import {
   deleteVehicle,
   updateVehicle,
 } from '../vehicles/vehiclesCommands';
-import { completeTask, deleteRecord, undoCompletion, updateRecord } from './maintenanceCommands';
+import { completeTask, deleteRecord, undoCompletion, updateRecord, updateTask } from './maintenanceCommands';
 import { selectSpareTaskCount, selectTaskSummaries, selectTaskSummary } from './maintenanceSelectors';
 import { selectCurrentMeter } from './meterSelectors';
 import { selectServiceHistory, selectTaskRecords } from './taskSelectors';
@@ -103,6 +103,23 @@ describe('meter', () => {
 
     expect(getMeter(store)).toBe(expectedMeter);
   });
+
+  test.each([
+    ['an added reading', null, { initialOdometer: 3000 }, 3000],
+    ['the reading of a later completion', 0, { initialOdometer: 3000, initialDoneAt: '2027-05-14' }, 3000],
+    ['a corrected reading', 50_000, { initialOdometer: 5000 }, 8000],
+  ])(
+    'after a 3,000 mi increment, %s as initialOdometer sets the meter',
+    async (_description, initialOdometer, changes, expectedMeter) => {
+      const task = buildTask({ vehicleId: VEHICLE_ID, initialOdometer });
+      const meterReadings = [buildMeterReading({ kind: 'increment', value: 3000 })];
+      const store = await createTruckStore({ maintenanceTasks: [task], meterReadings });
+
+      await store.dispatch(updateTask({ taskId: TASK_ID, values: { ...task, ...changes }, spares: [] }));
+
+      expect(getMeter(store)).toBe(expectedMeter);
+    },
+  );
 
   test('Undo removes the record and its reading', async () => {
     const store = await createTruckStore();

@@ -6,7 +6,7 @@ import { addToItemQuantity } from '../inventory/itemRepository';
 import { reminderSettingsTable, serviceRecordTable, taskSpareTable, taskTable } from './maintenanceTables';
 import { deleteTaskSpares, findTaskSpares } from './taskSpareRepository';
 import type { RecordValues } from './serviceRecord';
-import type { SpareValues, TaskValues } from './task';
+import { hasNewInitialOdometer, type SpareValues, type TaskValues } from './task';
 
 /** Skips spares whose item was deleted while the form was open. */
 async function replaceSpares(
@@ -31,7 +31,8 @@ export const addTasks = createCommand(
   async (context, tasks: readonly { values: TaskValues; spares?: readonly SpareValues[] }[]) => {
     for (const { values, spares } of tasks) {
       const id = context.createId();
-      await upsertRows(context.transaction, taskTable, [{ ...values, id, createdAt: context.timestamp }]);
+      const task = { ...values, id, initialOdometerEnteredAt: null, createdAt: context.timestamp };
+      await upsertRows(context.transaction, taskTable, [task]);
       if (spares) await replaceSpares(context, id, spares);
     }
   },
@@ -40,8 +41,14 @@ export const addTasks = createCommand(
 export const updateTask = createCommand(
   'maintenance/taskUpdated',
   async (context, argument: { taskId: string; values: TaskValues; spares: readonly SpareValues[] }) => {
-    await updateRow(context.transaction, taskTable, argument.taskId, argument.values);
-    await replaceSpares(context, argument.taskId, argument.spares);
+    const { taskId, values, spares } = argument;
+    const task = await getRow(context.transaction, taskTable, taskId);
+    // A new reading already includes the increments that were entered since `task.createdAt`.
+    const initialOdometerEnteredAt = hasNewInitialOdometer(task, values)
+      ? context.timestamp
+      : task.initialOdometerEnteredAt;
+    await updateRow(context.transaction, taskTable, taskId, { ...values, initialOdometerEnteredAt });
+    await replaceSpares(context, taskId, spares);
   },
 );
 

@@ -27,10 +27,19 @@ export function listServiceMeterEntries(
 ): ServiceMeterEntry[] {
   const entries: ServiceMeterEntry[] = [];
   const initialOdometer = getInitialOdometer(task);
-  if (initialOdometer && task.createdAt >= startTime) {
-    const { id, createdAt } = task;
-    const date = task.initialDoneAt ?? toLocalDate(createdAt);
-    entries.push({ ...initialOdometer, kind: 'lowerBound', id, createdAt, date, task, record: null });
+  const enteredAt = task.initialOdometerEnteredAt ?? task.createdAt;
+  if (initialOdometer && enteredAt >= startTime) {
+    const { id } = task;
+    const date = task.initialDoneAt ?? toLocalDate(enteredAt);
+    entries.push({
+      ...initialOdometer,
+      kind: 'lowerBound',
+      id,
+      createdAt: enteredAt,
+      date,
+      task,
+      record: null,
+    });
   }
   for (const record of records) {
     const createdAt = record.createdAt ?? '';

@@ -21,6 +21,8 @@ export const taskSchema = z.object({
   initialDoneAt: makeOptional(localDateSchema),
   initialOdometer: makeOptional(meterValueSchema),
   initialOdometerUnit: meterUnitSchema.default('mi'),
+  /** Orders `initialOdometer` among the meter's entries. Null when it was entered at `createdAt`. */
+  initialOdometerEnteredAt: makeOptional(timestampSchema),
   notes: notesSchema,
   createdAt: timestampSchema,
 });
@@ -36,7 +38,7 @@ export const taskSpareSchema = z.object({
 export type MaintenanceTask = z.infer<typeof taskSchema>;
 export type TaskSpare = z.infer<typeof taskSpareSchema>;
 /** The fields that the user edits. */
-export type TaskValues = Omit<MaintenanceTask, 'id' | 'createdAt'>;
+export type TaskValues = Omit<MaintenanceTask, 'id' | 'createdAt' | 'initialOdometerEnteredAt'>;
 export type SpareValues = Pick<TaskSpare, 'itemId' | 'quantity'>;
 
 export const NEW_TASK_VALUES: TaskValues = {
@@ -59,4 +61,10 @@ export function getInitialOdometer(task: TaskValues): MeterValue | null {
   return task.initialOdometer === null
     ? null
     : { value: task.initialOdometer, unit: task.initialOdometerUnit };
+}
+
+/** False for a correction: a changed `initialOdometer` with the same `initialDoneAt`. */
+export function hasNewInitialOdometer(storedValues: TaskValues, values: TaskValues): boolean {
+  if (values.initialOdometer === storedValues.initialOdometer) return false;
+  return storedValues.initialOdometer === null || values.initialDoneAt !== storedValues.initialDoneAt;
 }

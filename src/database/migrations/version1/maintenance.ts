@@ -9,6 +9,7 @@ export const MAINTENANCE_STATEMENTS: string[] = [
     initial_done_at TEXT CHECK (initial_done_at IS date(initial_done_at)),
     initial_odometer REAL CHECK (initial_odometer >= 0),
     initial_odometer_unit TEXT NOT NULL CHECK (initial_odometer_unit IN ('mi', 'km', 'h')),
+    initial_odometer_entered_at TEXT,
     notes TEXT,
     created_at TEXT NOT NULL
   ) STRICT`,
