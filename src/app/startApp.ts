@@ -21,12 +21,15 @@ import { TABLES } from './tables';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export async function loadTables(transaction: Transaction, tables: readonly Table[]): Promise<TablesState> {
-  const tablesState: Record<string, Map<string, Row>> = {};
-  for (const table of tables) {
-    const rows = await findRows(transaction, table);
-    tablesState[table.key] = new Map(rows.map((row) => [row.id, row]));
-  }
-  return tablesState;
+  // All queries are sent at once, so that SQLite reads one table while the previous one is indexed.
+  const entries = await Promise.all(
+    tables.map(async (table) => {
+      const rowsById = new Map<string, Row>();
+      for (const row of await findRows(transaction, table)) rowsById.set(row.id, row);
+      return [table.key, rowsById] as const;
+    }),
+  );
+  return Object.fromEntries(entries);
 }
 
 function createStore(context: ThunkContext, tablesState: TablesState): AppStore {

@@ -25,6 +25,22 @@ test('reads back text with SQL syntax and a boolean unchanged', async () => {
   expect(await findRows(await createTable([note]), noteTable)).toEqual([note]);
 });
 
+test('reads back text that looks like JSON as text', async () => {
+  const note = { ...NOTE, bodyText: '{"a": [1, "\\n"]} 🏕' };
+
+  expect(await findRows(await createTable([note]), noteTable)).toEqual([note]);
+});
+
+test('reads back a number with all of its 17 digits', async () => {
+  const pointTable = defineTable({ key: 'points', schema: z.object({ id: z.string(), x: z.number() }) });
+  const connection = await createMemoryDatabaseFile().open();
+  await connection.execute('CREATE TABLE points (id TEXT PRIMARY KEY, x REAL) STRICT');
+
+  await upsertRows(connection, pointTable, [{ id: 'a', x: 0.30000000000000004 }]);
+
+  expect(await findRows(connection, pointTable)).toEqual([{ id: 'a', x: 0.30000000000000004 }]);
+});
+
 test('inserts more values than one statement can bind', async () => {
   const notes = Array.from({ length: 11_000 }, (_, index) => ({ ...NOTE, id: String(index) }));
 

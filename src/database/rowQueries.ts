@@ -21,11 +21,13 @@ export async function findRows<TableRow extends Row>(
   clauses = '',
   parameters: SqlValue[] = [],
 ): Promise<TableRow[]> {
-  const columnList = table.columns.map(({ sqlName, fieldName }) => `${sqlName} AS ${fieldName}`).join(', ');
-  const rows: Record<string, unknown>[] = await transaction.execute(
-    `SELECT ${columnList} FROM ${table.sqlName} ${clauses}`,
+  const fieldList = table.columns.map(({ sqlName, fieldName }) => `'${fieldName}', ${sqlName}`).join(', ');
+  // One JSON text crosses from SQLite to JavaScript faster than a value for each cell.
+  const [result] = await transaction.execute(
+    `SELECT json_group_array(json_object(${fieldList})) AS json FROM (SELECT * FROM ${table.sqlName} ${clauses})`,
     parameters,
   );
+  const rows: Record<string, unknown>[] = JSON.parse(String(result!.json));
   for (const { fieldName } of table.columns.filter((column) => column.isBoolean)) {
     for (const row of rows) row[fieldName] = row[fieldName] === 1;
   }
