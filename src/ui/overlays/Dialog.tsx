@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '../motion';
 import { ScrollArea } from '../ScrollArea';
 import { Text } from '../Text';
-import { SCREEN_MARGIN, useTheme } from '../theme';
+import { useTheme } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
 import { Overlay } from './Overlay';
 
@@ -16,6 +16,9 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** Smaller than the margins of a footer, so that the dialog covers the buttons below it. */
+const MARGIN = 8;
+
 function DialogPanel({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -23,10 +26,7 @@ function DialogPanel({ title, message, onDismiss, children }: DialogProps): Reac
   useAnnouncement(`${title} ${message}`);
   return (
     <View
-      style={[
-        styles.container,
-        { paddingTop: insets.top + SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN },
-      ]}
+      style={[styles.container, { paddingTop: insets.top + MARGIN, paddingBottom: insets.bottom + MARGIN }]}
     >
       <Animated.View
         role="alertdialog"
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   container: {
     flex: 1,
     justifyContent: 'flex-end',
-    paddingHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: MARGIN,
     pointerEvents: 'box-none',
   },
   panel: { flexShrink: 1, borderWidth: 1, borderRadius: 24 },

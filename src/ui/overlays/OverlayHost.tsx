@@ -1,11 +1,12 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Toast } from './Toast';
 
 /** Shows `content` as the layer `id`, or removes the layer when `content` is null. */
 export const OverlayContext = createContext<(id: string, content: ReactNode) => void>(() => undefined);
 
 /**
- * Renders sheets and dialogs above `children`, in the app's own window. A `Modal` opens another window,
+ * Renders sheets, dialogs and the toast above `children`, in the app's own window. A `Modal` opens another window,
  * which covers toasts and, on iOS, cannot be presented beside a second one.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
@@ -32,9 +33,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           style={StyleSheet.absoluteFill}
           aria-hidden={index < layers.size - 1}
         >
+          {index === layers.size - 1 && <Toast position="top" />}
           {content}
         </View>
       ))}
+      {layers.size === 0 && <Toast position="bottom" />}
     </OverlayContext>
   );
 }
