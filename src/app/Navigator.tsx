@@ -4,7 +4,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { memo, useDeferredValue, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ContourPatternContext } from '../ui/Contours';
 import { useIsMotionReduced } from '../ui/motion';
 import { useTheme, type Theme } from '../ui/theme';
@@ -13,6 +13,7 @@ import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 import { TabStoreProvider } from './TabStoreProvider';
 import { TABS } from './tabs';
+import { useTrailingValue } from './useTrailingValue';
 
 const BottomTabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -97,5 +98,5 @@ const ThemedNavigator = memo(function ThemedNavigator({
 
 export function Navigator(): ReactNode {
   // The screens cover everything that the navigators draw, so they change theme first.
-  return <ThemedNavigator theme={useDeferredValue(useTheme())} />;
+  return <ThemedNavigator theme={useTrailingValue(useTheme())} />;
 }

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Screen } from '../ui/Screen';
 import { ScreenThemeContext, useTheme } from '../ui/theme';
 import { RenderErrorState } from './RenderErrorState';
+import { useTrailingValue } from './useTrailingValue';
 
 function ScreenErrorFallback(props: FallbackProps): ReactNode {
   return (
@@ -16,9 +17,9 @@ function ScreenErrorFallback(props: FallbackProps): ReactNode {
 /** Wraps each screen. A render error leaves the other screens usable, and hidden screens change theme last. */
 export function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
-  const deferredTheme = useDeferredValue(theme);
+  const trailingTheme = useTrailingValue(theme);
   return (
-    <ScreenThemeContext value={useIsFocused() ? theme : deferredTheme}>
+    <ScreenThemeContext value={useIsFocused() ? theme : trailingTheme}>
       <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>
     </ScreenThemeContext>
   );

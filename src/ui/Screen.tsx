@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, type HeaderProps } from './Header';
-import { SCREEN_MARGIN, useTheme } from './theme';
+import { SCREEN_MARGIN, ScreenThemeContext, useTheme } from './theme';
 
 interface ScreenProps extends HeaderProps {
   /** Usually one `ScrollArea` or `List`, and optionally a `FloatingButton`. */
@@ -11,13 +11,20 @@ interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({ children, footer, ...headerProps }: ScreenProps): ReactNode {
-  const { colors } = useTheme();
+  const theme = useTheme();
   // The header paints first, so that the transition starts while the content renders.
   const isContentShown = useDeferredValue(true, false);
+  // Likewise the night toggle darkens the screen at once, and the content reappears in its new colors.
+  const contentTheme = useDeferredValue(theme);
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+    <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
       <Header {...headerProps} />
-      <View style={styles.fill}>{isContentShown && children}</View>
+      <View
+        collapsable={false}
+        style={[styles.fill, contentTheme.isNight !== theme.isNight && styles.transparent]}
+      >
+        <ScreenThemeContext value={contentTheme}>{isContentShown && children}</ScreenThemeContext>
+      </View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -25,5 +32,6 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  transparent: { opacity: 0 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
 });
