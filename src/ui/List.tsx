@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { ListCell, RowCountContext } from './ListCell';
@@ -18,8 +18,7 @@ interface ListProps<Entry> extends FlashListProps<Entry> {
   scrollResetKey?: unknown;
 }
 
-/** A virtualized list with the screen margins and room for the floating button. Rows are recycled. */
-export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
+function VirtualizedList<Entry>(latestProps: ListProps<Entry>): ReactNode {
   const { scrollResetKey, ...props } = useCommittedValue(latestProps);
   const listRef = useRef<FlashListRef<Entry>>(null);
   const rowCountRef = useRef(0);
@@ -45,6 +44,9 @@ export function List<Entry>(latestProps: ListProps<Entry>): ReactNode {
     </RowCountContext>
   );
 }
+
+/** A virtualized list with the screen margins and room for the floating button. Rows are recycled. */
+export const List = memo(VirtualizedList) as typeof VirtualizedList;
 
 /** For a list header that spans the screen, such as a `ChipRow`. */
 export const FULL_WIDTH_STYLE = { marginHorizontal: -SCREEN_MARGIN };

@@ -59,3 +59,29 @@ test('an earlier date keeps the reading of a stored record', async () => {
 
   expect(screen.getByDisplayValue('47,500')).toBeOnTheScreen();
 });
+
+test('a failed completion shows the sheet again with the entered values', async () => {
+  const { databaseFile } = await openMarkDoneSheet();
+  await fillFields({ Note: 'New filter' });
+  databaseFile.beforeExecute = () => {
+    throw new Error('SQLITE_FULL');
+  };
+
+  await pressButton('Mark done');
+
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('New filter')).toBeOnTheScreen();
+});
+
+test('a failed completion can be submitted again', async () => {
+  const { databaseFile } = await openMarkDoneSheet();
+  databaseFile.beforeExecute = jest.fn().mockImplementationOnce(() => {
+    throw new Error('SQLITE_BUSY');
+  });
+  await pressButton('Mark done');
+  await screen.findByText(/^Could not save/);
+
+  await pressButton('Mark done');
+
+  expect(await screen.findByText('Oil change done')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import type { LocalDate } from '../../../lib/localDate';
@@ -59,6 +59,7 @@ export function RecordSheet({
   const initialInput = toRecordFormInput(initialValues, distanceUnit, formatter);
   const form = useZodForm(schema, initialInput);
   const submitForm = useFormSubmit(form);
+  const [isSaving, setIsSaving] = useState(false);
   const [doneAt, odometerText] = useWatch({ control: form.control, name: ['doneAt', 'odometer'] });
   const draft = schema.safeParse({ doneAt, odometer: odometerText, cost: '', note: '' });
   const unit = getDisplayUnit(initialValues.odometerUnit, distanceUnit);
@@ -85,12 +86,17 @@ export function RecordSheet({
 
   function saveRecord(): Promise<void> {
     return submitForm(async (values) => {
-      const isSaved = (await confirmOdometer(values)) && (await onSubmit(values));
+      if (!(await confirmOdometer(values))) return false;
+      setIsSaving(true);
+      const isSaved = await onSubmit(values);
       if (isSaved) onClose();
+      else setIsSaving(false);
       return isSaved;
     });
   }
 
+  // The sheet does not wait for the commit. After a failure it returns with the entered values.
+  if (isSaving) return null;
   return (
     <Sheet
       title={task.name}

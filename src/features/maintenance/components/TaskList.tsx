@@ -33,7 +33,7 @@ export function TaskList({
 }: TaskListProps): ReactNode {
   const navigation = useAppNavigation();
   const [sheetTaskId, setSheetTaskId] = useState<string>();
-  // Deferred, so that the Mark done sheet closes before the rows are replaced.
+  // Deferred, so that a counter or a chip paints before the rows are replaced.
   const deferredEntries = useDeferredValue(entries);
   const openTask = useCallback(
     (taskId: string) => navigation.navigate('TaskDetail', { taskId }),
@@ -72,7 +72,12 @@ export function TaskList({
         ListEmptyComponent={emptyState}
       />
       {sheetTaskId !== undefined && (
-        <MarkDoneSheet taskId={sheetTaskId} onClose={() => setSheetTaskId(undefined)} />
+        <MarkDoneSheet
+          key={sheetTaskId}
+          taskId={sheetTaskId}
+          // The sheet of another task can open while this one's record is being committed.
+          onClose={() => setSheetTaskId((taskId) => (taskId === sheetTaskId ? undefined : taskId))}
+        />
       )}
     </>
   );
