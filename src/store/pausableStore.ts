@@ -22,8 +22,9 @@ export function createPausableStore<State>(source: Store<State>): PausableStore<
   return {
     store: { ...source, subscribe, getState: () => pausedState ?? source.getState() },
     setIsPaused(isPaused) {
+      const isStale = pausedState !== undefined && pausedState !== source.getState();
       pausedState = isPaused ? source.getState() : undefined;
-      if (!isPaused) listeners.forEach((listener) => listener());
+      if (isStale) listeners.forEach((listener) => listener());
     },
   };
 }

@@ -2,7 +2,7 @@ import { buildItem } from '../../../test/builders/buildItem';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { stepItemQuantity } from './inventoryCommands';
 import { selectBins, selectItemListEntries, selectUnits } from './inventorySelectors';
-import { filtersChanged, quantityAdjustmentStarted } from './inventorySlice';
+import { filtersChanged, quantityAdjustmentStarted, selectItemFilters } from './inventorySlice';
 
 const ITEMS = [
   buildItem({ name: 'Jalapeños', binId: 'B3', unit: 'jars', expiry: '2027-05-28' }),
@@ -12,8 +12,12 @@ const ITEMS = [
   buildItem({ name: '5 A fuses', category: 'Spares' }),
 ];
 
+function selectEntries(store) {
+  return selectItemListEntries(store.getState(), selectItemFilters(store.getState()));
+}
+
 function listItemNames(store) {
-  return selectItemListEntries(store.getState())
+  return selectEntries(store)
     .filter((entry) => entry.type === 'item')
     .map((entry) => entry.id.replace('item-', ''));
 }
@@ -58,11 +62,11 @@ test('drops a retained item when the filters change', async () => {
 
 test('keeps the identity of the list entries across a quantity step', async () => {
   const { store } = await createTestStore({ items: ITEMS });
-  const initialEntries = selectItemListEntries(store.getState());
+  const initialEntries = selectEntries(store);
 
   await store.dispatch(stepItemQuantity({ itemId: 'item-Tea', delta: 1 }));
 
-  expect(selectItemListEntries(store.getState())).toBe(initialEntries);
+  expect(selectEntries(store)).toBe(initialEntries);
 });
 
 test('treats bins that differ in case as one bin', async () => {

@@ -1,11 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import type { RootState } from '../../store/rootReducer';
 import { selectCurrentDate } from '../../store/sessionSlice';
 import { createTableSelectors } from '../../store/tableSelectors';
-import { selectItemFilters, selectRetainedItemIds } from './inventorySlice';
+import { selectRetainedItemIds } from './inventorySlice';
 import { itemTable } from './inventoryTables';
 import { isExpired, isLowStock } from './item';
-import { createItemListEntries, filterByStatus, filterByText } from './itemFilters';
+import { createItemListEntries, filterByStatus, filterByText, type ItemFilters } from './itemFilters';
 import { createItemIndex, haveEqualIndexedFields, listBins, listUnits } from './itemIndex';
 
 export const {
@@ -15,10 +16,10 @@ export const {
 } = createTableSelectors(itemTable);
 
 /** Keeps its identity across quantity changes, so a stepper tap does not sort or search again. */
-export const selectItemIndex = createSelector([selectItems], createItemIndex, {
-  memoize: lruMemoize,
-  memoizeOptions: { equalityCheck: haveEqualIndexedFields },
-});
+export const selectItemIndex = createSelector(
+  [selectItems],
+  lruMemoize(createItemIndex, { equalityCheck: haveEqualIndexedFields }),
+);
 
 export const selectBins = createSelector([selectItemIndex], listBins);
 export const selectUnits = createSelector([selectItemIndex], listUnits);
@@ -27,10 +28,12 @@ export const selectNormalizedItemNames = createSelector(
   (index) => new Set(index.map((entry) => entry.normalizedName)),
 );
 
-const selectTextMatches = createSelector([selectItemIndex, selectItemFilters], filterByText);
+const getFiltersArgument = (_state: RootState, filters: ItemFilters): ItemFilters => filters;
+
+const selectTextMatches = createSelector([selectItemIndex, getFiltersArgument], filterByText);
 
 const selectMatches = createSelector(
-  [selectTextMatches, selectItemMap, selectItemFilters, selectRetainedItemIds, selectCurrentDate],
+  [selectTextMatches, selectItemMap, getFiltersArgument, selectRetainedItemIds, selectCurrentDate],
   filterByStatus,
   {
     memoize: lruMemoize,
@@ -39,6 +42,7 @@ const selectMatches = createSelector(
   },
 );
 
+/** The filters are an argument, so that the list can pass deferred ones. */
 export const selectItemListEntries = createSelector([selectMatches], createItemListEntries);
 
 export const selectInventoryCounts = createSelector(

@@ -2,7 +2,7 @@ import type { CommandOutcome } from '../../store/commitTransaction';
 import type { AppThunk } from '../../store/thunk';
 import { addItems } from './inventoryCommands';
 import { selectItemListEntries } from './inventorySelectors';
-import { filtersChanged } from './inventorySlice';
+import { filtersChanged, selectItemFilters } from './inventorySlice';
 import type { ItemValues } from './item';
 import { EMPTY_FILTERS } from './itemFilters';
 
@@ -14,7 +14,8 @@ export function addAndListItems(
     const outcome = await dispatch(addItems(valuesList));
     if (!outcome.isCommitted) return outcome;
 
-    const listedIds = new Set(selectItemListEntries(getState()).map((entry) => entry.id));
+    const entries = selectItemListEntries(getState(), selectItemFilters(getState()));
+    const listedIds = new Set(entries.map((entry) => entry.id));
     if (!outcome.result.every((id) => listedIds.has(id))) dispatch(filtersChanged(EMPTY_FILTERS));
     return outcome;
   };

@@ -30,8 +30,8 @@ const selectAllSummaries = createSelector(
     }),
 );
 
-/** Unsorted, since the tab badge reads it at startup and needs no order. */
-const selectActiveSummaries = createSelector([selectAllSummaries], (summaries) =>
+/** Unsorted, since the tab badge and the restock chip read it at startup and need no order. */
+export const selectActiveSummaries = createSelector([selectAllSummaries], (summaries) =>
   summaries.filter(({ vehicle }) => !vehicle?.isArchived),
 );
 

@@ -73,8 +73,8 @@ const EntryList = memo(function EntryList({
 
 export function ItemList({ header }: { header: ReactElement }): ReactNode {
   // Deferred, so that a keystroke or a chip paints before the rows are replaced.
-  const entries = useDeferredValue(useAppSelector(selectItemListEntries));
   const filters = useDeferredValue(useAppSelector(selectItemFilters));
+  const entries = useDeferredValue(useAppSelector((state) => selectItemListEntries(state, filters)));
   const [editedItem, setEditedItem] = useState<Item>();
   return (
     <>
