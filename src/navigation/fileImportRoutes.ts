@@ -1,3 +1,3 @@
 export type FileImportRoutes = {
-  FileImport: { kind: 'sites' | 'items' };
+  FileImport: { kind: 'campsites' | 'items' };
 };

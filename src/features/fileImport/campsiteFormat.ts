@@ -147,7 +147,7 @@ function convertRow(cells: RowCells, { coordinateOrder, decimalMark }: Conventio
 }
 
 export const CAMPSITE_FORMAT: ImportFormat<CampsiteValues> = {
-  kind: 'sites',
+  kind: 'campsites',
   fieldDefinitions: FIELD_DEFINITIONS,
   hasRequiredFields: (fields) =>
     fields.includes('coordinates') || (fields.includes('lat') && fields.includes('lon')),

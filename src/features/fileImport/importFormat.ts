@@ -1,6 +1,6 @@
 import type { Amenity } from '../campsites/campsite';
 
-export type ImportKind = 'sites' | 'items';
+export type ImportKind = 'campsites' | 'items';
 
 export type ImportField =
   | Amenity

@@ -25,7 +25,7 @@ export function describeRowNumber({ fileType }: SourceTable, rowNumber: number):
 /** Says why the user must look at the column match. Null when it needs no attention. */
 export function describeColumnWarning(format: ImportFormat, { layout }: SourceTable): string | null {
   if (!format.hasRequiredFields(layout.fields)) {
-    return format.kind === 'sites'
+    return format.kind === 'campsites'
       ? 'Choose the columns that hold the latitude and the longitude.'
       : 'Choose the column that holds the item’s name.';
   }

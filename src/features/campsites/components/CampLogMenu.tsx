@@ -19,7 +19,7 @@ export function CampLogMenu(): ReactNode {
 
   function openFileImport(): void {
     setIsOpen(false);
-    navigation.navigate('FileImport', { kind: 'sites' });
+    navigation.navigate('FileImport', { kind: 'campsites' });
   }
 
   return (

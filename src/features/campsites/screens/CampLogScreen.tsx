@@ -96,7 +96,7 @@ export function CampLogScreen(): ReactNode {
               <Button
                 label="Import sites"
                 variant="secondary"
-                onPress={() => navigation.navigate('FileImport', { kind: 'sites' })}
+                onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
               />
             </ButtonRow>
             <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />

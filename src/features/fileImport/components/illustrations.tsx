@@ -13,7 +13,7 @@ export function FileIllustration({ kind }: { kind: ImportKind }): ReactNode {
     <Illustration>
       <Path d={PAGE_PATH} />
       <Path d={PAGE_CORNER_PATH} />
-      {kind === 'sites' ? (
+      {kind === 'campsites' ? (
         <>
           <Path d="M99 143c-9-10-15-17-15-26a15 15 0 0 1 30 0c0 9-6 16-15 26z" fill={accent} />
           <Circle cx={99} cy={117} r={5} />

@@ -93,13 +93,13 @@ function guessLayout(format: ImportFormat, rows: readonly SourceRow[]): ColumnLa
   const fields = Array.from({ length: columnCount }, (_, index) => headerFields[index] ?? null);
   const dataRows = sampleRows.slice(hasHeader ? firstIndex + 1 : firstIndex);
   const hasNamedAxis = fields.includes('lat') || fields.includes('lon');
-  if (format.kind === 'sites' && !hasNamedAxis) addCoordinateFields(fields, dataRows);
+  if (format.kind === 'campsites' && !hasNamedAxis) addCoordinateFields(fields, dataRows);
   if (!hasHeader) addTextFields(fields, dataRows);
 
   const isGarminLayout = !hasHeader && fields[0] === 'lat';
   return {
     // An item needs only its name, so a row with one cell can be a record.
-    startIndex: hasHeader || format.kind === 'sites' ? firstIndex : 0,
+    startIndex: hasHeader || format.kind === 'campsites' ? firstIndex : 0,
     hasHeader,
     fields,
     isCertain: isGarminLayout,

@@ -40,7 +40,7 @@ export async function readSourceTable(
   const texts = extractDocuments(bytes).map((document) => decodeText(document, encoding));
   const [firstText = ''] = texts;
   if (!XML_START.test(firstText.slice(0, HEAD_LENGTH))) return readCsv(format, firstText);
-  if (format.kind !== 'sites') throw new ImportError('mapFile');
+  if (format.kind !== 'campsites') throw new ImportError('mapFile');
   // XML forbids whitespace before its declaration, but copied and templated files have it.
   return readWaypoints(
     texts.map((text) => text.trimStart()),

@@ -71,7 +71,7 @@ function ImportFlow<Values extends NamedValues>({ target }: { target: ImportTarg
 }
 
 export function FileImportScreen({ kind }: { kind: ImportKind }): ReactNode {
-  return kind === 'sites' ? (
+  return kind === 'campsites' ? (
     <ImportFlow key={kind} target={CAMPSITE_TARGET} />
   ) : (
     <ImportFlow key={kind} target={ITEM_TARGET} />

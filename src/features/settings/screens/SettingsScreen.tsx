@@ -120,7 +120,7 @@ export function SettingsScreen({ backupSection }: { backupSection: ReactNode }):
               icon={MapPin}
               title="Import or export sites"
               detail="GPX, KML, KMZ and CSV"
-              onPress={() => navigation.navigate('FileImport', { kind: 'sites' })}
+              onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
             />
             <ListRow
               icon={Package}
