@@ -7,12 +7,18 @@ import { ListRow } from './ListRow';
 import { useTheme } from './theme';
 import type { CheckableRowProps } from './ToggleRow';
 
+interface CheckboxRowProps extends CheckableRowProps {
+  /** For lists in which a checked row is finished, so that the remaining rows stand out. */
+  isMutedWhenChecked?: boolean;
+}
+
 /** While a promise from `onChange` is pending, the row shows the requested state. */
 export function CheckboxRow({
   isChecked: isStoredChecked,
   onChange,
+  isMutedWhenChecked,
   ...props
-}: CheckableRowProps): ReactNode {
+}: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useDependencies();
   const [isChecked, setIsChecked] = useOptimistic(isStoredChecked);
@@ -42,6 +48,7 @@ export function CheckboxRow({
     <ListRow
       role="checkbox"
       isChecked={isChecked}
+      isTitleMuted={isMutedWhenChecked && isChecked}
       onPress={toggleChecked}
       leading={checkbox}
       trailing={null}

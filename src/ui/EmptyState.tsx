@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { SignpostIllustration } from './illustrations/SignpostIllustration';
 import { Text } from './Text';
-import { useTheme } from './theme';
-import { useScreenSize } from './useScreenSize';
+import { useIsCompact } from './useIsCompact';
 
 interface EmptyStateProps {
   illustration?: ReactNode;
@@ -31,12 +30,11 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 }
 
 export function NoMatches({ onClearFilters }: { onClearFilters: () => void }): ReactNode {
-  const { isShort } = useScreenSize();
-  const { hasLargeText } = useTheme();
+  const isCompact = useIsCompact();
   return (
     <EmptyState
       // With little room, the illustration would push the button under the floating one.
-      illustration={!isShort && !hasLargeText && <SignpostIllustration />}
+      illustration={!isCompact && <SignpostIllustration />}
       title="No matches"
       message="Nothing fits this search and these filters."
     >
@@ -46,7 +44,7 @@ export function NoMatches({ onClearFilters }: { onClearFilters: () => void }): R
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: 10, paddingVertical: 8 },
+  container: { flexGrow: 1, justifyContent: 'center', gap: 10, paddingTop: 16, paddingBottom: 8 },
   illustration: { alignItems: 'center', marginBottom: 8 },
   message: { marginBottom: 8, paddingHorizontal: 16 },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { useTheme, type ColorToken } from './theme';
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon;
   size?: number;
   color?: ColorToken;

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  isTitleMuted?: boolean;
   detail?: string;
   /** Limits a `detail` that repeats the user's own long names. */
   maxDetailLineCount?: number;
@@ -27,6 +28,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  isTitleMuted,
   detail,
   maxDetailLineCount,
   icon,
@@ -49,7 +51,7 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={3}>
+        <Text variant="rowTitle" color={isTitleMuted ? 'textMuted' : 'text'} numberOfLines={3}>
           {title}
         </Text>
         {detail ? (

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { RADIUS, useTheme, type Tone } from './theme';
 import { useAnnouncement } from './useAnnouncement';
@@ -32,7 +32,12 @@ export function Notice({ tone = 'primary', title, message, icon, children }: Not
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`], borderColor: colors.tintBorder }]}>
       <View style={styles.row}>
-        <Icon icon={icon ?? TONE_ICONS[tone]} size={20} color={tone} />
+        <LineIcon
+          textVariant={title ? 'rowTitle' : 'detail'}
+          icon={icon ?? TONE_ICONS[tone]}
+          size={20}
+          color={tone}
+        />
         <View style={styles.text}>
           {title ? (
             <Text variant="rowTitle" color={tone}>

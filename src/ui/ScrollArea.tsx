@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, type ReactNode, type RefObject } from 'react';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -18,20 +18,20 @@ export const SCROLL_PROPS = {
 /** A field passes its container when it gains focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<(field: HostInstance | null) => void>(() => undefined);
 
-/** Scrolling content with the screen margins. It keeps the focused field in view when the keyboard shrinks it. */
+/** Scrolling content with the screen margins. It keeps the focused field and its error above the keyboard. */
 export function ScrollArea({
   contentContainerStyle,
   children,
   ...props
 }: Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children' | 'scrollEnabled'>): ReactNode {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const contentRef = useRef<HostInstance>(null);
   const focusedFieldRef = useRef<HostInstance>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 
   const scrollToFocusedField = useCallback(() => {
-    if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    const content = scrollViewRef.current?.getInnerViewRef();
+    if (!content) return;
+    focusedFieldRef.current?.measureLayout(content, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const minOffset = top + height + SCREEN_MARGIN - viewport.height;
       const offset = Math.max(minOffset, Math.min(viewport.top, top));
@@ -50,7 +50,6 @@ export function ScrollArea({
   return (
     <ScrollView
       ref={scrollViewRef}
-      innerViewRef={contentRef as RefObject<HostInstance>}
       tabIndex={0}
       {...SCROLL_PROPS}
       scrollEventThrottle={32}
@@ -59,6 +58,7 @@ export function ScrollArea({
         viewportRef.current.height = event.nativeEvent.layout.height;
         scrollToFocusedField();
       }}
+      onContentSizeChange={scrollToFocusedField}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...props}
     >

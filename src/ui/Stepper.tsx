@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     maxWidth: 150,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: 5,
   },
   unit: { maxWidth: 84 },
 });

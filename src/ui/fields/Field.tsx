@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Children, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type HostInstance, type ViewStyle } from 'react-native';
-import { Icon } from '../Icon';
+import { LineIcon } from '../LineIcon';
 import { Text } from '../Text';
 import { RADIUS, useTheme, type Colors } from '../theme';
 import { useAnnouncement } from '../useAnnouncement';
@@ -28,9 +28,7 @@ export function Field({
       {children}
       {error ? (
         <View style={styles.error}>
-          <View style={styles.errorIcon}>
-            <Icon icon={CircleAlert} size={15} color="danger" />
-          </View>
+          <LineIcon textVariant="detail" icon={CircleAlert} size={15} color="danger" />
           <Text variant="detail" color="danger" style={styles.cell}>
             {error}
           </Text>
@@ -69,7 +67,6 @@ export function getFieldBoxStyle(
 const styles = StyleSheet.create({
   field: { gap: 5 },
   error: { flexDirection: 'row', gap: 6 },
-  errorIcon: { paddingTop: 2 },
   row: { flexDirection: 'row', gap: 12 },
   column: { gap: 12 },
   cell: { flex: 1 },

@@ -7,6 +7,9 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInputInstance>;
 }
 
+const MULTILINE_MIN_HEIGHT = 84;
+const MULTILINE_MAX_HEIGHT = 160;
+
 /** A borderless text input whose cursor, selection and keyboard follow the theme. */
 export function Input(props: InputProps): ReactNode {
   const { colors, fontScale, isNight } = useTheme();
@@ -25,7 +28,10 @@ export function Input(props: InputProps): ReactNode {
       keyboardAppearance={isNight ? 'dark' : 'light'}
       style={[
         styles.input,
-        props.multiline && styles.multiline,
+        props.multiline && [
+          styles.multiline,
+          { minHeight: MULTILINE_MIN_HEIGHT * fontScale, maxHeight: MULTILINE_MAX_HEIGHT * fontScale },
+        ],
         { fontFamily, fontSize, color: colors.text },
       ]}
       {...props}
@@ -35,5 +41,5 @@ export function Input(props: InputProps): ReactNode {
 
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: 50, paddingHorizontal: 14, paddingVertical: 8 },
-  multiline: { minHeight: 84, maxHeight: 160, paddingTop: 14, paddingBottom: 14, verticalAlign: 'top' },
+  multiline: { paddingTop: 14, paddingBottom: 14, verticalAlign: 'top' },
 });

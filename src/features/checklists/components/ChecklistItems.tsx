@@ -35,6 +35,7 @@ const ItemCheckbox = memo(function ItemCheckbox({ item, onChange }: ItemCheckbox
     <CheckboxRow
       title={item.label}
       isChecked={item.checked}
+      isMutedWhenChecked
       onChange={(checked) => onChange(item.id, checked)}
     />
   );

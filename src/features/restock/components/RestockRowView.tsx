@@ -43,6 +43,7 @@ export function RestockRowView({
       detail={purchase ? `Bought ${quantityText}` : describeNeed(need, formatter)}
       maxDetailLineCount={3}
       isChecked={purchase !== undefined}
+      isMutedWhenChecked
       onChange={onToggle}
       action={!purchase && quantityButton}
     />
