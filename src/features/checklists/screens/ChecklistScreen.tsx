@@ -12,8 +12,7 @@ import { FULL_WIDTH_STYLE } from '../../../ui/List';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
-import { useTheme } from '../../../ui/theme';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { DEPARTURE_CHECKLIST_ID, type Completion } from '../checklist';
 import { resetChecklist, undoCompletion, undoReset } from '../checklistRunCommands';
 import { selectChecklistItems, selectChecklistRuns, selectChecklists } from '../checklistSelectors';
@@ -25,9 +24,8 @@ export function ChecklistScreen({ route, navigation }: RouteProps<'Checklist'>):
   const dispatch = useAppDispatch();
   const { haptics } = useDependencies();
   const showToast = useToast();
-  const { hasLargeText } = useTheme();
   // Where space is short, the buttons scroll with the list so that more steps are in view.
-  const isCompact = useScreenSize().isShort || hasLargeText;
+  const isCompact = useIsCompact();
   const checklists = useAppSelector(selectChecklists);
   const checklist = checklists.find(({ id }) => id === route.params?.checklistId);
   const checklistId = checklist?.id ?? DEPARTURE_CHECKLIST_ID;

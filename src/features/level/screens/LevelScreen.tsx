@@ -8,8 +8,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { WarningIllustration } from '../../../ui/illustrations/WarningIllustration';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
-import { useTheme } from '../../../ui/theme';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { AngleReadouts } from '../components/AngleReadouts';
 import { BlockHeightSheet } from '../components/BlockHeightSheet';
 import { CalibrationSheet } from '../components/CalibrationSheet';
@@ -45,9 +44,8 @@ function Level(): ReactNode {
   const isRecallingHitch = useAppSelector(selectHitchPitch) !== null;
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS>();
   const OpenSheet = sheetName && SHEETS[sheetName];
-  const { hasLargeText } = useTheme();
   // The phone lies on the floor, so where space is short the steps take priority over the dial and buttons.
-  const isCompact = useScreenSize().isShort || hasLargeText;
+  const isCompact = useIsCompact();
   const dialSize = Math.min(useDialSize(RESERVED_HEIGHT), isCompact ? COMPACT_DIAL_SIZE : MAX_DIAL_SIZE);
   const actions = <LevelActions onCalibrate={() => setSheetName('calibration')} />;
 

@@ -10,7 +10,7 @@ import { SignpostIllustration } from '../../../ui/illustrations/SignpostIllustra
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
 import { useTheme } from '../../../ui/theme';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { selectActiveVehicles } from '../../vehicles/vehiclesSelectors';
 import { DashboardChips } from '../components/DashboardChips';
 import { StatusCounters } from '../components/StatusCounters';
@@ -49,7 +49,7 @@ function EmptyDashboard(): ReactNode {
 function Dashboard(): ReactNode {
   const navigation = useAppNavigation();
   const { hasLargeText } = useTheme();
-  const { isShort } = useScreenSize();
+  const isCompact = useIsCompact();
   const summaries = useAppSelector(selectTaskSummaries);
   const vehicles = useAppSelector(selectActiveVehicles);
   const [status, setStatus] = useState<TaskStatus | null>(null);
@@ -92,7 +92,7 @@ function Dashboard(): ReactNode {
   const statusText = status === null ? '' : ` that are ${TASK_STATUS_LABELS[status]}`;
   const emptyState = (
     <EmptyState
-      illustration={!isShort && !hasLargeText && <SignpostIllustration />}
+      illustration={!isCompact && <SignpostIllustration />}
       title="No matches"
       message={`${vehicle ? `${vehicle.name} has` : 'You have'} no tasks${statusText}.`}
     >

@@ -12,7 +12,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useIsKeyboardVisible } from '../../../ui/useIsKeyboardVisible';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import type { EnergyBalance } from '../energyBalance';
 import type { SolarAnalysis } from '../solarAnalysis';
 import { selectSolarAnalysis } from '../solarSelectors';
@@ -78,12 +78,11 @@ interface CompactResultHeaderProps {
 export function CompactResultHeader({ analysis, hasErrors }: CompactResultHeaderProps): ReactNode {
   const formatter = useFormatter();
   const { balance, forecast } = useAppSelector((state) => analysis ?? selectSolarAnalysis(state));
-  const { hasLargeText } = useTheme();
-  const { isShort } = useScreenSize();
+  const isCompact = useIsCompact();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   // The keyboard leaves room for only one line of results above the focused field.
-  if (isKeyboardVisible && (isShort || hasLargeText)) {
+  if (isKeyboardVisible && isCompact) {
     return (
       <Text variant="rowTitle" color="onHeader" numberOfLines={1}>
         {hasErrors

@@ -11,9 +11,8 @@ import { RowCard } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { ScrollArea } from '../../../ui/ScrollArea';
-import { useTheme } from '../../../ui/theme';
 import { useFormatter } from '../../../ui/useFormatter';
-import { useScreenSize } from '../../../ui/useScreenSize';
+import { useIsCompact } from '../../../ui/useIsCompact';
 import { DEPARTURE_CHECKLIST_ID } from '../../checklists/checklist';
 import { selectChecklistRuns } from '../../checklists/checklistSelectors';
 import { CompassThumbnail } from '../../compass/components/CompassThumbnail';
@@ -28,8 +27,7 @@ const MAX_VEHICLE_NAME_COUNT = 3;
 
 export function ToolsScreen({ navigation }: RouteProps<'Tools'>): ReactNode {
   const { formatDate, formatCount } = useFormatter();
-  const { hasLargeText } = useTheme();
-  const size = useScreenSize().isShort || hasLargeText ? 72 : 100;
+  const size = useIsCompact() ? 72 : 100;
   const lastRun = useAppSelector((state) => selectChecklistRuns(state, DEPARTURE_CHECKLIST_ID)[0]);
   const hasPosition = useAppSelector((state) => selectLastFix(state) !== undefined);
   const vehicles = useAppSelector(selectActiveVehicles);
