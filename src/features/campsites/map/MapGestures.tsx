@@ -17,6 +17,8 @@ import { panViewport, scaleViewport, type Size } from './viewport';
 /** After a flick, the map continues as far as it would move in this time at the release velocity. */
 const FLING_DURATION_S = 0.08;
 const MAX_FLING_DISTANCE = 140;
+/** In dp per second. */
+const MIN_FLING_SPEED = 100;
 const MAX_TAP_DISTANCE = 16;
 
 interface MapGesturesProps extends Pick<ViewportController, 'dragViewport' | 'moveViewport'> {
@@ -31,7 +33,8 @@ interface GestureConfigs {
 }
 
 function getFlingOffset(velocityX: number, velocityY: number): Point {
-  const duration = Math.min(FLING_DURATION_S, MAX_FLING_DISTANCE / Math.hypot(velocityX, velocityY));
+  const speed = Math.hypot(velocityX, velocityY);
+  const duration = speed < MIN_FLING_SPEED ? 0 : Math.min(FLING_DURATION_S, MAX_FLING_DISTANCE / speed);
   return { x: velocityX * duration, y: velocityY * duration };
 }
 

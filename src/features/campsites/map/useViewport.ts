@@ -1,4 +1,5 @@
 import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useIsMotionReduced } from '../../../ui/motion';
 import { unwrapX } from './mercator';
 import { interpolateViewport, type Viewport } from './viewport';
@@ -23,7 +24,7 @@ export interface ViewportController {
 export function useViewport(fittedViewport: Viewport): ViewportController {
   const isMotionReduced = useIsMotionReduced();
   const [movedViewport, setMovedViewport] = useState<Viewport>();
-  const [restingViewport, setRestingViewport] = useState<Viewport>();
+  const [targetViewport, setTargetViewport] = useState<Viewport>();
   // Several gesture events can arrive between two renders, and each continues from the previous one.
   const latestRef = useRef<{ viewport?: Viewport; target?: Viewport; frameId: number }>({ frameId: 0 });
 
@@ -45,23 +46,25 @@ export function useViewport(fittedViewport: Viewport): ViewportController {
       const current = latest.viewport ?? fittedViewport;
       const start = { ...current, x: unwrapX(current.x, end.x) };
       const startTime = performance.now();
+      // Each frame restarts the deferred redraw, so a release without a fling is not animated.
+      const isAnimated = !isMotionReduced && !shallowEqual(start, end);
 
       function showFrame(): void {
-        const progress = isMotionReduced ? 1 : (performance.now() - startTime) / ANIMATION_DURATION_MS;
+        const progress = isAnimated ? (performance.now() - startTime) / ANIMATION_DURATION_MS : 1;
         if (progress < 1) {
           showViewport(interpolateViewport(start, end, 1 - (1 - progress) ** 3));
           latest.frameId = requestAnimationFrame(showFrame);
         } else {
           latest.target = undefined;
           showViewport(target);
-          setRestingViewport(target);
+          setTargetViewport(target);
         }
       }
 
       cancelAnimationFrame(latest.frameId);
       latest.target = end;
       // The wider of the two views covers the whole animation, so a zoom in is drawn only at its end.
-      if (end.zoom <= start.zoom) setRestingViewport(target);
+      if (end.zoom <= start.zoom) setTargetViewport(target);
       showFrame();
     },
     [fittedViewport, isMotionReduced, showViewport],
@@ -88,12 +91,12 @@ export function useViewport(fittedViewport: Viewport): ViewportController {
   );
 
   // The redraw is deferred, so that it does not delay the frame that ends a gesture.
-  const drawnRestingViewport = useDeferredValue(restingViewport);
+  const drawnTargetViewport = useDeferredValue(targetViewport);
 
   return {
     viewport: movedViewport ?? fittedViewport,
-    drawnViewport: drawnRestingViewport ?? fittedViewport,
-    isMoved: drawnRestingViewport !== undefined,
+    drawnViewport: drawnTargetViewport ?? fittedViewport,
+    isMoved: drawnTargetViewport !== undefined,
     dragViewport,
     moveViewport,
     resetViewport,
