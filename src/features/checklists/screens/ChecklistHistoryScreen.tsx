@@ -35,6 +35,7 @@ export function ChecklistHistoryScreen({ route, navigation }: RouteProps<'Checkl
             message="Each time you tick the last step, the date and time are kept here."
           >
             <Button label="Back to the list" onPress={navigation.goBack} />
+            <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
           </EmptyState>
         </ScrollArea>
       ) : (
