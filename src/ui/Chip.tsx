@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -46,6 +46,18 @@ export function Chip({
     </Touchable>
   );
 }
+
+interface ValueChipProps<Value> extends Omit<ChipProps, 'onPress'> {
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+function ValueChip<Value>({ value, onSelect, ...props }: ValueChipProps<Value>): ReactNode {
+  return <Chip {...props} onPress={() => onSelect(value)} />;
+}
+
+/** One chip of a set. With a stable `onSelect`, a selection renders only the chips that it changes. */
+export const OptionChip = memo(ValueChip) as typeof ValueChip;
 
 /** One line of chips that scrolls sideways. It spans the screen and supplies its own margins. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {

@@ -2,14 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Star from 'lucide-react-native/icons/star';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { useDependencies } from '../../../store/useDependencies';
 import { selectLastFix } from '../../../store/position';
-import { Chip, ChipRow } from '../../../ui/Chip';
+import { ChipRow, OptionChip } from '../../../ui/Chip';
 import { FULL_WIDTH_STYLE } from '../../../ui/List';
-import { AMENITIES, AMENITY_LABELS } from '../campsite';
+import { AMENITIES, AMENITY_LABELS, type Amenity } from '../campsite';
 import type { CampsiteSortOrder } from '../campsiteOrder';
 import { amenityToggled, selectCampsiteFilters, selectSortOrder, sortOrderChanged } from '../campsitesSlice';
 import { useLocationRequest } from '../useLocationRequest';
@@ -37,10 +37,14 @@ export function CampsiteListControls(): ReactNode {
   const hasFix = useAppSelector((state) => selectLastFix(state) !== undefined);
   const [isLocationNeeded, setIsLocationNeeded] = useState(false);
 
-  async function changeSortOrder(value: CampsiteSortOrder): Promise<void> {
-    dispatch(sortOrderChanged(value));
-    setIsLocationNeeded(value === 'distance' && !(hasFix && (await location.hasPermission())));
-  }
+  const changeSortOrder = useCallback(
+    async (value: CampsiteSortOrder) => {
+      dispatch(sortOrderChanged(value));
+      setIsLocationNeeded(value === 'distance' && !(hasFix && (await location.hasPermission())));
+    },
+    [dispatch, hasFix, location],
+  );
+  const toggleAmenity = useCallback((amenity: Amenity) => dispatch(amenityToggled(amenity)), [dispatch]);
 
   return (
     <>
@@ -48,26 +52,28 @@ export function CampsiteListControls(): ReactNode {
         <View role="radiogroup" aria-label="Sort by">
           <ChipRow>
             {SORT_OPTIONS.map(({ value, label, icon }) => (
-              <Chip
+              <OptionChip
                 key={value}
                 role="radio"
                 label={label}
                 icon={icon}
                 isSelected={value === sortOrder}
-                onPress={() => changeSortOrder(value)}
+                value={value}
+                onSelect={changeSortOrder}
               />
             ))}
           </ChipRow>
         </View>
         <ChipRow>
           {AMENITIES.map((amenity) => (
-            <Chip
+            <OptionChip
               key={amenity}
               role="checkbox"
               label={AMENITY_LABELS[amenity]}
               icon={AMENITY_ICONS[amenity]}
               isSelected={amenities.includes(amenity)}
-              onPress={() => dispatch(amenityToggled(amenity))}
+              value={amenity}
+              onSelect={toggleAmenity}
             />
           ))}
         </ChipRow>

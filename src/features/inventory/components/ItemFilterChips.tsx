@@ -1,35 +1,47 @@
 import Clock from 'lucide-react-native/icons/clock';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { Chip, ChipRow } from '../../../ui/Chip';
+import { Chip, ChipRow, OptionChip } from '../../../ui/Chip';
 import { FULL_WIDTH_STYLE } from '../../../ui/List';
 import { filtersChanged, selectItemFilters } from '../inventorySlice';
-import { ITEM_CATEGORIES } from '../item';
+import { ITEM_CATEGORIES, type ItemCategory } from '../item';
 import { BinFilterChip } from './BinFilterChip';
+
+function CategoryChips(): ReactNode {
+  const dispatch = useAppDispatch();
+  const selectedCategory = useAppSelector((state) => selectItemFilters(state).category);
+  const selectCategory = useCallback(
+    (category: ItemCategory | null) => dispatch(filtersChanged({ category })),
+    [dispatch],
+  );
+  return (
+    <ChipRow>
+      {[null, ...ITEM_CATEGORIES].map((category) => (
+        <OptionChip
+          key={category}
+          role="radio"
+          label={category ?? 'All'}
+          isSelected={category === selectedCategory}
+          value={category}
+          onSelect={selectCategory}
+        />
+      ))}
+    </ChipRow>
+  );
+}
 
 export function ItemFilterChips({ restockChip }: { restockChip: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const selectedCategory = useAppSelector((state) => selectItemFilters(state).category);
   const isLowStockOnly = useAppSelector((state) => selectItemFilters(state).isLowStockOnly);
   const isExpiringSoonOnly = useAppSelector((state) => selectItemFilters(state).isExpiringSoonOnly);
 
   return (
     <View style={FULL_WIDTH_STYLE}>
-      <ChipRow>
-        {[null, ...ITEM_CATEGORIES].map((category) => (
-          <Chip
-            key={category}
-            role="radio"
-            label={category ?? 'All'}
-            isSelected={category === selectedCategory}
-            onPress={() => dispatch(filtersChanged({ category }))}
-          />
-        ))}
-      </ChipRow>
+      <CategoryChips />
       <ChipRow>
         <BinFilterChip />
         <Chip
