@@ -31,6 +31,7 @@ function NoTripScreen(): ReactNode {
           message="Say when you leave and for how long. You will see what service, supplies and power need before you go."
         >
           <Button label="Plan a trip" icon={Route} onPress={() => navigation.navigate('TripEdit')} />
+          <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
         </EmptyState>
       </ScrollArea>
     </Screen>
