@@ -165,10 +165,10 @@ test('a checkbox triggers haptic feedback', async () => {
 });
 
 describe('currentDate', () => {
-  const ITEM_EXPIRING_TODAY = buildItem({ expiry: '2027-05-14' });
+  const ITEM_EXPIRING_ON_CURRENT_DATE = buildItem({ expiry: '2027-05-14' });
 
   test('updates at local midnight', async () => {
-    const { dependencies } = await renderApp({ items: [ITEM_EXPIRING_TODAY] }, ({ clock }) =>
+    const { dependencies } = await renderApp({ items: [ITEM_EXPIRING_ON_CURRENT_DATE] }, ({ clock }) =>
       clock.setNow('2027-05-14T23:59:59.900'),
     );
 
@@ -178,7 +178,7 @@ describe('currentDate', () => {
   });
 
   test('updates when the app returns to the foreground', async () => {
-    const { dependencies } = await renderApp({ items: [ITEM_EXPIRING_TODAY] });
+    const { dependencies } = await renderApp({ items: [ITEM_EXPIRING_ON_CURRENT_DATE] });
     await act(async () => dependencies.appLifecycle.setIsInForeground(false));
 
     dependencies.clock.setNow('2027-05-16T08:00:00');

@@ -3,8 +3,8 @@ import { buildCampsite } from '../../../../test/builders/buildCampsite';
 import { openTab, pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 
-const MOAB_SITE = buildCampsite({ name: 'Willow Springs', lat: 38.696, lon: -109.707 });
-const ZION_SITE = buildCampsite({ name: 'Watchman', lat: 37.1983, lon: -112.9864 });
+const MOAB_CAMPSITE = buildCampsite({ name: 'Willow Springs', lat: 38.696, lon: -109.707 });
+const ZION_CAMPSITE = buildCampsite({ name: 'Watchman', lat: 37.1983, lon: -112.9864 });
 
 async function layOutMap(height) {
   const layout = { x: 0, y: 0, width: 360, height };
@@ -18,7 +18,7 @@ async function renderMapCard(campsites) {
 }
 
 test('a marker opens its campsite', async () => {
-  await renderMapCard([MOAB_SITE, ZION_SITE]);
+  await renderMapCard([MOAB_CAMPSITE, ZION_CAMPSITE]);
 
   await pressButton('Map marker: Watchman');
 
@@ -27,8 +27,8 @@ test('a marker opens its campsite', async () => {
 
 test('a cluster separates into its campsites when pressed', async () => {
   await renderMapCard([
-    MOAB_SITE,
-    ZION_SITE,
+    MOAB_CAMPSITE,
+    ZION_CAMPSITE,
     buildCampsite({ name: 'Devils Garden', lat: 38.7766, lon: -109.5889 }),
   ]);
 
@@ -38,7 +38,7 @@ test('a cluster separates into its campsites when pressed', async () => {
 });
 
 test('campsites at the same coordinates open from a list', async () => {
-  await renderMapCard([MOAB_SITE, { ...MOAB_SITE, id: 'overflow', name: 'Overflow' }]);
+  await renderMapCard([MOAB_CAMPSITE, { ...MOAB_CAMPSITE, id: 'overflow', name: 'Overflow' }]);
 
   await pressButton('Map marker: 2 sites');
   await pressButton(/^Overflow.*12 mi NW of Moab, UT$/);
@@ -47,7 +47,7 @@ test('campsites at the same coordinates open from a list', async () => {
 });
 
 test('Zoom in shortens the distance on the scale bar', async () => {
-  await renderMapCard([MOAB_SITE]);
+  await renderMapCard([MOAB_CAMPSITE]);
   await pressButton('Expand map');
   await layOutMap(600);
   await screen.findByText('50 mi', { includeHiddenElements: true });
@@ -58,7 +58,7 @@ test('Zoom in shortens the distance on the scale bar', async () => {
 });
 
 test('Zoom out on the card merges two markers into a cluster', async () => {
-  await renderMapCard([MOAB_SITE, ZION_SITE]);
+  await renderMapCard([MOAB_CAMPSITE, ZION_CAMPSITE]);
 
   for (let pressCount = 0; pressCount < 3; pressCount += 1) await pressButton('Zoom out');
 
