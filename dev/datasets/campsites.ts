@@ -34,11 +34,11 @@ const SAMPLE_CAMPSITES: SampleCampsite[] = [
 
 const SAMPLE_DETAILS: Record<string, Partial<Campsite>> = {
   'campsite-calf-creek': {
-    stayLimitNights: 14,
+    visitLimitNights: 14,
     notes: 'Tight turns and a shallow ford. Walk to the lower falls before 9 for shade.',
   },
   'campsite-willow-springs': {
-    stayLimitNights: 14,
+    visitLimitNights: 14,
     notes: 'Washboard for the first mile. Level slickrock pads on the left, full sun all day.',
   },
 };
@@ -46,15 +46,19 @@ const SAMPLE_DETAILS: Record<string, Partial<Campsite>> = {
 type SampleVisit = [slug: string, daysAgo: number, details: Partial<Visit>];
 
 const SAMPLE_VISITS: SampleVisit[] = [
-  ['calf-creek', 10, { isOpen: true, siteNumber: '9' }],
-  ['calf-creek', 370, { nights: 3, siteNumber: '4', cost: 45, rating: 4, notes: 'Frogs sang all night.' }],
-  ['fruita', 14, { nights: 4, siteNumber: 'B31', cost: 100, rating: 5 }],
+  ['calf-creek', 10, { isOpen: true, campsiteNumber: '9' }],
+  [
+    'calf-creek',
+    370,
+    { nights: 3, campsiteNumber: '4', cost: 45, rating: 4, notes: 'Frogs sang all night.' },
+  ],
+  ['fruita', 14, { nights: 4, campsiteNumber: 'B31', cost: 100, rating: 5 }],
   ['willow-springs', 23, { nights: 9, cost: 135, rating: 5, notes: 'Windy after 3 pm. Keep the awning in.' }],
   ['willow-springs', 210, { nights: 6, cost: 90, rating: 4 }],
   ['willow-springs', 395, { nights: 2 }],
-  ['goblin-valley', 26, { nights: 3, siteNumber: '12', cost: 135 }],
-  ['kodachrome-basin', 40, { nights: 5, siteNumber: '22', cost: 175 }],
-  ['watchman', 42, { nights: 2, siteNumber: 'A14', cost: 90, rating: 4 }],
+  ['goblin-valley', 26, { nights: 3, campsiteNumber: '12', cost: 135 }],
+  ['kodachrome-basin', 40, { nights: 5, campsiteNumber: '22', cost: 175 }],
+  ['watchman', 42, { nights: 2, campsiteNumber: 'A14', cost: 90, rating: 4 }],
   ['atlatl-rock', 48, { nights: 6, cost: 150 }],
   ['furnace-creek', 53, { nights: 5, cost: 150 }],
   ['jumbo-rocks', 60, { nights: 7, cost: 140 }],
@@ -82,7 +86,7 @@ function createCampsite(currentDate: LocalDate, sample: SampleCampsite): Campsit
     electricity: amenities.includes('electricity'),
     dumpStation: amenities.includes('dumpStation'),
     cellSignal: amenities.includes('cellSignal'),
-    stayLimitNights: null,
+    visitLimitNights: null,
     notes: null,
     createdAt: toLocalDateTime(addDays(currentDate, -400), 12).toISOString(),
     ...SAMPLE_DETAILS[id],
@@ -136,13 +140,13 @@ function createExtreme(currentDate: LocalDate): Dataset {
     ]),
     id: 'campsite-long',
     accuracyM: 4500,
-    stayLimitNights: 7,
+    visitLimitNights: 7,
     notes: 'Deep sand past the cattle guard, so walk it before you tow in. '.repeat(8).trim(),
   };
-  const siteNumber = 'Upper loop, pull-through 1234-B';
+  const campsiteNumber = 'Upper loop, pull-through 1234-B';
   const visits: SampleVisit[] = [
-    ['long', 9, { isOpen: true, siteNumber }],
-    ['long', 4000, { nights: MAX_NIGHT_COUNT, siteNumber, cost: MAX_VISIT_COST, rating: 1 }],
+    ['long', 9, { isOpen: true, campsiteNumber }],
+    ['long', 4000, { nights: MAX_NIGHT_COUNT, campsiteNumber, cost: MAX_VISIT_COST, rating: 1 }],
   ];
   return {
     campsites: [

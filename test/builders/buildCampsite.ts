@@ -11,7 +11,7 @@ export function buildCampsite(overrides = {}) {
     electricity: false,
     dumpStation: false,
     cellSignal: false,
-    stayLimitNights: null,
+    visitLimitNights: null,
     notes: null,
     createdAt: '2027-01-01T12:00:00.000Z',
     ...overrides,

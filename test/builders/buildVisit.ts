@@ -8,7 +8,7 @@ export function buildVisit(overrides = {}) {
     nights: null,
     isOpen: false,
     confirmedDate: null,
-    siteNumber: null,
+    campsiteNumber: null,
     cost: null,
     rating: null,
     notes: null,

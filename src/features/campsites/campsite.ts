@@ -33,7 +33,7 @@ export const campsiteSchema = z.object({
   electricity: z.boolean(),
   dumpStation: z.boolean(),
   cellSignal: z.boolean(),
-  stayLimitNights: makeOptional(z.int().min(1).max(MAX_NIGHT_COUNT)),
+  visitLimitNights: makeOptional(z.int().min(1).max(MAX_NIGHT_COUNT)),
   notes: notesSchema,
   createdAt: timestampSchema,
 });

@@ -26,7 +26,7 @@ export interface CampsiteFormInput extends Record<Amenity, boolean> {
   lat: string;
   lon: string;
   rating: number | null;
-  stayLimitNights: string;
+  visitLimitNights: string;
   notes: string;
   /** The visit that is stored with a new campsite. A null `date` stores none. */
   firstVisit: { date: LocalDate | null; isOpen: boolean };
@@ -89,7 +89,7 @@ export function createCampsiteFormSchema(
     electricity: shape.electricity,
     dumpStation: shape.dumpStation,
     cellSignal: shape.cellSignal,
-    stayLimitNights: createNumberFieldSchema(shape.stayLimitNights, decimalSeparator),
+    visitLimitNights: createNumberFieldSchema(shape.visitLimitNights, decimalSeparator),
     notes: createOptionalTextFieldSchema(shape.notes),
     firstVisit: z.object({ date: localDateSchema.nullable(), isOpen: z.boolean() }),
   });
@@ -114,7 +114,7 @@ export function createNewCampsiteInput(
     electricity: false,
     dumpStation: false,
     cellSignal: false,
-    stayLimitNights: '',
+    visitLimitNights: '',
     notes: '',
     // Saving a campsite does not imply an overnight visit.
     firstVisit: { date: currentDate, isOpen: false },
@@ -127,7 +127,7 @@ export function toCampsiteFormInput(campsite: Campsite, { formatInput }: Formatt
     ...values,
     lat: formatCoordinateInput(values.lat),
     lon: formatCoordinateInput(values.lon),
-    stayLimitNights: formatInput(values.stayLimitNights),
+    visitLimitNights: formatInput(values.visitLimitNights),
     notes: values.notes ?? '',
     firstVisit: { date: null, isOpen: false },
   };

@@ -25,8 +25,8 @@ describe('formatNightNumber', () => {
     ['2027-05-14', 14, 'Night 11 of 14'],
     ['2027-05-18', 14, 'Night 15 of 14'],
     ['2027-05-03', null, 'Night 1'],
-  ])('on %s with stayLimitNights %s returns %s', (currentDate, stayLimitNights, expected) => {
-    const status = getStatus(OPEN_VISIT, { currentDate, campsite: buildCampsite({ stayLimitNights }) });
+  ])('on %s with visitLimitNights %s returns %s', (currentDate, visitLimitNights, expected) => {
+    const status = getStatus(OPEN_VISIT, { currentDate, campsite: buildCampsite({ visitLimitNights }) });
     expect(formatNightNumber(status)).toBe(expected);
   });
 });

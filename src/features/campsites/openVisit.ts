@@ -77,8 +77,8 @@ export function getNightNumber({ visit, maxDepartureDate }: OpenVisitStatus): nu
 
 /** `Night 11`, or `Night 11 of 14` at a campsite with a stay limit. */
 export function formatNightNumber(status: OpenVisitStatus): string {
-  const { stayLimitNights } = status.campsite;
-  return `Night ${getNightNumber(status)}${stayLimitNights === null ? '' : ` of ${stayLimitNights}`}`;
+  const { visitLimitNights } = status.campsite;
+  return `Night ${getNightNumber(status)}${visitLimitNights === null ? '' : ` of ${visitLimitNights}`}`;
 }
 
 /** Sums the recorded nights of `visits` and the completed nights of those that are active. */

@@ -18,7 +18,7 @@ export const visitSchema = z.object({
   isOpen: z.boolean().default(false),
   /** The last date on which the user confirmed an open visit. Null stands for `date`. */
   confirmedDate: makeOptional(localDateSchema),
-  siteNumber: makeOptional(z.string().trim().max(40)),
+  campsiteNumber: makeOptional(z.string().trim().max(40)),
   /** The total for the visit, in the phone's currency. */
   cost: makeOptional(z.number().min(0).max(MAX_VISIT_COST)),
   rating: ratingSchema,
@@ -35,7 +35,7 @@ export function compareVisits(left: Visit, right: Visit): number {
 }
 
 export function createVisitValues(date: LocalDate): VisitValues {
-  return { date, nights: null, isOpen: false, siteNumber: null, cost: null, rating: null, notes: null };
+  return { date, nights: null, isOpen: false, campsiteNumber: null, cost: null, rating: null, notes: null };
 }
 
 /** Each list is newest first and has at least one visit. */

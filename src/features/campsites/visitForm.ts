@@ -9,7 +9,7 @@ export interface VisitFormInput {
   date: LocalDate;
   isOpen: boolean;
   nights: string;
-  siteNumber: string;
+  campsiteNumber: string;
   cost: string;
   rating: number | null;
   notes: string;
@@ -30,7 +30,7 @@ export function createVisitFormSchema(decimalSeparator: string): z.ZodType<Visit
     date: shape.date,
     isOpen: shape.isOpen.unwrap(),
     nights: createNumberFieldSchema(shape.nights, decimalSeparator),
-    siteNumber: createOptionalTextFieldSchema(shape.siteNumber),
+    campsiteNumber: createOptionalTextFieldSchema(shape.campsiteNumber),
     cost: createNumberFieldSchema(shape.cost, decimalSeparator),
     rating: shape.rating.unwrap(),
     notes: createOptionalTextFieldSchema(shape.notes),
@@ -53,7 +53,7 @@ export function toVisitFormInput(visit: VisitValues, { formatInput }: Formatter)
     date: visit.date,
     isOpen: visit.isOpen,
     nights: formatInput(visit.nights),
-    siteNumber: visit.siteNumber ?? '',
+    campsiteNumber: visit.campsiteNumber ?? '',
     cost: formatInput(visit.cost),
     rating: visit.rating,
     notes: visit.notes ?? '',

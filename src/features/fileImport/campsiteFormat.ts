@@ -92,7 +92,7 @@ const FIELD_DEFINITIONS: readonly FieldDefinition[] = [
     aliases: ['cellservice', 'cell', 'signal', 'mobilesignal'],
   },
   {
-    field: 'stayLimitNights',
+    field: 'visitLimitNights',
     label: 'Stay limit (nights)',
     aliases: ['staylimitnights', 'maxstay', 'maxnights'],
   },
@@ -101,9 +101,9 @@ const FIELD_DEFINITIONS: readonly FieldDefinition[] = [
   { field: 'notes', label: 'Notes', aliases: ['note', 'comments', 'comment', 'cmt', 'remarks'] },
 ];
 
-const STAY_LIMIT_RULE = {
+const VISIT_LIMIT_RULE = {
   label: 'Stay limit',
-  schema: campsiteSchema.shape.stayLimitNights,
+  schema: campsiteSchema.shape.visitLimitNights,
   requirement: 'a whole number of nights',
   unitPattern: /^(?:nights?|days?)?$/i,
 };
@@ -141,7 +141,7 @@ function convertRow(cells: RowCells, { coordinateOrder, decimalMark }: Conventio
     electricity: isAffirmative(cells.electricity),
     dumpStation: isAffirmative(cells.dumpStation),
     cellSignal: isAffirmative(cells.cellSignal),
-    stayLimitNights: readNumber(cells.stayLimitNights, STAY_LIMIT_RULE, decimalMark),
+    visitLimitNights: readNumber(cells.visitLimitNights, VISIT_LIMIT_RULE, decimalMark),
     notes: readNotes(cells),
   };
 }

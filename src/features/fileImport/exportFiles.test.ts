@@ -57,7 +57,7 @@ const campsite = fc.record(
     electricity: fc.boolean(),
     dumpStation: fc.boolean(),
     cellSignal: fc.boolean(),
-    stayLimitNights: fc.option(fc.integer({ min: 1, max: 3650 })),
+    visitLimitNights: fc.option(fc.integer({ min: 1, max: 3650 })),
     notes,
   },
   { noNullPrototype: true },

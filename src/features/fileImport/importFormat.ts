@@ -12,7 +12,7 @@ export type ImportField =
   | 'coordinates'
   | 'accuracyM'
   | 'rating'
-  | 'stayLimitNights'
+  | 'visitLimitNights'
   | 'category'
   | 'quantity'
   | 'unit'

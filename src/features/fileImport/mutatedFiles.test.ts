@@ -11,7 +11,7 @@ const FILE_COUNT_PER_SAMPLE = 300;
 
 const GPX = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1"><wpt lat="38.57" lon="-109.55"><name>Cañon</name><desc>Quiet &amp; level</desc>
-<extensions><rvCampsite rating="4" water="true" stayLimitNights="14" accuracyM="5.5"/></extensions></wpt>
+<extensions><rvCampsite rating="4" water="true" visitLimitNights="14" accuracyM="5.5"/></extensions></wpt>
 <wpt lat="-33.9" lon="151.2"/><trk><trkseg><trkpt lat="1" lon="2"/></trkseg></trk></gpx>`;
 const KML = `<kml><Document><Placemark><name>Cañon</name><description><![CDATA[Quiet<br><b>level</b>]]></description>
 <Point><coordinates>-109.55,38.57,0</coordinates></Point></Placemark>

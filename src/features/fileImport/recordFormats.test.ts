@@ -15,7 +15,7 @@ test.each([
   ['Rating', '3/5', { rating: 3 }],
   ['Stars', '★★★★☆', { rating: 4 }],
   ['Rating', '0', { rating: null }],
-  ['Stay limit', '14 days', { stayLimitNights: 14 }],
+  ['Stay limit', '14 days', { visitLimitNights: 14 }],
 ])('reads a campsite’s %s of %j', async (header, cell, expected) => {
   expect((await parseCampsiteCell(header, cell)).records).toMatchObject([expected]);
 });

@@ -10,7 +10,7 @@ export const CAMPSITES_STATEMENTS: string[] = [
     electricity INTEGER NOT NULL CHECK (electricity IN (0, 1)),
     dump_station INTEGER NOT NULL CHECK (dump_station IN (0, 1)),
     cell_signal INTEGER NOT NULL CHECK (cell_signal IN (0, 1)),
-    stay_limit_nights INTEGER CHECK (stay_limit_nights >= 1),
+    visit_limit_nights INTEGER CHECK (visit_limit_nights >= 1),
     notes TEXT,
     created_at TEXT NOT NULL
   ) STRICT`,
@@ -21,7 +21,7 @@ export const CAMPSITES_STATEMENTS: string[] = [
     nights INTEGER CHECK (nights >= 0),
     is_open INTEGER NOT NULL CHECK (is_open IN (0, 1)),
     confirmed_date TEXT CHECK (confirmed_date IS date(confirmed_date)),
-    site_number TEXT,
+    campsite_number TEXT,
     cost REAL CHECK (cost >= 0),
     rating INTEGER CHECK (rating BETWEEN 1 AND 5),
     notes TEXT

@@ -11,7 +11,7 @@ import { Stars } from './Stars';
 
 export function CampsiteFeaturesCard({ campsite }: { campsite: Campsite }): ReactNode {
   const { formatNumber } = useFormatter();
-  const { rating, stayLimitNights, notes } = campsite;
+  const { rating, visitLimitNights, notes } = campsite;
   const amenities = AMENITIES.filter((amenity) => campsite[amenity]);
   return (
     <Card style={styles.card}>
@@ -25,8 +25,8 @@ export function CampsiteFeaturesCard({ campsite }: { campsite: Campsite }): Reac
             No amenities noted
           </Text>
         )}
-        {stayLimitNights !== null && (
-          <Badge tone="warning" icon={Hourglass} label={`${formatNumber(stayLimitNights)}-night limit`} />
+        {visitLimitNights !== null && (
+          <Badge tone="warning" icon={Hourglass} label={`${formatNumber(visitLimitNights)}-night limit`} />
         )}
       </View>
       {notes ? <Text>{notes}</Text> : null}

@@ -64,10 +64,10 @@ export function CampsiteFields({
       </Field>
       {visitFields}
       <FormTextField form={form} name="notes" label="Notes" multiline />
-      <Disclosure isInitiallyExpanded={initialInput.stayLimitNights !== ''}>
+      <Disclosure isInitiallyExpanded={initialInput.visitLimitNights !== ''}>
         <FormNumberField
           form={form}
-          name="stayLimitNights"
+          name="visitLimitNights"
           label="Stay limit"
           inputMode="numeric"
           suffix="nights"

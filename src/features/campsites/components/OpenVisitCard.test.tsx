@@ -5,7 +5,7 @@ import { openCampLog } from '../../../../test/support/campLog';
 import { pressButton } from '../../../../test/support/interactions';
 
 const createDataset = (date) => ({
-  campsites: [buildCampsite({ stayLimitNights: 14 })],
+  campsites: [buildCampsite({ visitLimitNights: 14 })],
   visits: [buildVisit({ date, isOpen: true })],
 });
 

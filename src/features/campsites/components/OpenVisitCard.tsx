@@ -24,7 +24,7 @@ function ActiveVisitCard({ status }: OpenVisitCardProps): ReactNode {
   const { formatCount } = useFormatter();
   const { hasLargeText } = useTheme();
   const nightNumber = getNightNumber(status);
-  const limit = campsite.stayLimitNights ?? Infinity;
+  const limit = campsite.visitLimitNights ?? Infinity;
   const limitColor = nightNumber > limit ? 'danger' : 'warning';
 
   async function endVisit(): Promise<void> {
@@ -53,7 +53,7 @@ function ActiveVisitCard({ status }: OpenVisitCardProps): ReactNode {
         </View>
         <Button label="End stay" variant="secondary" onPress={endVisit} />
       </View>
-      {campsite.stayLimitNights !== null && (
+      {campsite.visitLimitNights !== null && (
         <ProgressBar fraction={nightNumber / limit} color={nightNumber > limit ? 'danger' : 'accent'} />
       )}
     </Card>

@@ -17,7 +17,7 @@ export function VisitRow({ visit, onPress }: { visit: Visit; onPress: () => void
   const activeStatus = useAppSelector((state) => selectActiveVisitStatus(state, visit.campsiteId));
   const details = joinDetails([
     describeVisitDuration(visit, activeStatus, formatter),
-    visit.siteNumber && `Site ${visit.siteNumber}`,
+    visit.campsiteNumber && `Site ${visit.campsiteNumber}`,
     visit.cost !== null && (visit.cost === 0 ? 'Free' : formatter.formatCurrency(visit.cost)),
   ]);
   return (

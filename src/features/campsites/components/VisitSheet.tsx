@@ -78,7 +78,7 @@ export function VisitSheet({ campsite, visit, onClose }: VisitSheetProps): React
             name="nights"
             label="Nights"
             inputMode="numeric"
-            nextName="siteNumber"
+            nextName="campsiteNumber"
           />
         )}
       </FieldRow>
@@ -86,7 +86,7 @@ export function VisitSheet({ campsite, visit, onClose }: VisitSheetProps): React
       <FieldRow>
         <FormTextField
           form={form}
-          name="siteNumber"
+          name="campsiteNumber"
           label="Site number"
           autoCorrect={false}
           nextName="cost"

@@ -4,7 +4,7 @@ import type { ImportField, ProgressCallback, SourceRow, SourceTable } from '../i
 import { streamXml, type XmlVisitor } from './streamXml';
 
 /** The attributes of this app's GPX extension element. */
-export const EXTENSION_FIELDS = ['rating', ...AMENITIES, 'stayLimitNights', 'accuracyM'] as const;
+export const EXTENSION_FIELDS = ['rating', ...AMENITIES, 'visitLimitNights', 'accuracyM'] as const;
 export const EXTENSION_ELEMENT = 'rvCampsite';
 
 const FIELDS: readonly ImportField[] = [
