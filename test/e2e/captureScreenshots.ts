@@ -1,5 +1,6 @@
 import { SCENARIOS } from './scenarios/scenarios';
-import { openScenario, waitForIdle } from './support/openScenario';
+import { openScenario } from './support/openScenario';
+import { waitForIdle } from './support/preview';
 import { REGULAR_VIEWPORT, SMALL_VIEWPORT, test } from './support/scenarioTest';
 
 /** Each appearance takes one page load, and one screenshot for each output directory. */

@@ -1,4 +1,4 @@
-import { getControl, openPreview, openTab } from './preview';
+import { getControl, openPreview, openTab, waitForIdle } from './preview';
 
 /**
  * Brings the preview to the state of `scenario`, which has these fields:
@@ -19,16 +19,4 @@ export async function openScenario(page, scenario, { isNight = false, fontScale 
   await scenario.run?.(page);
   if (scenario.text) await page.getByText(scenario.text).filter({ visible: true }).first().waitFor();
   await waitForIdle(page);
-}
-
-/** Deferred renders and list measurements finish within a few frames of a change. */
-export function waitForIdle(page) {
-  return page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() =>
-          requestIdleCallback(() => requestAnimationFrame(resolve), { timeout: 500 }),
-        ),
-      ),
-  );
 }

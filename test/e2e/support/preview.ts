@@ -24,10 +24,23 @@ export function openTab(page, label) {
   return pressControl(page, 'tab', new RegExp(`^${label}`));
 }
 
-/** Replaces the text of each field; `textByLabel` maps labels to text. */
+/** Deferred renders and list measurements finish within a few frames of a change. */
+export function waitForIdle(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() =>
+          requestIdleCallback(() => requestAnimationFrame(resolve), { timeout: 500 }),
+        ),
+      ),
+  );
+}
+
+/** Replaces the text of each field, and waits until the rows of a search have moved. */
 export async function fillFields(page, textByLabel) {
   for (const [label, text] of Object.entries(textByLabel))
     await getControl(page, 'textbox', label).fill(text);
+  await waitForIdle(page);
 }
 
 /** Presses the button and answers the file chooser that it opens. `content` is a string or a Buffer. */
