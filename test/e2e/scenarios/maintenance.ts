@@ -39,6 +39,12 @@ export const MAINTENANCE_SCENARIOS = [
     },
     text: 'Enter a whole number',
   },
+  {
+    name: 'maintenance-mark-done-save-failed',
+    query: { database: 'full' },
+    run: createSteps('Mark Oil change done', 'Mark done'),
+    text: 'Could not save',
+  },
   { name: 'maintenance-done-toast', run: createSteps('Mark Oil change done', 'Mark done'), text: 'Undo' },
   { name: 'maintenance-detail', run: createSteps(/^Oil change/), text: '48,900 mi' },
   { name: 'maintenance-detail-days', run: createSteps(/^Tire check/), text: 'Every 30 days' },
