@@ -50,6 +50,6 @@ test.each([
 
 test('a deficit below 0.05 Wh is not shown as 0', () => {
   expect(describeVerdict({ verdict: 'deficit', netWh: -0.01 }, formatter)).toBe(
-    'Deficit\u00A0· net −0.01\u00A0Wh a day',
+    'Deficit\u00A0· net −0.01\u00A0Wh\u00A0a\u00A0day',
   );
 });

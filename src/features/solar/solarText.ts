@@ -48,14 +48,14 @@ export function describeLoadUsage(
 ): string {
   return joinDetails([
     `${formatWithUnit(watts, 'W')} × ${formatWithUnit(hoursPerDay, 'h')}`,
-    SCHEDULE_LABELS[schedule].toLowerCase(),
+    SCHEDULE_LABELS[schedule].toLowerCase().replace(' ', '\u00A0'),
   ]);
 }
 
 export function describeVerdict({ verdict, netWh }: EnergyBalance, formatter: Formatter): string {
   return joinDetails([
     VERDICT_LABELS[verdict],
-    `net ${netWh > 0 ? '+' : ''}${formatEnergy(netWh, formatter)} a day`,
+    `net ${netWh > 0 ? '+' : ''}${formatEnergy(netWh, formatter)}\u00A0a\u00A0day`,
   ]);
 }
 

@@ -63,7 +63,7 @@ export function LoadsScreen({ isFirstSetup }: { isFirstSetup?: boolean }): React
           <EmptyState
             illustration={<LanternIllustration />}
             title="No loads yet"
-            message="Add your fridge, lights and anything else that runs on the battery. Typical values are built in."
+            message="Add your fridge, lights and anything else that runs on the battery."
           />
         </ScrollArea>
       )}
