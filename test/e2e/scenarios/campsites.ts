@@ -2,6 +2,14 @@ import { fillFields, getControl, pressButton, pressControl } from '../support/pr
 
 const pressSaveHere = (page) => pressButton(page, 'Save here');
 
+/** The town data loads lazily, and then adds a locality to each row. */
+function waitForTownData(page) {
+  return page
+    .getByText(/mi [NSEW]+ of /)
+    .first()
+    .waitFor();
+}
+
 /** The search brings the row into the rendered part of the list on any screen size. */
 async function openCampsite(page, name) {
   await fillFields(page, { 'Search sites': name });
@@ -37,14 +45,17 @@ const SCENARIOS = [
   {
     name: 'extreme',
     query: { dataset: 'extreme', location: 'timeout' },
-    run: (page) => page.getByText('of Waitangi').waitFor(),
+    run: waitForTownData,
     text: 'Past the stay limit',
   },
   { name: 'visit-unconfirmed', query: { dataset: 'extreme' }, text: 'Still at Grand' },
   {
     name: 'extreme-rows',
     query: { dataset: 'extreme' },
-    run: (page) => fillFields(page, { 'Search sites': 'a' }),
+    async run(page) {
+      await waitForTownData(page);
+      await fillFields(page, { 'Search sites': 'a' });
+    },
     text: 'No stays yet',
   },
   {
@@ -63,7 +74,14 @@ const SCENARIOS = [
   },
   { name: 'town-search', run: (page) => fillFields(page, { 'Search sites': 'moab' }), text: 'Devils Garden' },
   { name: 'no-matches', run: (page) => fillFields(page, { 'Search sites': 'kayak' }), text: 'No matches' },
-  { name: 'menu', run: (page) => pressButton(page, 'Add, import or export sites'), text: 'Import or export' },
+  {
+    name: 'menu',
+    async run(page) {
+      await waitForTownData(page);
+      await pressButton(page, 'Add, import or export sites');
+    },
+    text: 'Import or export',
+  },
   { name: 'visit-ended', run: (page) => pressButton(page, 'End stay'), text: 'Stay ended after 10 nights' },
   {
     name: 'visit-superseded',

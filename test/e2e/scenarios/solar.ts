@@ -6,6 +6,14 @@ const EXTREME = { dataset: 'extreme' };
 const SETUP_STEPS = ['Set up solar', 'Next: panels', 'Next: loads'];
 const ESTIMATE_STEPS = [/^Panels/, 'Estimate sun hours'];
 
+/** Pressing a row scrolls the overview down, and the result is at its top. */
+function scrollToText(page, text) {
+  return page
+    .getByText(text)
+    .filter({ visible: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'end' }));
+}
+
 async function editAndSelectProfile(page) {
   await pressButton(page, /^Battery/);
   await pressControl(page, 'radio', '24 V');
@@ -18,19 +26,19 @@ export const SOLAR_SCENARIOS = [
   { name: 'solar-extreme', query: EXTREME, text: 'Full-time winter' },
   {
     name: 'solar-sustainable',
-    run: createSteps(/^Profiles/, /^Working from the road/),
+    async run(page) {
+      await createSteps(/^Profiles/, /^Working from the road/)(page);
+      await scrollToText(page, 'Daily generation');
+    },
     text: 'Lasts 30 nights',
   },
   {
     name: 'solar-sustainable-depleted',
-    run: createSteps(
-      /^Panels/,
-      { 'Panel watts': '300' },
-      'Back',
-      /^Battery/,
-      { 'Battery capacity': '35' },
-      'Back',
-    ),
+    async run(page) {
+      await createSteps(/^Panels/, { 'Panel watts': '300' }, 'Back')(page);
+      await createSteps(/^Battery/, { 'Battery capacity': '35' }, 'Back')(page);
+      await scrollToText(page, 'The battery still runs out');
+    },
     text: 'The battery still runs out',
   },
   { name: 'solar-no-load', query: EMPTY, run: createSteps(...SETUP_STEPS, 'Done'), text: 'Add what you run' },
