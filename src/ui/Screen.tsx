@@ -25,7 +25,7 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
       >
         <ScreenThemeContext value={contentTheme}>{isContentShown && children}</ScreenThemeContext>
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {isContentShown && footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }
