@@ -5,7 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../store/useDependencies';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useTheme } from './theme';
 import { Touchable } from './Touchable';
+
+/** At a font scale of 1. */
+const MAX_UNIT_WIDTH = 84;
 
 interface StepperProps {
   /** Completes the accessible names "Decrease <name>" and "Increase <name>". */
@@ -19,6 +23,7 @@ interface StepperProps {
 
 export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps): ReactNode {
   const { haptics } = useDependencies();
+  const { fontScale } = useTheme();
 
   function stepValue(delta: 1 | -1): void {
     haptics.trigger('selection');
@@ -31,7 +36,12 @@ export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps)
         {valueText}
       </Text>
       {unit ? (
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.unit}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          style={{ maxWidth: MAX_UNIT_WIDTH * fontScale }}
+        >
           {unit}
         </Text>
       ) : null}
@@ -67,10 +77,9 @@ const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   value: {
     minWidth: 54,
-    maxWidth: 150,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 5,
   },
-  unit: { maxWidth: 84 },
 });
