@@ -43,6 +43,10 @@ test.each([
   expect(us.formatDate(date)).toBe(expected);
 });
 
+test('joins a time and its day period with a no-break space', () => {
+  expect(us.formatTime('2027-05-14T09:14')).toBe('9:14\u00A0AM');
+});
+
 test('formats a time in the time zone that applies at the call', () => {
   setTimeZone('America/Denver');
   metric.formatTime('2027-05-14T18:00:00Z');

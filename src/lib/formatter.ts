@@ -24,6 +24,7 @@ export interface Formatter {
   formatFullDate(date: LocalDate): string;
   /** `May 2027`. */
   formatMonth(date: LocalDate): string;
+  /** `9:14 AM`, with a no-break space. */
   formatTime(instant: Date | string | number): string;
   /** `May 9, 9:14 AM`. */
   formatDateTime(instant: Date | string | number): string;
@@ -109,7 +110,9 @@ export function createFormatter(locale: DeviceLocale, currentDate: LocalDate): F
   function formatTime(instant: Date | string | number): string {
     // An Intl format keeps the time zone of its construction, which is stale after driving into another.
     const dateTime = new Date(instant);
-    return getTimeFormat().format(Date.UTC(2000, 0, 1, dateTime.getHours(), dateTime.getMinutes()));
+    return getTimeFormat()
+      .format(Date.UTC(2000, 0, 1, dateTime.getHours(), dateTime.getMinutes()))
+      .replace(/\s/g, '\u00A0');
   }
 
   function formatAge(durationMs: number): string {
