@@ -29,7 +29,7 @@ export function describeFieldIssue(issue: z.core.$ZodRawIssue, { formatNumber }:
     case 'invalid_type':
       if (issue.expected === 'int') return 'Enter a whole number';
       return issue.expected === 'number'
-        ? `Enter a number, like 1 or ${formatNumber(1.5)}`
+        ? `Enter a number, like\u00A01\u00A0or\u00A0${formatNumber(1.5)}`
         : 'This is required';
     case 'too_small': {
       if (issue.origin === 'string') return 'This is required';

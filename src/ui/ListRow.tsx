@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   isTitleMuted?: boolean;
+  maxTitleLineCount?: number;
   detail?: string;
   /** Limits a `detail` that repeats the user's own long names. */
   maxDetailLineCount?: number;
@@ -29,6 +30,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   isTitleMuted,
+  maxTitleLineCount = 3,
   detail,
   maxDetailLineCount,
   icon,
@@ -51,7 +53,11 @@ export function ListRow({
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="rowTitle" color={isTitleMuted ? 'textMuted' : 'text'} numberOfLines={3}>
+        <Text
+          variant="rowTitle"
+          color={isTitleMuted ? 'textMuted' : 'text'}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </Text>
         {detail ? (

@@ -20,7 +20,7 @@ const ERROR_TEXTS: Record<LocationErrorCode, { title: string; message: string }>
     message: 'Switch on location on your phone. GPS works without a signal, even in airplane mode.',
   },
   TIMEOUT: {
-    title: 'No GPS fix after 30 seconds',
+    title: 'No GPS fix after 30\u00A0seconds',
     message: 'Step outside, or away from trees and canyon walls, and try again.',
   },
 };

@@ -25,7 +25,7 @@ const TEXT_VARIANTS = {
   heading: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 29, maxScale: 1.3 },
   quantity: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 26, maxScale: 1.6 },
   rowTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
-  monthTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22, maxScale: 1.2 },
+  cappedRowTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22, maxScale: 1.2 },
   tileTitle: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   chip: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },

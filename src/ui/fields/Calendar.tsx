@@ -87,7 +87,7 @@ export function Calendar({ value, onSelect, ...range }: CalendarProps): ReactNod
           label="Previous month"
           onPress={() => shiftMonth(-1)}
         />
-        <Text role="heading" variant="monthTitle" isCentered style={styles.month}>
+        <Text role="heading" variant="cappedRowTitle" isCentered style={styles.month}>
           {formatMonth(monthStart)}
         </Text>
         <IconButton variant="plain" icon={ChevronRight} label="Next month" onPress={() => shiftMonth(1)} />

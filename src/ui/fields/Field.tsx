@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { Children, type ReactNode, type Ref } from 'react';
+import { Children, createContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type HostInstance, type ViewStyle } from 'react-native';
 import { LineIcon } from '../LineIcon';
 import { Text } from '../Text';
@@ -43,12 +43,20 @@ export function Field({
   );
 }
 
+/** True for a field that shares its line with another. */
+export const IsHalfWidthContext = createContext(false);
+
 /** Fields of equal width side by side; stacked when the text is large. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const { hasLargeText } = useTheme();
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
-      {Children.map(children, (child) => child && <View style={!hasLargeText && styles.cell}>{child}</View>)}
+      <IsHalfWidthContext value={!hasLargeText}>
+        {Children.map(
+          children,
+          (child) => child && <View style={!hasLargeText && styles.cell}>{child}</View>,
+        )}
+      </IsHalfWidthContext>
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
 import { Touchable } from '../Touchable';
 import { useScreenSize } from '../useScreenSize';
-import { Field, getFieldBoxStyle, type FieldProps } from './Field';
+import { Field, getFieldBoxStyle, IsHalfWidthContext, type FieldProps } from './Field';
 
 interface PickerFieldProps extends FieldProps {
   /** Null shows `placeholder`. */
@@ -27,6 +27,8 @@ export function PickerField({
 }: PickerFieldProps): ReactNode {
   const { colors } = useTheme();
   const { isNarrow } = useScreenSize();
+  const isHalfWidth = use(IsHalfWidthContext);
+  const hasRoomForIcon = !(isNarrow && isHalfWidth) || valueText === null;
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -37,7 +39,7 @@ export function PickerField({
         <Text color={valueText === null ? 'textMuted' : 'text'} numberOfLines={2} style={styles.value}>
           {valueText ?? placeholder}
         </Text>
-        {(!isNarrow || valueText === null) && <Icon icon={icon} size={20} color="textMuted" />}
+        {hasRoomForIcon && <Icon icon={icon} size={20} color="textMuted" />}
       </Touchable>
     </Field>
   );

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
@@ -11,6 +11,7 @@ import { useAnnouncement } from '../useAnnouncement';
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
 import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
 import { Overlay } from './Overlay';
+import { VisibleToastContext } from './ToastProvider';
 
 interface SheetProps {
   title: string;
@@ -32,6 +33,8 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: She
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  // A toast above the sheet has cleared the top inset already.
+  const topInset = use(VisibleToastContext) ? 0 : insets.top;
   const progress = useEntranceProgress();
   const dragStartYRef = useRef(0);
   useAnnouncement(title);
@@ -42,7 +45,7 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: She
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   return (
-    <View style={[styles.container, { paddingTop: insets.top + 8 }]}>
+    <View style={[styles.container, { paddingTop: topInset + 8 }]}>
       <Animated.View
         role="dialog"
         aria-modal

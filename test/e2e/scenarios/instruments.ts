@@ -1,14 +1,18 @@
 import { createSteps } from '../support/createSteps';
 import { getControl, pressButton, pressControl } from '../support/preview';
 
-/** Returns scenarios that open the tool's tile on the Tools tab and then run their own steps. */
-function createToolScenarios(tileName, scenarios) {
+/**
+ * Returns scenarios that open the tool's tile on the Tools tab and then run their own steps.
+ * `readingText` shows that the default sensors have delivered their first reading.
+ */
+function createToolScenarios(tileName, scenarios, readingText = undefined) {
   return scenarios.map(({ name, run, ...scenario }) => ({
     ...scenario,
     name: `${tileName.toLowerCase()}-${name}`,
     tab: 'Tools',
     async run(page) {
       await pressButton(page, new RegExp(`^${tileName}`));
+      if (readingText && !scenario.query) await page.getByText(readingText).waitFor();
       await run?.(page);
     },
   }));
@@ -36,7 +40,7 @@ async function reopenHitchSheet(page) {
   await pressButton(page, /^Hitch height/);
 }
 
-const LEVEL_SCENARIOS = createToolScenarios('Level', [
+const LEVEL_SCENARIOS = [
   { name: 'trailer', text: 'Raise left 2 in' },
   { name: 'reached', query: { pitch: 0.2, roll: -0.1 }, text: 'Sides are level' },
   { name: 'metric', query: { locale: 'metric', pitch: -3.4, roll: -2 }, text: 'Over the 3° fridge limit' },
@@ -48,10 +52,7 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
   { name: 'unsupported', query: { sensors: 'none' }, text: 'Level not supported' },
   {
     name: 'sound',
-    async run(page) {
-      await page.getByText('Raise left').waitFor();
-      await pressButton(page, 'Sound off');
-    },
+    run: createSteps('Sound off'),
     text: 'Sound on',
   },
   { name: 'calibrate', run: createSteps('Calibrate'), text: 'Two-position calibration' },
@@ -101,14 +102,14 @@ const LEVEL_SCENARIOS = createToolScenarios('Level', [
     run: createSteps(/^Block height/, { 'Block height': '40' }, 'Save'),
     text: 'Enter 10 or less',
   },
-]);
+];
 
 async function requestPosition(page) {
   await page.getByText('302° NW').waitFor();
   await pressButton(page, /^Use my position/);
 }
 
-const COMPASS_SCENARIOS = createToolScenarios('Compass', [
+const COMPASS_SCENARIOS = [
   { name: 'true-north', text: '312° NW' },
   { name: 'magnetic', query: { dataset: 'empty' }, text: '302° NW' },
   {
@@ -146,9 +147,9 @@ const COMPASS_SCENARIOS = createToolScenarios('Compass', [
     },
     text: /away at/,
   },
-]);
+];
 
-const FLASHLIGHT_SCENARIOS = createToolScenarios('Flashlight', [
+const FLASHLIGHT_SCENARIOS = [
   { name: 'off', text: 'Light off' },
   { name: 'on', run: (page) => pressControl(page, 'switch', 'Flashlight'), text: 'Light on' },
   {
@@ -165,6 +166,10 @@ const FLASHLIGHT_SCENARIOS = createToolScenarios('Flashlight', [
     run: (page) => pressControl(page, 'switch', 'Flashlight'),
     text: 'The flashlight is not available',
   },
-]);
+];
 
-export const INSTRUMENTS_SCENARIOS = [...LEVEL_SCENARIOS, ...COMPASS_SCENARIOS, ...FLASHLIGHT_SCENARIOS];
+export const INSTRUMENTS_SCENARIOS = [
+  ...createToolScenarios('Level', LEVEL_SCENARIOS, 'Raise left'),
+  ...createToolScenarios('Compass', COMPASS_SCENARIOS, '312° NW'),
+  ...createToolScenarios('Flashlight', FLASHLIGHT_SCENARIOS),
+];

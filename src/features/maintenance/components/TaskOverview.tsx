@@ -87,6 +87,8 @@ function SparesSection({ taskId }: { taskId: string }): ReactNode {
               icon={hasShortage ? TriangleAlert : Package}
               tone={hasShortage ? 'danger' : 'primary'}
               title={describeSpareStock(item, formatter)}
+              // The stock and the bin follow the name, so a long name must not truncate the title.
+              maxTitleLineCount={20}
               detail={joinDetails([
                 `Uses ${formatter.formatNumber(quantity)}`,
                 hasShortage && 'not enough in stock',

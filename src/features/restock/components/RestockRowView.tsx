@@ -22,6 +22,7 @@ export function RestockRowView({
 }: RestockRowViewProps): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
+  const numberText = formatter.formatNumber(need.suggestedQuantity);
   const quantityText = formatQuantity(need.suggestedQuantity, need.item.unit, formatter);
   const quantityButton = (
     <Touchable
@@ -32,8 +33,14 @@ export function RestockRowView({
       <Text variant="caption" color="textMuted">
         Buy
       </Text>
-      <Text variant="rowTitle" color="primary" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.5}>
-        {formatter.formatNumber(need.suggestedQuantity)}
+      <Text
+        variant={numberText.length > 5 ? 'cappedRowTitle' : 'rowTitle'}
+        color="primary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.5}
+      >
+        {numberText}
       </Text>
     </Touchable>
   );
