@@ -53,12 +53,9 @@ async function createStorage(
   const name = dataset ? 'dataset' : 'persistent';
   const databaseFile = createBrowserDatabaseFile(name);
   const snapshotDirectory = createBrowserFileDirectory(`${name}-snapshots`);
-  // A database fault keeps the snapshots of the previous page load, so that they can be restored.
-  if (dataset && reset && database !== 'corrupt') {
+  if (dataset && reset) {
     for (const fileName of await snapshotDirectory.listFileNames())
       await snapshotDirectory.deleteFile(fileName);
-  }
-  if (dataset && reset) {
     await databaseFile.deleteFile();
     const rows = createDataset(dataset, toLocalDate(clock.getNow()));
     const start = performance.now();

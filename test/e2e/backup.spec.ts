@@ -33,7 +33,7 @@ test('moves the data to a fresh install through a backup file', async ({ page })
 test('recovers from a database that does not open with a snapshot', async ({ page }) => {
   await openPreview(page, { dataset: 'sample' });
   await importDocument(page, buildBackup());
-  await openPreview(page, { dataset: 'empty', database: 'corrupt' });
+  await openPreview(page, { dataset: 'empty', reset: false, database: 'corrupt' });
 
   await pressButton(page, /Before an import/);
   await pressButton(page, 'Restore');

@@ -18,7 +18,7 @@ async function importBackup(page) {
 
 /** Saves a snapshot, then reloads with a database that does not open. */
 async function openCorruptDatabase(page) {
-  const corruptUrl = `${page.url()}&database=corrupt`;
+  const corruptUrl = `${page.url()}&reset=false&database=corrupt`;
   await importBackup(page);
   await page.goto(corruptUrl);
 }
