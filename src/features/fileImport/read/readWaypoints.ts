@@ -1,3 +1,4 @@
+import { sumNumbers } from '../../../lib/numbers';
 import { AMENITIES } from '../../campsites/campsite';
 import { ImportError, MAX_RECORD_COUNT } from '../importError';
 import type { ImportField, ProgressCallback, SourceRow, SourceTable } from '../importFormat';
@@ -17,6 +18,7 @@ const FIELDS: readonly ImportField[] = [
   ...EXTENSION_FIELDS,
 ];
 
+const WAYPOINT_START_TAG = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/;
 const GPX_TEXT_ELEMENTS = new Set(['name', 'desc', 'cmt']);
 const KML_TEXT_ELEMENTS = new Set(['name', 'description']);
 const PATH_ELEMENTS = new Set(['trk', 'rte', 'LineString', 'Polygon', 'Track']);
@@ -115,17 +117,9 @@ function toKmlRow(waypoint: Waypoint, index: number): SourceRow {
   };
 }
 
-/** Stops at the first start tag past the limit, so that the rest of the file is not scanned. */
-function exceedsRecordLimit(xmlTexts: readonly string[]): boolean {
-  const waypointStartTag = /<(?:\w+:)?(?:wpt|Placemark)[\s/>]/g;
-  let tagCount = 0;
-  for (const xml of xmlTexts) {
-    while (waypointStartTag.test(xml)) {
-      tagCount += 1;
-      if (tagCount > MAX_RECORD_COUNT) return true;
-    }
-  }
-  return false;
+/** Stops at the first start tag past `MAX_RECORD_COUNT`, so that the rest of `xml` is not scanned. */
+function countWaypointTags(xml: string): number {
+  return xml.split(WAYPOINT_START_TAG, MAX_RECORD_COUNT + 2).length - 1;
 }
 
 /** Reads the waypoints of one GPX or KML document, or of the KML documents of an archive. */
@@ -133,7 +127,7 @@ export async function readWaypoints(
   xmlTexts: readonly string[],
   onProgress: ProgressCallback,
 ): Promise<SourceTable> {
-  if (exceedsRecordLimit(xmlTexts)) throw new ImportError('tooManyRecords');
+  if (sumNumbers(xmlTexts.map(countWaypointTags)) > MAX_RECORD_COUNT) throw new ImportError('tooManyRecords');
 
   const document: WaypointDocument = { rootName: '', waypoints: [], hasPath: false, hasNetworkLink: false };
   for (const [index, xml] of xmlTexts.entries()) {
