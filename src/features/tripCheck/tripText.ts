@@ -20,12 +20,11 @@ import type { TripReport } from './tripReport';
 const MAX_LISTED_NAME_COUNT = 4;
 
 export function describeTrip(trip: Trip, distanceUnit: DistanceUnit, formatter: Formatter): string {
-  const { formatDate, formatWithUnit } = formatter;
+  const { formatDate, formatCount, formatWithUnit } = formatter;
   const distance = convertTripDistance(trip, distanceUnit);
-  const nightsText = formatWithUnit(trip.nightCount, trip.nightCount === 1 ? 'night' : 'nights');
   return joinDetails([
     `${formatDate(trip.departureDate)} to ${formatDate(calculateReturnDate(trip))}`,
-    `${nightsText} ${trip.hasShorePower ? 'on shore power' : 'off-grid'}`,
+    `${formatCount(trip.nightCount, 'night')} ${trip.hasShorePower ? 'on shore power' : 'off-grid'}`,
     distance !== null && formatWithUnit(distance, distanceUnit),
   ]);
 }

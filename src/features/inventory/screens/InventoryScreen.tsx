@@ -18,13 +18,13 @@ import { selectInventoryCounts, selectItemMap } from '../inventorySelectors';
 import { filtersChanged, selectItemFilters } from '../inventorySlice';
 
 function InventorySummary(): ReactNode {
-  const { formatCount, formatNumber } = useFormatter();
+  const { formatCount, formatWithUnit } = useFormatter();
   return useAppSelector((state) => {
     const { itemCount, lowCount, expiredCount } = selectInventoryCounts(state);
     return joinDetails([
       formatCount(itemCount, 'item'),
-      lowCount > 0 && `${formatNumber(lowCount)}\u00A0low`,
-      expiredCount > 0 && `${formatNumber(expiredCount)}\u00A0expired`,
+      lowCount > 0 && formatWithUnit(lowCount, 'low'),
+      expiredCount > 0 && formatWithUnit(expiredCount, 'expired'),
     ]);
   });
 }
