@@ -84,7 +84,7 @@ function Dashboard(): ReactNode {
     <StatusCounters counts={countByStatus(vehicleSummaries)} selectedStatus={status} onSelect={setStatus} />
   );
   const listHeader = (
-    <View style={[styles.listHeader, entries.length === 0 && styles.emptyListHeader]}>
+    <View style={styles.listHeader}>
       {hasLargeText && counters}
       <DashboardChips vehicleId={vehicleId} onSelectVehicle={setSelectedVehicleId} />
     </View>
@@ -122,4 +122,4 @@ export function MaintenanceScreen(): ReactNode {
   return hasTasks ? <Dashboard /> : <EmptyDashboard />;
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: 8 }, emptyListHeader: { paddingBottom: 20 } });
+const styles = StyleSheet.create({ listHeader: { gap: 8 } });
