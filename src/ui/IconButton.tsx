@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { RADIUS, TOUCH_TARGET, useTheme } from './theme';
@@ -19,7 +19,7 @@ interface IconButtonProps {
 
 const ICON_COLORS = { outlined: 'primary', header: 'onHeader', plain: 'textMuted' } as const;
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -49,7 +49,7 @@ export function IconButton({
       <Icon icon={icon} color={ICON_COLORS[variant]} isFilled={isChecked} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

@@ -5,12 +5,12 @@ import { renderApp } from '../../test/support/renderApp';
 
 const DATASET = { items: [buildItem({ name: 'Rice' })] };
 
-test('the content is visible again after the night toggle', async () => {
+test('the content is uncovered after the night toggle', async () => {
   await renderApp(DATASET);
 
   await pressControl('switch', 'Night mode');
 
-  await waitFor(() => expect(screen.getByText('Rice')).toBeVisible());
+  await waitFor(() => expect(screen.queryByTestId('content-cover')).not.toBeOnTheScreen());
 });
 
 test('a tab that was hidden during the night toggle has the night colors', async () => {

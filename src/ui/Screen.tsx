@@ -16,14 +16,15 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
   const isContentShown = useDeferredValue(true, false);
   // Likewise the night toggle darkens the screen at once, and the content reappears in its new colors.
   const contentTheme = useDeferredValue(theme);
+  const backgroundStyle = { backgroundColor: theme.colors.background };
   return (
-    <View style={[styles.fill, { backgroundColor: theme.colors.background }]}>
+    <View style={[styles.fill, backgroundStyle]}>
       <Header {...headerProps} />
-      <View
-        collapsable={false}
-        style={[styles.fill, contentTheme.isNight !== theme.isNight && styles.transparent]}
-      >
+      <View style={styles.fill}>
         <ScreenThemeContext value={contentTheme}>{isContentShown && children}</ScreenThemeContext>
+        {contentTheme.isNight !== theme.isNight && (
+          <View testID="content-cover" style={[styles.cover, backgroundStyle]} />
+        )}
       </View>
       {isContentShown && footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
@@ -32,6 +33,6 @@ export function Screen({ children, footer, ...headerProps }: ScreenProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  transparent: { opacity: 0 },
+  cover: { position: 'absolute', inset: 0 },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12 },
 });

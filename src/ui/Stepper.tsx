@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useDependencies } from '../store/useDependencies';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -30,6 +31,10 @@ export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps)
     onStep(delta);
   }
 
+  // Stable handlers, so that a new value does not render the buttons.
+  const decreaseValue = useLatestCallback(() => stepValue(-1));
+  const increaseValue = useLatestCallback(() => stepValue(1));
+
   const value = (
     <>
       <Text variant={valueText.length > 5 ? 'label' : 'quantity'} isCentered>
@@ -50,12 +55,7 @@ export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps)
 
   return (
     <View style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label={`Decrease ${name}`}
-        onPress={() => stepValue(-1)}
-        onLongPress={onEdit}
-      />
+      <IconButton icon={Minus} label={`Decrease ${name}`} onPress={decreaseValue} onLongPress={onEdit} />
       {onEdit ? (
         <Touchable
           aria-label={`Set ${name}, now ${valueText} ${unit ?? ''}`.trim()}
@@ -68,7 +68,7 @@ export function Stepper({ name, valueText, unit, onStep, onEdit }: StepperProps)
       ) : (
         <View style={styles.value}>{value}</View>
       )}
-      <IconButton icon={Plus} label={`Increase ${name}`} onPress={() => stepValue(1)} onLongPress={onEdit} />
+      <IconButton icon={Plus} label={`Increase ${name}`} onPress={increaseValue} onLongPress={onEdit} />
     </View>
   );
 }

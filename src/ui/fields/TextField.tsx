@@ -1,4 +1,4 @@
-import { use, useRef, useState, type ReactNode } from 'react';
+import { memo, use, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 import { FocusedFieldContext } from '../ScrollArea';
 import { Text } from '../Text';
@@ -15,7 +15,7 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'onFocus' |
   onBlur?: () => void;
 }
 
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   error,
   hint,
@@ -56,6 +56,6 @@ export function TextField({
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({ suffix: { maxWidth: '40%', paddingRight: 14 } });

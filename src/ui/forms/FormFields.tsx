@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { ChoiceField, type ChoiceFieldProps } from '../fields/ChoiceField';
 import { DateField, type DateFieldProps } from '../fields/DateField';
 import { TextField, type TextFieldProps } from '../fields/TextField';
@@ -24,18 +25,21 @@ export function FormTextField<Input extends FieldValues, Output>({
   ...props
 }: FormTextFieldProps<Input, Output>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
+  // The form renders every field when it mounts and when it submits. Stable handlers let `TextField` skip that.
+  const focusNextField = useLatestCallback(() => nextName && form.setFocus(nextName));
+  const handleBlur = useLatestCallback(() => {
+    field.onBlur();
+    onBlur?.();
+  });
   const returnKeyProps: Partial<TextFieldProps> = nextName
-    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField }
     : { enterKeyHint: props.multiline ? 'enter' : 'done' };
   return (
     <TextField
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
-      onBlur={() => {
-        field.onBlur();
-        onBlur?.();
-      }}
+      onBlur={handleBlur}
       error={fieldState.error?.message}
       {...returnKeyProps}
       {...props}

@@ -1,5 +1,6 @@
-import { use, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
+import { memo, use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useDependencies } from '../../store/useDependencies';
 import { useEntranceProgress } from '../motion';
 import { useTheme } from '../theme';
@@ -11,7 +12,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+const Scrim = memo(function Scrim({ onPress }: { onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   const opacity = useEntranceProgress();
   return (
@@ -19,7 +20,7 @@ function Scrim({ onPress }: { onPress: () => void }): ReactNode {
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
-}
+});
 
 /**
  * Shows `children` above the whole app while mounted. They render in `OverlayHost`, one commit later and
@@ -29,24 +30,24 @@ export function Overlay({ onDismiss, children }: OverlayProps): null {
   const id = useId();
   const setLayer = use(OverlayContext);
   const { backButton } = useDependencies();
-  const handleBackPress = useEffectEvent(onDismiss);
+  const dismissOverlay = useLatestCallback(onDismiss);
 
   useLayoutEffect(() => {
     setLayer(
       id,
       <>
-        <Scrim onPress={onDismiss} />
+        <Scrim onPress={dismissOverlay} />
         {children}
       </>,
     );
-  }, [setLayer, id, onDismiss, children]);
+  }, [setLayer, id, dismissOverlay, children]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
     return () => setLayer(id, null);
   }, [setLayer, id]);
 
-  useEffect(() => backButton.subscribe(() => void handleBackPress()), [backButton]);
+  useEffect(() => backButton.subscribe(() => void dismissOverlay()), [backButton, dismissOverlay]);
 
   return null;
 }

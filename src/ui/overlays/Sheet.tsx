@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { use, useRef, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../IconButton';
 import { useEntranceProgress } from '../motion';
 import { ScrollArea } from '../ScrollArea';
@@ -100,9 +101,9 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: She
 export function Sheet({ onClose, hasUnsavedChanges, ...props }: SheetProps): ReactNode {
   const requestConfirmation = useConfirm();
 
-  async function dismissSheet(): Promise<void> {
+  const dismissSheet = useLatestCallback(async () => {
     if (!hasUnsavedChanges || (await requestConfirmation(DISCARD_CONFIRMATION))) onClose();
-  }
+  });
 
   return (
     <Overlay onDismiss={dismissSheet}>

@@ -5,14 +5,16 @@ import { renderApp } from '../../../../test/support/renderApp';
 
 const NAMES = ['Beans', 'Rice', 'Tea'];
 
+/** A host element receives a new props object exactly when its component renders. */
+function getQuantityProps(name) {
+  return screen.getByRole('button', { name: new RegExp(`^Set ${name},`) }).props;
+}
+
 test('a stepper tap renders only its own row', async () => {
   await renderApp({ items: NAMES.map((name) => buildItem({ name })) });
-  // A host element receives a new props object exactly when its component renders.
-  const initialProps = NAMES.map((name) => screen.getByText(name).props);
+  const initialProps = NAMES.map((name) => getQuantityProps(name));
 
   await pressButton('Increase Rice');
 
-  expect(NAMES.filter((name, index) => screen.getByText(name).props !== initialProps[index])).toEqual([
-    'Rice',
-  ]);
+  expect(NAMES.filter((name, index) => getQuantityProps(name) !== initialProps[index])).toEqual(['Rice']);
 });

@@ -1,10 +1,11 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { addDays, type LocalDate } from '../../../lib/localDate';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentDate } from '../../../store/sessionSlice';
-import { Chip, ChipGroup } from '../../../ui/Chip';
+import { Chip, ChipGroup, OptionChip } from '../../../ui/Chip';
 import { DatePickerSheet } from '../../../ui/fields/DateField';
 import { Field } from '../../../ui/fields/Field';
 import type { Form } from '../../../ui/forms/useZodForm';
@@ -29,21 +30,22 @@ export function DoneDateChips({ form, onChange }: DoneDateChipsProps): ReactNode
   ];
   const isOtherDate = presets.every(({ date }) => date !== field.value);
 
-  function selectDate(date: LocalDate): void {
+  const selectDate = useLatestCallback((date: LocalDate) => {
     field.onChange(date);
     onChange(date);
-  }
+  });
 
   return (
     <Field label="Date" error={fieldState.error?.message}>
       <ChipGroup>
         {presets.map(({ label, date }) => (
-          <Chip
+          <OptionChip
             key={label}
             role="radio"
             label={label}
             isSelected={date === field.value}
-            onPress={() => selectDate(date)}
+            value={date}
+            onSelect={selectDate}
           />
         ))}
         <Chip
