@@ -92,6 +92,10 @@ export async function createPreviewDevice(options: PreviewOptions): Promise<Prev
         document.addEventListener('visibilitychange', notifyListener);
         return () => document.removeEventListener('visibilitychange', notifyListener);
       },
+      scheduleIdleTask(task) {
+        const handle = requestIdleCallback(task);
+        return () => cancelIdleCallback(handle);
+      },
     },
     backButton,
     clock,

@@ -16,5 +16,9 @@ export function createAppLifecycle(appState: typeof AppState): AppLifecycle {
       });
       return () => subscription.remove();
     },
+    scheduleIdleTask(task) {
+      const handle = requestIdleCallback(task);
+      return () => cancelIdleCallback(handle);
+    },
   };
 }

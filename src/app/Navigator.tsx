@@ -11,6 +11,7 @@ import { useTheme, type Theme } from '../ui/theme';
 import { FEATURE_MODULES } from './modules/featureModules';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
+import { TabPreloader } from './TabPreloader';
 import { TabStoreProvider } from './TabStoreProvider';
 import { TABS } from './tabs';
 import { useTrailingValue } from './useTrailingValue';
@@ -23,7 +24,8 @@ const STACK_SCREENS = FEATURE_MODULES.flatMap(({ screens }) =>
     <Stack.Screen key={name} name={name} component={component as ComponentType} />
   )),
 );
-const TAB_OPTIONS = { headerShown: false };
+/** `TabPreloader` decides when a tab mounts. */
+const TAB_OPTIONS = { headerShown: false, lazy: false };
 const DOCUMENT_TITLE = { enabled: false };
 
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
@@ -63,9 +65,11 @@ const TabStack = memo(function TabStack({ tabIndex }: { tabIndex: number }): Rea
 const TAB_SCREENS = TABS.map((tab, tabIndex) => (
   <BottomTabs.Screen key={tab.label} name={`${tab.initialRouteName}Tab`}>
     {() => (
-      <TabStoreProvider>
-        <TabStack tabIndex={tabIndex} />
-      </TabStoreProvider>
+      <TabPreloader>
+        <TabStoreProvider>
+          <TabStack tabIndex={tabIndex} />
+        </TabStoreProvider>
+      </TabPreloader>
     )}
   </BottomTabs.Screen>
 ));

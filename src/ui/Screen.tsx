@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, type HeaderProps } from './Header';
 import { SCREEN_MARGIN, ScreenThemeContext, useTheme } from './theme';
@@ -10,10 +10,13 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
 }
 
+/** While this is true, a screen renders only its header. */
+export const IsPreloadingContext = createContext(false);
+
 export function Screen({ children, footer, ...headerProps }: ScreenProps): ReactNode {
   const theme = useTheme();
   // The header paints first, so that the transition starts while the content renders.
-  const isContentShown = useDeferredValue(true, false);
+  const isContentShown = useDeferredValue(!use(IsPreloadingContext), false);
   // Likewise the night toggle darkens the screen at once, and the content reappears in its new colors.
   const contentTheme = useDeferredValue(theme);
   const backgroundStyle = { backgroundColor: theme.colors.background };

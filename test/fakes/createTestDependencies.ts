@@ -24,6 +24,7 @@ function createFakeClock() {
 
 function createFakeAppLifecycle() {
   const emitter = createEmitter();
+  const idleTasks = new Set();
   let isInForeground = true;
   return {
     isInForeground: () => isInForeground,
@@ -31,6 +32,15 @@ function createFakeAppLifecycle() {
     setIsInForeground(value) {
       isInForeground = value;
       emitter.emit(value);
+    },
+    scheduleIdleTask(task) {
+      idleTasks.add(task);
+      return () => idleTasks.delete(task);
+    },
+    runIdleTasks() {
+      const tasks = [...idleTasks];
+      idleTasks.clear();
+      for (const task of tasks) task();
     },
   };
 }
