@@ -19,6 +19,8 @@ import { CampLogMenu } from '../components/CampLogMenu';
 import { CampsiteList } from '../components/CampsiteList';
 import { SaveHereSheet } from '../components/SaveHereSheet';
 import { TentIllustration } from '../components/TentIllustration';
+import { useMapData } from '../map/useMapData';
+import { useTownData } from '../towns/useTownData';
 
 function CampLogSummary(): ReactNode {
   const { formatCount } = useFormatter();
@@ -73,45 +75,51 @@ function SaveHereButton({ isFloating }: { isFloating?: boolean }): ReactNode {
   );
 }
 
-export function CampLogScreen(): ReactNode {
+function EmptyCampLog(): ReactNode {
   const navigation = useAppNavigation();
-  const hasCampsites = useAppSelector((state) => selectCampsiteMap(state).size > 0);
+  return (
+    <Screen title="Camp Log" subtitle="Sites worth coming back to">
+      <ScrollArea>
+        <EmptyState
+          illustration={<TentIllustration />}
+          title="No sites yet"
+          message="Save the spot where you are, and find it again with no signal."
+        >
+          <SaveHereButton />
+          <ButtonRow>
+            <Button
+              label="Enter coordinates"
+              variant="secondary"
+              onPress={() => navigation.navigate('NewCampsite')}
+            />
+            <Button
+              label="Import sites"
+              variant="secondary"
+              onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
+            />
+          </ButtonRow>
+          <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
+        </EmptyState>
+      </ScrollArea>
+    </Screen>
+  );
+}
 
-  if (!hasCampsites) {
-    return (
-      <Screen title="Camp Log" subtitle="Sites worth coming back to">
-        <ScrollArea>
-          <EmptyState
-            illustration={<TentIllustration />}
-            title="No sites yet"
-            message="Save the spot where you are, and find it again with no signal."
-          >
-            <SaveHereButton />
-            <ButtonRow>
-              <Button
-                label="Enter coordinates"
-                variant="secondary"
-                onPress={() => navigation.navigate('NewCampsite')}
-              />
-              <Button
-                label="Import sites"
-                variant="secondary"
-                onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
-              />
-            </ButtonRow>
-            <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
-          </EmptyState>
-        </ScrollArea>
-      </Screen>
-    );
-  }
-
+function CampLog(): ReactNode {
+  // A preloaded screen has no content yet. Loading here lets the rows and the map render once, with their data.
+  useTownData();
+  useMapData();
   return (
     <Screen title="Camp Log" subtitle={<CampLogSummary />} headerContent={<SearchBar />}>
       <CampsiteList />
       <SaveHereButton isFloating />
     </Screen>
   );
+}
+
+export function CampLogScreen(): ReactNode {
+  const hasCampsites = useAppSelector((state) => selectCampsiteMap(state).size > 0);
+  return hasCampsites ? <CampLog /> : <EmptyCampLog />;
 }
 
 const styles = StyleSheet.create({
