@@ -1,12 +1,12 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFaultyDatabaseFile } from '../../dev/fakes/faultyDatabaseFile';
 import { buildItem } from '../../test/builders/buildItem';
+import { startStore } from '../../test/support/createTestStore';
 import { openTab, pressButton } from '../../test/support/interactions';
 import { prepareDependencies } from '../../test/support/prepareDependencies';
 import { renderApp } from '../../test/support/renderApp';
 import { savePreImportSnapshot } from '../features/backup/backupThunks';
 import { App } from './App';
-import { startApp } from './startApp';
 
 const DATASET = { items: [buildItem({ name: 'Rice' })] };
 const ITEM_QUERY = 'SELECT name FROM items';
@@ -15,7 +15,7 @@ const STORED_ITEMS = [{ name: 'Rice' }];
 /** Starts the app with one snapshot and the preview's database `fault`. */
 async function renderWithFault(fault, configure = undefined) {
   const dependencies = await prepareDependencies(DATASET);
-  await (await startApp(dependencies)).dispatch(savePreImportSnapshot());
+  await (await startStore(dependencies)).dispatch(savePreImportSnapshot());
   configure?.(dependencies);
   const databaseFile = createFaultyDatabaseFile(dependencies.databaseFile, fault);
   await render(<App dependencies={{ ...dependencies, databaseFile }} />);
@@ -64,6 +64,43 @@ test('keeps the data when a migration fails', async () => {
 
   expect(await screen.findByText('Your data did not open')).toBeOnTheScreen();
   expect(databaseFile.query(ITEM_QUERY)).toEqual(STORED_ITEMS);
+});
+
+test('shows the error screen when a table fails to load after the first screen', async () => {
+  await renderWithFault('none', ({ databaseFile }) => {
+    databaseFile.beforeExecute = (sql) => {
+      if (sql.includes('FROM campsites')) throw new Error('SQLITE_CORRUPT');
+    };
+  });
+
+  expect(await screen.findByText('Your data did not open')).toBeOnTheScreen();
+});
+
+describe('while the remaining tables load', () => {
+  /** Resolves with a function that lets the query of the campsites finish. */
+  async function renderWithPendingQuery() {
+    let resumeQuery;
+    const resumePromise = new Promise((resolve) => (resumeQuery = resolve));
+    await renderApp(DATASET, ({ databaseFile }) => {
+      databaseFile.beforeExecute = (sql) => sql.includes('FROM campsites') && resumePromise;
+    });
+    return resumeQuery;
+  }
+
+  test('the Inventory shows its rows', async () => {
+    await renderWithPendingQuery();
+
+    expect(await screen.findByText('Rice')).toBeOnTheScreen();
+  });
+
+  test('another tab waits for them', async () => {
+    const resumeQuery = await renderWithPendingQuery();
+
+    await openTab('Camp Log');
+    await act(async () => resumeQuery());
+
+    expect(await screen.findByText('No sites yet')).toBeOnTheScreen();
+  });
 });
 
 test('asks for an update and offers no replacement of a newer database', async () => {

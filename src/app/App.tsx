@@ -12,6 +12,7 @@ import { recoverApp } from './recoverApp';
 import { RunningApp } from './RunningApp';
 import { Shell } from './Shell';
 import { startApp, type AppStore } from './startApp';
+import { StartupFinisher } from './StartupFinisher';
 import { StartupFrame } from './StartupFrame';
 
 type StartupState =
@@ -20,13 +21,15 @@ type StartupState =
 function Startup({ dependencies }: { dependencies: Dependencies }): ReactNode {
   const [startup, setStartup] = useState<StartupState>({ status: 'loading' });
 
-  const trackStartup = useCallback((storePromise: Promise<AppStore>) => {
-    setStartup({ status: 'loading' });
-    storePromise.then(
-      (store) => setStartup({ status: 'ready', store }),
-      (error: unknown) => setStartup({ status: 'failed', error }),
-    );
-  }, []);
+  const showFailure = useCallback((error: unknown) => setStartup({ status: 'failed', error }), []);
+
+  const trackStartup = useCallback(
+    (storePromise: Promise<AppStore>) => {
+      setStartup({ status: 'loading' });
+      storePromise.then((store) => setStartup({ status: 'ready', store }), showFailure);
+    },
+    [showFailure],
+  );
 
   useEffect(() => trackStartup(startApp(dependencies)), [trackStartup, dependencies]);
 
@@ -34,6 +37,7 @@ function Startup({ dependencies }: { dependencies: Dependencies }): ReactNode {
     return (
       <Provider store={startup.store}>
         <RunningApp />
+        <StartupFinisher onError={showFailure} />
       </Provider>
     );
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useAppSelector } from '../store/hooks';
-import { selectCurrentDate, selectIsNightMode } from '../store/sessionSlice';
+import { selectCurrentDate, selectHasAllTables, selectIsNightMode } from '../store/sessionSlice';
 import { CommandFailureToast } from './CommandFailureToast';
 import { CurrentDateUpdater } from './CurrentDateUpdater';
 import { FEATURE_MODULES } from './modules/featureModules';
@@ -13,6 +13,10 @@ import { StartupFrame } from './StartupFrame';
 const BACKGROUND_TASKS = FEATURE_MODULES.map(
   ({ BackgroundTask }, index) => BackgroundTask && <BackgroundTask key={index} />,
 );
+
+function BackgroundTasks(): ReactNode {
+  return useAppSelector(selectHasAllTables) && BACKGROUND_TASKS;
+}
 
 function AppErrorFallback(props: FallbackProps): ReactNode {
   return (
@@ -46,7 +50,7 @@ export function RunningApp(): ReactNode {
         <Navigator />
         <CurrentDateUpdater />
         <CommandFailureToast />
-        {BACKGROUND_TASKS}
+        <BackgroundTasks />
       </StoreShell>
     </ErrorBoundary>
   );

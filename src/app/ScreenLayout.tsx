@@ -1,6 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useAppSelector } from '../store/hooks';
+import { selectHasAllTables } from '../store/sessionSlice';
 import { Screen } from '../ui/Screen';
 import { ScreenThemeContext, useTheme } from '../ui/theme';
 import { RenderErrorState } from './RenderErrorState';
@@ -18,9 +20,12 @@ function ScreenErrorFallback(props: FallbackProps): ReactNode {
 export function ScreenLayout({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
   const trailingTheme = useTrailingValue(theme);
+  const { name: routeName } = useRoute();
+  // The Inventory screen reads only `STARTUP_TABLES`.
+  const hasData = useAppSelector((state) => routeName === 'Inventory' || selectHasAllTables(state));
   return (
     <ScreenThemeContext value={useIsFocused() ? theme : trailingTheme}>
-      <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>
+      <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{hasData && children}</ErrorBoundary>
     </ScreenThemeContext>
   );
 }

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useAppSelector } from '../store/hooks';
+import { selectHasAllTables } from '../store/sessionSlice';
 import { useDependencies } from '../store/useDependencies';
 import { IsPreloadingContext } from '../ui/Screen';
 
@@ -10,14 +12,15 @@ import { IsPreloadingContext } from '../ui/Screen';
 export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
   const { appLifecycle } = useDependencies();
   const isFocused = useIsFocused();
+  const hasAllTables = useAppSelector(selectHasAllTables);
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
   const [hasBeenIdle, setHasBeenIdle] = useState(false);
   if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
 
-  useEffect(
-    () => appLifecycle.scheduleIdleTask(() => startTransition(() => setHasBeenIdle(true))),
-    [appLifecycle],
-  );
+  useEffect(() => {
+    if (!hasAllTables) return undefined;
+    return appLifecycle.scheduleIdleTask(() => startTransition(() => setHasBeenIdle(true)));
+  }, [appLifecycle, hasAllTables]);
 
   if (!hasBeenFocused && !hasBeenIdle) return null;
   return <IsPreloadingContext value={!hasBeenFocused}>{children}</IsPreloadingContext>;

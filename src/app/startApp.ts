@@ -1,10 +1,8 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import { createChangeLog } from '../database/changeLog';
-import { createDatabase, type Transaction } from '../database/database';
+import { createDatabase } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
 import { MIGRATIONS } from '../database/migrations/migrations';
-import { findRows } from '../database/rowQueries';
-import type { Row, Table } from '../database/table';
 import type { BackupRecords } from '../features/backup/backupFormat';
 import { createRevisionTrigger, insertMissingBackupStatus } from '../features/backup/backupRepository';
 import { replaceRecords } from '../features/backup/restoreRepository';
@@ -12,25 +10,14 @@ import { insertMissingSettings } from '../features/settings/settingsRepository';
 import { selectSettings } from '../features/settings/settingsSelectors';
 import { toLocalDate } from '../lib/localDate';
 import type { Dependencies } from '../platform/Dependencies';
+import { loadRemainingTables, loadTables } from '../store/loadTables';
 import { rootReducer, type RootState } from '../store/rootReducer';
 import { currentDateChanged, nightModeToggled } from '../store/sessionSlice';
 import type { TablesState } from '../store/tablesReducer';
-import type { AppDispatch, ThunkContext } from '../store/thunk';
-import { TABLES } from './tables';
+import type { AppDispatch, AppThunk, ThunkContext } from '../store/thunk';
+import { STARTUP_TABLES, TABLES } from './tables';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-
-export async function loadTables(transaction: Transaction, tables: readonly Table[]): Promise<TablesState> {
-  // All queries are sent at once, so that SQLite reads one table while the previous one is indexed.
-  const entries = await Promise.all(
-    tables.map(async (table) => {
-      const rowsById = new Map<string, Row>();
-      for (const row of await findRows(transaction, table)) rowsById.set(row.id, row);
-      return [table.key, rowsById] as const;
-    }),
-  );
-  return Object.fromEntries(entries);
-}
 
 function createStore(context: ThunkContext, tablesState: TablesState): AppStore {
   const store = configureStore({
@@ -50,7 +37,7 @@ function createStore(context: ThunkContext, tablesState: TablesState): AppStore 
 }
 
 /**
- * Opens, migrates and loads the database. On failure it closes the connection and deletes nothing.
+ * Opens and migrates the database, and loads `STARTUP_TABLES`. On failure it closes the connection and deletes nothing.
  * `recoveredRecords` fills the new database of a recovery.
  */
 export async function startApp(
@@ -67,11 +54,23 @@ export async function startApp(
       await createChangeLog(transaction, TABLES);
       await createRevisionTrigger(transaction, TABLES);
       if (recoveredRecords) await replaceRecords(transaction, TABLES, recoveredRecords);
-      return loadTables(transaction, TABLES);
+      return loadTables(transaction, STARTUP_TABLES);
     });
     return createStore({ dependencies, database, tables: TABLES }, tablesState);
   } catch (error) {
     await connection.close();
     throw error;
   }
+}
+
+/** Loads the tables that `startApp` omits. On failure it also closes the connection and deletes nothing. */
+export function finishStartup(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { database }) => {
+    try {
+      await dispatch(loadRemainingTables());
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  };
 }

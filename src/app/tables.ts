@@ -24,3 +24,6 @@ export const TABLES = [
   ...TRIP_CHECK_TABLES,
   ...BACKUP_TABLES,
 ] as const;
+
+/** The tables that the Inventory screen reads. The others load after its first rows have rendered. */
+export const STARTUP_TABLES = [...SETTINGS_TABLES, ...INVENTORY_TABLES, ...BACKUP_TABLES];

@@ -7,6 +7,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { selectOverdueTaskCount } from '../features/maintenance/maintenanceSelectors';
 import type { Routes } from '../navigation/routes';
 import type { RootState } from '../store/rootReducer';
+import { selectHasAllTables } from '../store/sessionSlice';
 
 export interface Tab {
   label: string;
@@ -21,7 +22,7 @@ export const TABS: readonly Tab[] = [
     label: 'Maintenance',
     icon: Wrench,
     initialRouteName: 'Maintenance',
-    selectOverdueCount: selectOverdueTaskCount,
+    selectOverdueCount: (state) => (selectHasAllTables(state) ? selectOverdueTaskCount(state) : 0),
   },
   { label: 'Camp Log', icon: TentTree, initialRouteName: 'CampLog' },
   { label: 'Solar', icon: Sun, initialRouteName: 'Solar' },

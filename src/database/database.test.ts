@@ -45,3 +45,15 @@ test('rejects with the original error when SQLite has rolled back by itself', as
 
   await expect(runStatements('INSERT OR ROLLBACK INTO parents VALUES (1), (1)')).rejects.toThrow('UNIQUE');
 });
+
+test('closes the connection after a queued transaction', async () => {
+  const calls = [];
+  const database = await createDatabase({
+    execute: async (sql) => calls.push(sql),
+    close: async () => calls.push('close'),
+  });
+
+  await Promise.all([database.runTransaction(async () => {}), database.close()]);
+
+  expect(calls.slice(-2)).toEqual(['COMMIT', 'close']);
+});

@@ -5,6 +5,8 @@ export type Transaction = Pick<SqlConnection, 'execute'>;
 export interface Database {
   /** Runs `operation` after all earlier ones. Commits when it resolves and rolls back when it rejects. */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Closes the connection after all queued transactions. */
+  close(): Promise<void>;
 }
 
 export async function createDatabase(connection: SqlConnection): Promise<Database> {
@@ -35,5 +37,6 @@ export async function createDatabase(connection: SqlConnection): Promise<Databas
       queueTail = result.catch(() => undefined);
       return result;
     },
+    close: () => queueTail.then(() => connection.close()),
   };
 }

@@ -1,6 +1,5 @@
 import { buildItem } from '../../test/builders/buildItem';
-import { createTestStore } from '../../test/support/createTestStore';
-import { startApp } from '../app/startApp';
+import { createTestStore, startStore } from '../../test/support/createTestStore';
 import { createCommand } from './createCommand';
 
 const executeStatements = createCommand('test/statementsExecuted', async ({ transaction }, statements) => {
@@ -62,7 +61,7 @@ test('produces the state that a restart loads', async () => {
     executeStatements(['UPDATE items SET quantity = 0.1', 'UPDATE settings SET night_mode_default = 1']),
   );
 
-  const restartedStore = await startApp(dependencies);
+  const restartedStore = await startStore(dependencies);
 
   expect(restartedStore.getState().tables).toEqual(store.getState().tables);
 });

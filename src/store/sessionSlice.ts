@@ -1,14 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalDate } from '../lib/localDate';
+import { remainingTablesLoaded } from './tablesReducer';
 
 interface SessionState {
   currentDate: LocalDate;
   isNightMode: boolean;
   failedCommandCount: number;
+  /** False while the store holds only the tables of the first screen. */
+  hasAllTables: boolean;
 }
 
 /** Startup replaces this through `preloadedState`. */
-const initialState: SessionState = { currentDate: '1970-01-01', isNightMode: false, failedCommandCount: 0 };
+const initialState: SessionState = {
+  currentDate: '1970-01-01',
+  isNightMode: false,
+  failedCommandCount: 0,
+  hasAllTables: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -24,7 +32,13 @@ export const sessionSlice = createSlice({
       state.failedCommandCount += 1;
     },
   },
+  extraReducers(builder) {
+    builder.addCase(remainingTablesLoaded, (state) => {
+      state.hasAllTables = true;
+    });
+  },
   selectors: {
+    selectHasAllTables: (state) => state.hasAllTables,
     selectCurrentDate: (state) => state.currentDate,
     selectIsNightMode: (state) => state.isNightMode,
     selectFailedCommandCount: (state) => state.failedCommandCount,
@@ -32,4 +46,5 @@ export const sessionSlice = createSlice({
 });
 
 export const { currentDateChanged, nightModeToggled, commandFailed } = sessionSlice.actions;
-export const { selectCurrentDate, selectIsNightMode, selectFailedCommandCount } = sessionSlice.selectors;
+export const { selectCurrentDate, selectIsNightMode, selectFailedCommandCount, selectHasAllTables } =
+  sessionSlice.selectors;

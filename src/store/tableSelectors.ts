@@ -10,9 +10,16 @@ interface TableSelectors<TableRow> {
   selectById: (state: RootState, id: string) => TableRow | undefined;
 }
 
+/** Throws for a table that has not loaded, which must never pass for an empty one. */
+export function selectRowsById(state: RootState, tableKey: string): ReadonlyMap<string, Row> {
+  const rowsById = state.tables[tableKey];
+  if (!rowsById) throw new RangeError(`Table ${tableKey} is not loaded; check selectHasAllTables first`);
+  return rowsById;
+}
+
 export function createTableSelectors<TableRow extends Row>(table: Table<TableRow>): TableSelectors<TableRow> {
   function selectMap(state: RootState): ReadonlyMap<string, TableRow> {
-    return state.tables[table.key] as ReadonlyMap<string, TableRow>;
+    return selectRowsById(state, table.key) as ReadonlyMap<string, TableRow>;
   }
 
   return {

@@ -6,7 +6,7 @@ export function createMemoryDatabaseFile() {
 
   const databaseFile = {
     archivedDatabases: new Map(),
-    /** Called before each statement; a test throws from it to inject a fault. */
+    /** Called before each statement; a test throws from it to inject a fault, or returns a promise to delay it. */
     beforeExecute: (_sql) => {},
     /** Reads rows directly, bypassing the app. */
     query: (sql, parameters = []) => database.all(sql, parameters),
@@ -16,7 +16,7 @@ export function createMemoryDatabaseFile() {
       database.exec('PRAGMA foreign_keys = OFF; PRAGMA temp_store = DEFAULT');
       return {
         async execute(sql, parameters = []) {
-          databaseFile.beforeExecute(sql);
+          await databaseFile.beforeExecute(sql);
           return database.all(sql, parameters);
         },
         async close() {},

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { loadTables } from '../../src/app/startApp';
 import { TABLES } from '../../src/app/tables';
+import { loadTables } from '../../src/store/loadTables';
 import { exportDocument, importDocument } from '../support/backups';
 import { createTestStore } from '../support/createTestStore';
 import { COMMANDS } from './commands';

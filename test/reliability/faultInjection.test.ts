@@ -1,4 +1,4 @@
-import { startApp } from '../../src/app/startApp';
+import { finishStartup, startApp } from '../../src/app/startApp';
 import { createDatabase } from '../../src/database/database';
 import { migrateDatabase } from '../../src/database/migrate';
 import { MIGRATIONS } from '../../src/database/migrations/migrations';
@@ -101,6 +101,15 @@ test.each([
   const faults = await failEachStatement(dependencies.databaseFile, () =>
     startApp(dependencies, recoveredRecords),
   );
+
+  expect(findUnexpectedFaults(faults, (error) => error === INJECTED_ERROR)).toEqual([]);
+});
+
+test('a fault in loading the remaining tables changes nothing and rejects', async () => {
+  const dependencies = await prepareDependencies(DATASET);
+  const store = await startApp(dependencies);
+
+  const faults = await failEachStatement(dependencies.databaseFile, () => store.dispatch(finishStartup()));
 
   expect(findUnexpectedFaults(faults, (error) => error === INJECTED_ERROR)).toEqual([]);
 });

@@ -5,6 +5,6 @@ import type { RouteProps, Routes } from '../../navigation/routes';
 export interface FeatureModule<ModuleRoutes> {
   /** Navigating to the route that is on top only replaces its parameters, so give a form a `key` by record id. */
   screens: { [Name in keyof ModuleRoutes & keyof Routes]?: ComponentType<RouteProps<Name>> };
-  /** Mounted once for the life of the store, for work that belongs to no screen. */
+  /** Mounted once, when the store holds every table, for work that belongs to no screen. */
   BackgroundTask?: ComponentType;
 }

@@ -1,6 +1,6 @@
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentDate } from '../../store/sessionSlice';
-import { createSingletonSelector } from '../../store/tableSelectors';
+import { createSingletonSelector, selectRowsById } from '../../store/tableSelectors';
 import {
   hasUnexportedChanges,
   isDailySnapshotDue,
@@ -34,5 +34,5 @@ export function selectIsDailySnapshotDue(state: RootState): boolean {
 }
 
 export function selectRowCount(state: RootState, tableKey: string): number {
-  return state.tables[tableKey]?.size ?? 0;
+  return selectRowsById(state, tableKey).size;
 }

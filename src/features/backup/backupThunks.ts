@@ -1,6 +1,8 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { toLocalDate } from '../../lib/localDate';
+import { loadRemainingTables } from '../../store/loadTables';
 import { selectCurrentDate } from '../../store/sessionSlice';
+import { selectRowsById } from '../../store/tableSelectors';
 import type { AppThunk } from '../../store/thunk';
 import { recordDailySnapshot, recordExport } from './backupCommands';
 import { getExportedTables, serializeBackup, type Backup } from './backupFormat';
@@ -16,15 +18,15 @@ import type { Snapshot, SnapshotKind } from './snapshot';
 import { pruneSnapshots, readSnapshot, writeSnapshot } from './snapshotFiles';
 
 function captureBackup(): AppThunk<Promise<Backup & { revision: number }>> {
-  return async (_dispatch, getState, { database, dependencies, tables }) => {
-    // The store lags behind queued commands until the queue reaches this transaction.
-    await database.runTransaction(() => Promise.resolve());
+  return async (dispatch, getState, { dependencies, tables }) => {
+    // The store lags behind queued commands, and lacks most tables just after startup.
+    await dispatch(loadRemainingTables());
     const state = getState();
     return {
       revision: selectBackupStatus(state).revision,
       exportedAt: dependencies.clock.getNow().toISOString(),
       records: Object.fromEntries(
-        getExportedTables(tables).map(({ key }) => [key, Array.from(state.tables[key]?.values() ?? [])]),
+        getExportedTables(tables).map(({ key }) => [key, Array.from(selectRowsById(state, key).values())]),
       ),
     };
   };

@@ -1,8 +1,7 @@
 import { buildBackup } from '../../../test/builders/buildBackup';
 import { buildItem } from '../../../test/builders/buildItem';
 import { exportDocument, importDocument, importFile } from '../../../test/support/backups';
-import { createTestStore } from '../../../test/support/createTestStore';
-import { startApp } from '../../app/startApp';
+import { createTestStore, startStore } from '../../../test/support/createTestStore';
 import { stepItemQuantity } from '../inventory/inventoryCommands';
 import { exportBackup, pickBackup } from './backupThunks';
 
@@ -23,7 +22,7 @@ test('produces the state that a restart loads', async () => {
 
   await importDocument(app, buildBackup());
 
-  expect(app.store.getState().tables).toEqual((await startApp(app.dependencies)).getState().tables);
+  expect(app.store.getState().tables).toEqual((await startStore(app.dependencies)).getState().tables);
 });
 
 test('restores an export in which a name has a replacement character', async () => {

@@ -1,6 +1,7 @@
 import type { TableChanges } from '../../database/changeLog';
 import { groupBy } from '../../lib/collections';
 import { commitTransaction, type CommandOutcome } from '../../store/commitTransaction';
+import { selectRowsById } from '../../store/tableSelectors';
 import type { AppThunk } from '../../store/thunk';
 import type { BackupRecords } from './backupFormat';
 import type { RestoredFile } from './backupRepository';
@@ -32,7 +33,7 @@ export function replaceAllData(
         const loggedChanges = await replaceRecords(transaction, tables, records, sourceFile);
         const replacements = getReplacedTables(tables, records).map(({ key }) => ({
           tableKey: key,
-          deletedIds: Array.from(getState().tables[key]?.keys() ?? []),
+          deletedIds: Array.from(selectRowsById(getState(), key).keys()),
           upsertedRows: [...(records[key] ?? [])],
         }));
         return { result: undefined, committedChanges: mergeChanges([...replacements, ...loggedChanges]) };

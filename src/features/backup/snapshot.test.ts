@@ -1,8 +1,7 @@
 import { buildBackup } from '../../../test/builders/buildBackup';
 import { buildItem } from '../../../test/builders/buildItem';
 import { importDocument } from '../../../test/support/backups';
-import { createTestStore } from '../../../test/support/createTestStore';
-import { startApp } from '../../app/startApp';
+import { createTestStore, startStore } from '../../../test/support/createTestStore';
 import { addDays, toLocalDate, toLocalDateTime } from '../../lib/localDate';
 import { requestPosition } from '../../store/position';
 import { currentDateChanged } from '../../store/sessionSlice';
@@ -92,7 +91,7 @@ test('saves a daily snapshot of a change made before a restart', async () => {
   const app = await createApp();
   await app.store.dispatch(INCREASE_RICE);
 
-  await (await startApp(app.dependencies)).dispatch(saveDailySnapshotIfDue());
+  await (await startStore(app.dependencies)).dispatch(saveDailySnapshotIfDue());
 
   expect(await getSnapshots(app)).toMatchObject([{ kind: 'daily' }]);
 });

@@ -1,8 +1,7 @@
 import { buildCampsite } from '../../../test/builders/buildCampsite';
 import { buildItem } from '../../../test/builders/buildItem';
-import { createTestStore } from '../../../test/support/createTestStore';
+import { createTestStore, startStore } from '../../../test/support/createTestStore';
 import { parseItems, parseCampsites } from '../../../test/support/parseImportContent';
-import { startApp } from '../../app/startApp';
 import { selectHasUnexportedChanges } from '../backup/backupSelectors';
 import { exportBackup } from '../backup/backupThunks';
 import { selectCampsites } from '../campsites/campsitesSelectors';
@@ -32,7 +31,7 @@ test('produces the state that a restart loads', async () => {
   await importCampsitesCsv(store, 'Name,Lat,Lon,Water\nMesa,38.5,-109.5,yes');
   await store.dispatch(runImport(importItems, { records, onProgress() {} }));
 
-  expect(store.getState().tables).toEqual((await startApp(dependencies)).getState().tables);
+  expect(store.getState().tables).toEqual((await startStore(dependencies)).getState().tables);
 });
 
 test('counts as a change since the last export', async () => {

@@ -1,6 +1,5 @@
 import { buildLoad, buildSolarDataset } from '../../../test/builders/buildSolarSetup';
-import { createTestStore } from '../../../test/support/createTestStore';
-import { startApp } from '../../app/startApp';
+import { createTestStore, startStore } from '../../../test/support/createTestStore';
 import { requestPosition } from '../../store/position';
 import {
   addLoad,
@@ -36,7 +35,7 @@ test('unsaved inputs and loads survive a restart', async () => {
   await store.dispatch(addLoad(buildLoad({ name: 'Fan' })));
   await store.dispatch(updateSolarInputs({ panelW: 250 }));
 
-  const restartedStore = await startApp(dependencies);
+  const restartedStore = await startStore(dependencies);
 
   expect(selectSolarSetup(restartedStore.getState())).toMatchObject({
     inputs: { panelW: 250 },
