@@ -38,9 +38,11 @@ export function Shell({ isNightMode, currentDate, children }: ShellProps): React
           >
             <View style={styles.fill}>
               <ToastProvider>
-                <OverlayHost>
-                  <ConfirmProvider>{children}</ConfirmProvider>
-                </OverlayHost>
+                {(toast) => (
+                  <OverlayHost toast={toast}>
+                    <ConfirmProvider>{children}</ConfirmProvider>
+                  </OverlayHost>
+                )}
               </ToastProvider>
             </View>
           </KeyboardAvoidingView>

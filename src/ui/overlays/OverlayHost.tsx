@@ -1,15 +1,20 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Toast } from './Toast';
+import { Toast, VisibleToastContext, type ToastContent } from './Toast';
 
 /** Shows `content` as the layer `id`, or removes the layer when `content` is null. */
 export const OverlayContext = createContext<(id: string, content: ReactNode) => void>(() => undefined);
+
+interface OverlayHostProps {
+  toast: ToastContent | null;
+  children: ReactNode;
+}
 
 /**
  * Renders sheets, dialogs and the toast above `children`, in the app's own window. A `Modal` opens another window,
  * which covers toasts and, on iOS, cannot be presented beside a second one.
  */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+export function OverlayHost({ toast, children }: OverlayHostProps): ReactNode {
   const [layers, setLayers] = useState<ReadonlyMap<string, ReactNode>>(new Map());
 
   const setLayer = useCallback((id: string, content: ReactNode) => {
@@ -26,18 +31,20 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       <View collapsable={false} style={styles.content} aria-hidden={layers.size > 0}>
         {children}
       </View>
-      {Array.from(layers, ([id, content], index) => (
-        <View
-          key={id}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          aria-hidden={index < layers.size - 1}
-        >
-          {index === layers.size - 1 && <Toast position="top" />}
-          {content}
-        </View>
-      ))}
-      {layers.size === 0 && <Toast position="bottom" />}
+      <VisibleToastContext value={toast}>
+        {Array.from(layers, ([id, content], index) => (
+          <View
+            key={id}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+            aria-hidden={index < layers.size - 1}
+          >
+            {index === layers.size - 1 && <Toast position="top" />}
+            {content}
+          </View>
+        ))}
+        {layers.size === 0 && <Toast position="bottom" />}
+      </VisibleToastContext>
     </OverlayContext>
   );
 }

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../useAnnouncement';
 import { useIsKeyboardVisible } from '../useIsKeyboardVisible';
 import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
 import { Overlay } from './Overlay';
-import { VisibleToastContext } from './ToastProvider';
+import { VisibleToastContext } from './Toast';
 
 interface SheetProps {
   title: string;
@@ -30,12 +30,17 @@ interface SheetProps {
 /** Vertical offset at entrance progress 0. A drag down by half of it closes the sheet. */
 const SLIDE_DISTANCE = 160;
 
+function SheetContainer({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  // A toast above the sheet has cleared the top inset already.
+  const topInset = use(VisibleToastContext) ? 0 : insets.top;
+  return <View style={[styles.container, { paddingTop: topInset + 8 }]}>{children}</View>;
+}
+
 function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  // A toast above the sheet has cleared the top inset already.
-  const topInset = use(VisibleToastContext) ? 0 : insets.top;
   const progress = useEntranceProgress();
   const dragStartYRef = useRef(0);
   useAnnouncement(title);
@@ -46,54 +51,52 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }: She
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   return (
-    <View style={[styles.container, { paddingTop: topInset + 8 }]}>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.panel,
-          hasList && styles.listPanel,
-          {
-            backgroundColor: colors.background,
-            borderColor: colors.border,
-            paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
-            transform: [{ translateY }],
-          },
-        ]}
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        hasList && styles.listPanel,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+          paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
+          transform: [{ translateY }],
+        },
+      ]}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={(event) => {
+          dragStartYRef.current = event.nativeEvent.pageY;
+        }}
+        onResponderMove={(event) => progress.setValue(getDragProgress(event))}
+        onResponderTerminate={() => progress.setValue(1)}
+        onResponderRelease={(event) => {
+          progress.setValue(1);
+          if (getDragProgress(event) < 0.5) onClose();
+        }}
       >
-        <View
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={(event) => {
-            dragStartYRef.current = event.nativeEvent.pageY;
-          }}
-          onResponderMove={(event) => progress.setValue(getDragProgress(event))}
-          onResponderTerminate={() => progress.setValue(1)}
-          onResponderRelease={(event) => {
-            progress.setValue(1);
-            if (getDragProgress(event) < 0.5) onClose();
-          }}
-        >
-          <View style={[styles.handle, { backgroundColor: colors.border }]} />
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="panelTitle" numberOfLines={2}>
-                {title}
+        <View style={[styles.handle, { backgroundColor: colors.border }]} />
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="panelTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="detail" color="textMuted" style={styles.subtitle}>
+                {subtitle}
               </Text>
-              {subtitle ? (
-                <Text variant="detail" color="textMuted" style={styles.subtitle}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            <IconButton variant="plain" icon={X} label="Close" onPress={onClose} />
+            ) : null}
           </View>
+          <IconButton variant="plain" icon={X} label="Close" onPress={onClose} />
         </View>
-        {hasList ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
-    </View>
+      </View>
+      {hasList ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Animated.View>
   );
 }
 
@@ -107,7 +110,9 @@ export function Sheet({ onClose, hasUnsavedChanges, ...props }: SheetProps): Rea
 
   return (
     <Overlay onDismiss={dismissSheet}>
-      <SheetPanel onClose={dismissSheet} {...props} />
+      <SheetContainer>
+        <SheetPanel onClose={dismissSheet} {...props} />
+      </SheetContainer>
     </Overlay>
   );
 }

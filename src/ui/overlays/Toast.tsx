@@ -1,11 +1,18 @@
-import { use, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '../motion';
 import { Text } from '../Text';
 import { RADIUS, SCREEN_MARGIN, useTheme } from '../theme';
 import { Touchable } from '../Touchable';
-import { VisibleToastContext, type ToastContent } from './ToastProvider';
+
+export interface ToastContent {
+  message: string;
+  onUndo?: () => void;
+}
+
+/** `OverlayHost` provides it to its layers only. */
+export const VisibleToastContext = createContext<ToastContent | null>(null);
 
 interface ToastProps {
   /** At the `top` the toast takes space from the content after it; at the `bottom` it floats. */

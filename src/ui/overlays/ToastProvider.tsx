@@ -1,32 +1,37 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useDependencies } from '../../store/useDependencies';
+import type { ToastContent } from './Toast';
 
-export interface ToastContent {
-  message: string;
-  onUndo?: () => void;
-}
+type ShowToast = (content: ToastContent | null) => void;
 
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 
-const ShowToastContext = createContext<(content: ToastContent) => void>(() => undefined);
+const ShowToastContext = createContext<ShowToast>(() => undefined);
 
-export const VisibleToastContext = createContext<ToastContent | undefined>(undefined);
-
-/** Returns a function that shows a toast, replacing the visible one. */
-export function useToast(): (content: ToastContent) => void {
+/** Returns a function that replaces the visible toast with `content`, or hides it when `content` is null. */
+export function useToast(): ShowToast {
   return use(ShowToastContext);
 }
 
-/** Holds the visible toast, which `OverlayHost` renders. */
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const { system } = useDependencies();
-  const [toast, setToast] = useState<ToastContent>();
+interface ToastProviderProps {
+  /** Receives the visible toast. A context above the screens would make React traverse them on each change. */
+  children: (toast: ToastContent | null) => ReactNode;
+}
 
-  const showToast = useCallback(
-    ({ message, onUndo }: ToastContent) => {
+export function ToastProvider({ children }: ToastProviderProps): ReactNode {
+  const { system } = useDependencies();
+  const [toast, setToast] = useState<ToastContent | null>(null);
+
+  const showToast = useCallback<ShowToast>(
+    (content) => {
+      if (!content) {
+        setToast(null);
+        return;
+      }
+      const { message, onUndo } = content;
       function undoAndHide(): void {
-        setToast(undefined);
+        setToast(null);
         onUndo?.();
       }
       setToast({ message, onUndo: onUndo && undoAndHide });
@@ -37,16 +42,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(
-      () => setToast(undefined),
-      toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS,
-    );
+    const timer = setTimeout(() => setToast(null), toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return (
-    <ShowToastContext value={showToast}>
-      <VisibleToastContext value={toast}>{children}</VisibleToastContext>
-    </ShowToastContext>
-  );
+  return <ShowToastContext value={showToast}>{children(toast)}</ShowToastContext>;
 }

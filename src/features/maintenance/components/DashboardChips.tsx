@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Caravan from 'lucide-react-native/icons/caravan';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppSelector } from '../../../store/hooks';
@@ -17,7 +17,10 @@ interface DashboardChipsProps {
   onSelectVehicle: (vehicleId?: string) => void;
 }
 
-export function DashboardChips({ vehicleId, onSelectVehicle }: DashboardChipsProps): ReactNode {
+export const DashboardChips = memo(function DashboardChips({
+  vehicleId,
+  onSelectVehicle,
+}: DashboardChipsProps): ReactNode {
   const navigation = useAppNavigation();
   const vehicles = useAppSelector(selectActiveVehicles);
   const hasPermission = useNotificationPermission();
@@ -51,4 +54,4 @@ export function DashboardChips({ vehicleId, onSelectVehicle }: DashboardChipsPro
       </ChipRow>
     </View>
   );
-}
+});

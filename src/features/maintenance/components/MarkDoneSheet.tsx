@@ -41,6 +41,8 @@ function CompletionForm({ summary, onClose }: { summary: TaskSummary; onClose: (
   }
 
   async function saveCompletion(values: RecordValues): Promise<boolean> {
+    // Otherwise the Undo of the previous completion would show where the sheet was, until the commit.
+    showToast(null);
     const outcome = await dispatch(completeTask({ taskId: task.id, values }));
     if (!outcome.isCommitted) return false;
     haptics.trigger('success');

@@ -72,6 +72,19 @@ test('Undo in the toast restores the status and the stock', async () => {
   expect(databaseFile.query('SELECT quantity FROM items')).toEqual([{ quantity: 1 }]);
 });
 
+test('the Undo of the previous completion is hidden while the next one commits', async () => {
+  const { databaseFile } = await openMaintenance(TASK_DATASET);
+  await pressButton('Mark Oil change done');
+  await pressButton('Mark done');
+  await screen.findByRole('button', { name: 'Undo' });
+  await pressButton('Mark Oil change done');
+  databaseFile.beforeExecute = () => new Promise(() => {});
+
+  await pressButton('Mark done');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('Mark done asks before it saves a reading below the meter', async () => {
   const { databaseFile } = await openMaintenance(TASK_DATASET);
   await pressButton('Mark Oil change done');
