@@ -19,8 +19,6 @@ import { CampLogMenu } from '../components/CampLogMenu';
 import { CampsiteList } from '../components/CampsiteList';
 import { SaveHereSheet } from '../components/SaveHereSheet';
 import { TentIllustration } from '../components/TentIllustration';
-import { useMapData } from '../map/useMapData';
-import { useTownData } from '../towns/useTownData';
 
 function CampLogSummary(): ReactNode {
   const { formatCount } = useFormatter();
@@ -75,51 +73,45 @@ function SaveHereButton({ isFloating }: { isFloating?: boolean }): ReactNode {
   );
 }
 
-function EmptyCampLog(): ReactNode {
+export function CampLogScreen(): ReactNode {
   const navigation = useAppNavigation();
-  return (
-    <Screen title="Camp Log" subtitle="Sites worth coming back to">
-      <ScrollArea>
-        <EmptyState
-          illustration={<TentIllustration />}
-          title="No sites yet"
-          message="Save the spot where you are, and find it again with no signal."
-        >
-          <SaveHereButton />
-          <ButtonRow>
-            <Button
-              label="Enter coordinates"
-              variant="secondary"
-              onPress={() => navigation.navigate('NewCampsite')}
-            />
-            <Button
-              label="Import sites"
-              variant="secondary"
-              onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
-            />
-          </ButtonRow>
-          <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
-        </EmptyState>
-      </ScrollArea>
-    </Screen>
-  );
-}
+  const hasCampsites = useAppSelector((state) => selectCampsiteMap(state).size > 0);
 
-function CampLog(): ReactNode {
-  // A preloaded screen has no content yet. Loading here lets the rows and the map render once, with their data.
-  useTownData();
-  useMapData();
+  if (!hasCampsites) {
+    return (
+      <Screen title="Camp Log" subtitle="Sites worth coming back to">
+        <ScrollArea>
+          <EmptyState
+            illustration={<TentIllustration />}
+            title="No sites yet"
+            message="Save the spot where you are, and find it again with no signal."
+          >
+            <SaveHereButton />
+            <ButtonRow>
+              <Button
+                label="Enter coordinates"
+                variant="secondary"
+                onPress={() => navigation.navigate('NewCampsite')}
+              />
+              <Button
+                label="Import sites"
+                variant="secondary"
+                onPress={() => navigation.navigate('FileImport', { kind: 'campsites' })}
+              />
+            </ButtonRow>
+            <Button label="Restore a backup" variant="text" onPress={() => navigation.navigate('Backup')} />
+          </EmptyState>
+        </ScrollArea>
+      </Screen>
+    );
+  }
+
   return (
     <Screen title="Camp Log" subtitle={<CampLogSummary />} headerContent={<SearchBar />}>
       <CampsiteList />
       <SaveHereButton isFloating />
     </Screen>
   );
-}
-
-export function CampLogScreen(): ReactNode {
-  const hasCampsites = useAppSelector((state) => selectCampsiteMap(state).size > 0);
-  return hasCampsites ? <CampLog /> : <EmptyCampLog />;
 }
 
 const styles = StyleSheet.create({
