@@ -27,11 +27,20 @@ test('a backup that is exported before finishStartup holds the remaining tables'
   expect(JSON.stringify(document)).toContain('Deer Creek');
 });
 
-test('a table that a command writes before finishStartup loads whole', async () => {
+test('a table that a command writes before finishStartup loads with all its rows', async () => {
   const { store } = await startPartialApp();
 
   await store.dispatch(updateCampsite({ campsiteId: CAMPSITES[0].id, changes: { name: 'Sand Creek' } }));
   await store.dispatch(finishStartup());
 
   expect(selectCampsites(store.getState()).map(({ name }) => name)).toEqual(['Sand Creek', 'Deer Creek']);
+});
+
+test('finishStartup closes the connection when a table fails to load', async () => {
+  const { store, dependencies } = await startPartialApp();
+  dependencies.databaseFile.beforeExecute = () => Promise.reject(new Error('SQLITE_CORRUPT'));
+
+  await expect(store.dispatch(finishStartup())).rejects.toThrow('SQLITE_CORRUPT');
+
+  expect(dependencies.databaseFile.openConnectionCount).toBe(0);
 });

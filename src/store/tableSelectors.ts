@@ -10,7 +10,7 @@ interface TableSelectors<TableRow> {
   selectById: (state: RootState, id: string) => TableRow | undefined;
 }
 
-/** Throws for a table that has not loaded, which must never pass for an empty one. */
+/** Throws a RangeError if `tableKey` is not loaded, so that no caller reads such a table as empty. */
 export function selectRowsById(state: RootState, tableKey: string): ReadonlyMap<string, Row> {
   const rowsById = state.tables[tableKey];
   if (!rowsById) throw new RangeError(`Table ${tableKey} is not loaded; check selectHasAllTables first`);

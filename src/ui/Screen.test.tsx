@@ -5,6 +5,19 @@ import { renderApp } from '../../test/support/renderApp';
 
 const DATASET = { items: [buildItem({ name: 'Rice' })] };
 
+test('the first commit of the night toggle covers the content', async () => {
+  const { dependencies } = await renderApp(DATASET);
+  let cover = null;
+  // An effect of the first commit makes this call.
+  dependencies.display.setSystemAppearance.mockImplementation(() => {
+    cover = screen.queryByTestId('content-cover');
+  });
+
+  await pressControl('switch', 'Night mode');
+
+  expect(cover).not.toBeNull();
+});
+
 test('the content is uncovered after the night toggle', async () => {
   await renderApp(DATASET);
 

@@ -1,4 +1,4 @@
-import { finishStartup, startApp } from '../../src/app/startApp';
+import { startApp } from '../../src/app/startApp';
 import { createDatabase } from '../../src/database/database';
 import { migrateDatabase } from '../../src/database/migrate';
 import { MIGRATIONS } from '../../src/database/migrations/migrations';
@@ -6,6 +6,7 @@ import { selectFailedCommandCount } from '../../src/store/sessionSlice';
 import { buildBackup } from '../builders/buildBackup';
 import { createMemoryDatabaseFile } from '../fakes/memoryDatabaseFile';
 import { importDocument } from '../support/backups';
+import { startStore } from '../support/createTestStore';
 import { prepareDependencies } from '../support/prepareDependencies';
 import { COMMANDS } from './commands';
 import { createSeededApp } from './createSeededApp';
@@ -105,11 +106,10 @@ test.each([
   expect(findUnexpectedFaults(faults, (error) => error === INJECTED_ERROR)).toEqual([]);
 });
 
-test('a fault in loading the remaining tables changes nothing and rejects', async () => {
-  const dependencies = await prepareDependencies(DATASET);
-  const store = await startApp(dependencies);
+test('a fault in a later startup, including the remaining tables, changes nothing and rejects', async () => {
+  const { dependencies } = await createSeededApp();
 
-  const faults = await failEachStatement(dependencies.databaseFile, () => store.dispatch(finishStartup()));
+  const faults = await failEachStatement(dependencies.databaseFile, () => startStore(dependencies));
 
   expect(findUnexpectedFaults(faults, (error) => error === INJECTED_ERROR)).toEqual([]);
 });

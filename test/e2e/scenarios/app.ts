@@ -24,6 +24,12 @@ export const APP_SCENARIOS = [
     run: (page) => page.getByRole('progressbar').waitFor(),
   },
   {
+    name: 'app-tab-loading',
+    query: { database: 'partial' },
+    tab: 'Camp Log',
+    run: (page) => page.getByRole('progressbar').waitFor(),
+  },
+  {
     name: 'app-save-failed',
     query: { database: 'full' },
     run: (page) => pressButton(page, 'Increase Coffee'),

@@ -76,9 +76,11 @@ const SolarResults = memo(function SolarResults({ analysis }: { analysis: SolarA
   );
 });
 
-export function SolarScreen(): ReactNode {
-  const hasInputs = useAppSelector(selectHasSolarInputs);
+function DeferredSolarResults(): ReactNode {
   // Deferred, because this screen stays mounted below the forms and must not delay their keystrokes.
-  const analysis = useDeferredValue(useAppSelector(selectSolarAnalysis));
-  return hasInputs ? <SolarResults analysis={analysis} /> : <EmptySolarScreen />;
+  return <SolarResults analysis={useDeferredValue(useAppSelector(selectSolarAnalysis))} />;
+}
+
+export function SolarScreen(): ReactNode {
+  return useAppSelector(selectHasSolarInputs) ? <DeferredSolarResults /> : <EmptySolarScreen />;
 }
