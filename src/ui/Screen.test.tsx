@@ -24,6 +24,7 @@ test('the content is uncovered after the night toggle', async () => {
   await pressControl('switch', 'Night mode');
 
   await waitFor(() => expect(screen.queryByTestId('content-cover')).not.toBeOnTheScreen());
+  expect(screen.getByText('Rice')).toBeVisible();
 });
 
 test('a tab that was hidden during the night toggle has the night colors', async () => {
